@@ -1,0 +1,7 @@
+nodeLinker: hoisted
+savePrefix: ""
+onlyBuiltDependencies:
+  - esbuild
+ignoredBuiltDependencies:
+  - "@firebase/util"
+  - protobufjs
