@@ -1,0 +1,38 @@
+import { z } from "zod";
+
+export const id = z.uuid("Choose one from the list").toLowerCase();
+
+// PostgreSQL and ISO 8601 spell years outside this range differently.
+const inCommonEra = /^(19|2\d)\d\d-/;
+
+/** ISO 8601 with an offset on the wire, a Date on the server. */
+export const instant = z.codec(
+  z.iso.datetime({ offset: true, error: "Enter a date and time" }).regex(inCommonEra, "Check the year"),
+  z.date(),
+  { decode: (iso) => new Date(iso), encode: (date) => date.toISOString() },
+);
+
+export const calendarDate = z.iso.date("Enter a date").regex(inCommonEra, "Check the year");
+
+const boundedText = (maxLength: number) =>
+  z.string("This is required").trim().normalize().max(maxLength, `Use at most ${maxLength} characters`);
+
+const oneLine = /^[^\p{Cc}\p{Cs}]*$/u;
+const manyLines = /^(?:[^\p{Cc}\p{Cs}]|[\r\n\t])*$/u;
+const unprintable = "Remove the hidden or broken characters";
+
+/** One line that may be empty, such as a search. */
+export const optionalLine = (maxLength: number) => boundedText(maxLength).regex(oneLine, unprintable);
+
+export const line = (maxLength: number) => optionalLine(maxLength).min(1, "This is required");
+
+export const paragraph = (maxLength: number) =>
+  boundedText(maxLength).min(1, "This is required").regex(manyLines, unprintable);
+
+export const email = z
+  .string("Enter an email address")
+  .trim()
+  .toLowerCase()
+  .max(254, "Enter a valid email address")
+  .regex(oneLine, unprintable)
+  .regex(/^[^\s@,;<>"]+@[^\s@,;<>".]+(\.[^\s@,;<>".]+)+$/, "Enter a valid email address");

@@ -1,0 +1,113 @@
+import type { Alert } from "../alerts/api";
+import type { Problem } from "../api/errors";
+import type { Media } from "../sites/types";
+import type { ClientFrame, FrameOf } from "./frames";
+
+export interface IceServer {
+  urls: string | string[];
+  username?: string;
+  credential?: string;
+}
+
+export interface IceSettings {
+  iceServers: IceServer[];
+  iceTransportPolicy: "all" | "relay";
+}
+
+export type CallState = "ringing" | "answered" | "missed" | "declined" | "ended";
+export type CallProgress = "calling" | "next" | "holding";
+export type CancelReason = "answered_elsewhere" | "timeout" | "declined" | "ended" | "removed";
+export type GateResult = "ok" | "fail" | "timeout";
+
+export interface Caller {
+  kind: "visitorWeb" | "guest" | "resident" | "staff";
+  /** What the server vouches for: a unit, a room and its guest, an invitation's name, or "Visitor". */
+  label: string;
+  /** What a visitor typed. Nothing vouches for it. */
+  claimedName?: string;
+}
+
+/** A kind of record that the app keeps. It is the first part of the key of every query for it. */
+export type Topic =
+  | "me"
+  | "sites"
+  | "units"
+  | "people"
+  | "recipients"
+  | "qr-codes"
+  | "calls"
+  | "access-points"
+  | "permissions"
+  | "invitations"
+  | "stays"
+  | "alerts"
+  | "subscriptions";
+
+/** What the server sends on `/ws`. */
+export type ServerEvent =
+  | { type: "ready" }
+  | { type: "pong" }
+  | { type: "changed"; topics: Topic[] }
+  | ({
+      type: "call.ring";
+      callId: string;
+      /** Sent again for the same call with another `legId`, it replaces the leg and is not a second ring. */
+      legId: string;
+      caller: Caller;
+      media: Media;
+      remainingMs: number;
+      site: { id: string; name: string };
+      unit: { id: string; label: string };
+      /** Whether this leg may connect before Answer. If not, the recipient holds its description until then. */
+      preview: boolean;
+    } & IceSettings)
+  | {
+      type: "call.leg";
+      callId: string;
+      legId: string;
+      open: boolean;
+      iceServers: IceServer[];
+      /** Whether this leg may connect before Answer. */
+      preview?: boolean;
+      /** The recipient is back on a new socket, and the caller restarts ICE. */
+      restart?: boolean;
+    }
+  | {
+      type: "call.cancelled";
+      callId: string;
+      reason: CancelReason;
+      /** With `answered_elsewhere`. */
+      answeredBy?: string;
+      answeredByName?: string;
+    }
+  | ({
+      type: "call.state";
+      callId: string;
+      state: CallState;
+      media: Media;
+      /** To the caller alone. */
+      requestId?: string;
+      progress?: CallProgress;
+      /** The answered leg. A new one, with ICE settings, follows a caller's reload. */
+      legId?: string;
+      /** To recipients alone. */
+      answeredBy?: string;
+      answeredByName?: string;
+    } & Partial<IceSettings>)
+  | FrameOf<"call.signal">
+  /** The other party's socket went away, or came back. */
+  | { type: "call.peer"; callId: string; connected: boolean }
+  /** To the caller: the person who answered opened a gate. */
+  | { type: "call.gateOpened"; callId: string }
+  | { type: "gate.result"; accessPointId: string; result: GateResult }
+  | { type: "alert"; alert: Alert }
+  | ({
+      type: "error";
+      /** The refused frame's type, and the ids that it carried. */
+      frame?: ClientFrame["type"];
+      requestId?: string;
+      callId?: string;
+      accessPointId?: string;
+    } & Problem);
+
+export type EventOf<Type extends ServerEvent["type"]> = Extract<ServerEvent, { type: Type }>;
