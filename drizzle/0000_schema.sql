@@ -1,0 +1,146 @@
+CREATE TABLE "password_resets" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "password_resets_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_hash" text NOT NULL,
+	"previous_refresh_hash" text,
+	"push_token" text,
+	"push_token_set_at" timestamp (3) with time zone,
+	"refreshed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_refreshHash_unique" UNIQUE("refresh_hash"),
+	CONSTRAINT "sessions_previousRefreshHash_unique" UNIQUE("previous_refresh_hash"),
+	CONSTRAINT "sessions_pushToken_unique" UNIQUE("push_token")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "access_points" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"device_id" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"unit_id" uuid,
+	"role" text NOT NULL,
+	"active" boolean NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "permissions" (
+	"site_id" uuid NOT NULL,
+	"membership_id" uuid,
+	"feature" text NOT NULL,
+	"access_point_id" uuid,
+	CONSTRAINT "permissions_unique" UNIQUE NULLS NOT DISTINCT("site_id","membership_id","feature","access_point_id")
+);
+--> statement-breakpoint
+CREATE TABLE "qr_codes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"unit_id" uuid,
+	"token" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"revoked" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "qr_codes_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "recipient_orders" (
+	"unit_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"available" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "recipient_orders_unit_id_user_id_pk" PRIMARY KEY("unit_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"type" text NOT NULL,
+	"timezone" text NOT NULL,
+	"join_code" text NOT NULL,
+	"stand_ins_ring" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sites_joinCode_unique" UNIQUE("join_code")
+);
+--> statement-breakpoint
+CREATE TABLE "reservations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"room_unit_id" uuid NOT NULL,
+	"guest_email" text NOT NULL,
+	"membership_id" uuid,
+	"check_in" timestamp (3) with time zone NOT NULL,
+	"check_out" timestamp (3) with time zone NOT NULL,
+	"access_point_ids" uuid[] NOT NULL,
+	"cancelled" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "reservations_membershipId_unique" UNIQUE("membership_id")
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"plan" text NOT NULL,
+	"renews_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "subscriptions_siteId_unique" UNIQUE("site_id")
+);
+--> statement-breakpoint
+CREATE TABLE "units" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"kind" text NOT NULL,
+	"search_key" text NOT NULL,
+	"sort_key" text NOT NULL,
+	"qr_calls_paused" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "units_label_unique" UNIQUE("site_id","search_key")
+);
+--> statement-breakpoint
+ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_points" ADD CONSTRAINT "access_points_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "permissions" ADD CONSTRAINT "permissions_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "permissions" ADD CONSTRAINT "permissions_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "permissions" ADD CONSTRAINT "permissions_access_point_id_access_points_id_fk" FOREIGN KEY ("access_point_id") REFERENCES "public"."access_points"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qr_codes" ADD CONSTRAINT "qr_codes_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qr_codes" ADD CONSTRAINT "qr_codes_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recipient_orders" ADD CONSTRAINT "recipient_orders_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recipient_orders" ADD CONSTRAINT "recipient_orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_room_unit_id_units_id_fk" FOREIGN KEY ("room_unit_id") REFERENCES "public"."units"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "units" ADD CONSTRAINT "units_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "access_points_site_id_index" ON "access_points" USING btree ("site_id");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memberships_site_id_role_index" ON "memberships" USING btree ("site_id","role");--> statement-breakpoint
+CREATE INDEX "memberships_unit_id_index" ON "memberships" USING btree ("unit_id");--> statement-breakpoint
+CREATE INDEX "permissions_membership_id_index" ON "permissions" USING btree ("membership_id");--> statement-breakpoint
+CREATE INDEX "qr_codes_site_id_index" ON "qr_codes" USING btree ("site_id");--> statement-breakpoint
+CREATE INDEX "qr_codes_unit_id_index" ON "qr_codes" USING btree ("unit_id");--> statement-breakpoint
+CREATE INDEX "recipient_orders_user_id_index" ON "recipient_orders" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "reservations_site_id_check_out_index" ON "reservations" USING btree ("site_id","check_out");--> statement-breakpoint
+CREATE INDEX "reservations_room_unit_id_check_out_index" ON "reservations" USING btree ("room_unit_id","check_out");--> statement-breakpoint
+CREATE INDEX "units_site_id_sort_key_index" ON "units" USING btree ("site_id","sort_key");

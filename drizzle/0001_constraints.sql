@@ -1,0 +1,9 @@
+-- What Drizzle's schema cannot express.
+CREATE EXTENSION IF NOT EXISTS btree_gist;
+--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_no_overlap"
+  EXCLUDE USING gist ("room_unit_id" WITH =, tstzrange("check_in", "check_out") WITH &&) WHERE (NOT "cancelled");
+--> statement-breakpoint
+-- Checked at commit, so that a reordering may pass through a moment with two people in one position.
+ALTER TABLE "recipient_orders" ADD CONSTRAINT "recipient_orders_position_unique"
+  UNIQUE ("unit_id", "position") DEFERRABLE INITIALLY DEFERRED;

@@ -1,0 +1,39 @@
+import { eq } from "drizzle-orm";
+import { refusalOf, type Action, type Subject } from "@shared/access/authority";
+import type { DecodedStanding } from "@shared/access/standing";
+import { found, Refusal } from "../platform/errors";
+import type { Platform } from "../platform/platform";
+import { units } from "../units/tables";
+import { loadPlaces } from "./places";
+import { standingsOf } from "./standings";
+
+/** The platform, or `{ db: transaction, clock }` inside a transaction. */
+type Reader = Pick<Platform, "db" | "clock">;
+
+export async function standingIn({ db, clock }: Reader, userId: string, siteId: string) {
+  const now = clock.now();
+  const [standing] = await standingsOf(db, now, await loadPlaces(db, now, userId, siteId));
+  return standing;
+}
+
+export function demand(
+  standing: DecodedStanding | undefined,
+  action: Action,
+  subject?: Subject,
+): asserts standing is DecodedStanding {
+  const problem = refusalOf(standing, action, subject);
+  if (problem) throw new Refusal(problem.code, problem.message);
+}
+
+/** The one gate for authority: reads the present memberships, permissions and plan, and refuses with the reason. */
+export async function authorize(reader: Reader, userId: string, action: Action, siteId: string, subject?: Subject) {
+  const standing = await standingIn(reader, userId, siteId);
+  demand(standing, action, subject);
+  return standing;
+}
+
+export async function authorizeInUnit(reader: Reader, userId: string, action: Action, unitId: string) {
+  const [row] = await reader.db.select().from(units).where(eq(units.id, unitId));
+  const unit = found(row, "unit");
+  return { unit, standing: await authorize(reader, userId, action, unit.siteId, { unit }) };
+}

@@ -1,0 +1,43 @@
+import { and, eq, sql } from "drizzle-orm";
+import { memberships } from "../people/tables";
+import type { Db } from "../platform/database/types";
+import { sites } from "../sites/tables";
+import { reservations } from "../stays/tables";
+import { subscriptions } from "../subscriptions/tables";
+import { units } from "../units/tables";
+
+/** A user's memberships. A guest's takes its room, its start and its force from the stay. */
+export async function loadPlaces(db: Db, now: Date, userId: string, siteId?: string) {
+  const rows = await db
+    .select({
+      id: memberships.id,
+      role: memberships.role,
+      approved: memberships.active,
+      since: memberships.since,
+      site: { id: sites.id, name: sites.name, type: sites.type, timezone: sites.timezone },
+      subscription: { plan: subscriptions.plan, renewsAt: subscriptions.renewsAt },
+      unit: { id: units.id, label: units.label, kind: units.kind },
+      stay: {
+        checkIn: reservations.checkIn,
+        checkOut: reservations.checkOut,
+        cancelled: reservations.cancelled,
+        accessPointIds: reservations.accessPointIds,
+      },
+    })
+    .from(memberships)
+    .innerJoin(sites, eq(sites.id, memberships.siteId))
+    .innerJoin(subscriptions, eq(subscriptions.siteId, memberships.siteId))
+    .leftJoin(reservations, eq(reservations.membershipId, memberships.id))
+    .leftJoin(units, eq(units.id, sql`coalesce(${reservations.roomUnitId}, ${memberships.unitId})`))
+    .where(and(eq(memberships.userId, userId), siteId ? eq(memberships.siteId, siteId) : undefined))
+    .orderBy(memberships.since, memberships.id);
+
+  return rows.map(({ approved, stay, ...place }) => ({
+    ...place,
+    active: place.role === "guest" ? !!stay && !stay.cancelled && stay.checkIn <= now && now < stay.checkOut : approved,
+    since: stay?.checkIn ?? place.since,
+    stayAccessPointIds: stay?.accessPointIds ?? [],
+  }));
+}
+
+export type Place = Awaited<ReturnType<typeof loadPlaces>>[number];

@@ -1,0 +1,25 @@
+import { and, eq, inArray, isNotNull } from "drizzle-orm";
+import type { PushMessage } from "@shared/push/message";
+import type { Platform } from "../platform/platform";
+import { sessions } from "./tables";
+
+const TOKENS_PER_MESSAGE = 500;
+
+/** A token names a device, so whoever used that device before loses it. */
+export const setPushToken = ({ db, clock }: Platform, sessionId: string, pushToken: string | null) =>
+  db.transaction(async (tx) => {
+    if (pushToken) await tx.update(sessions).set({ pushToken: null }).where(eq(sessions.pushToken, pushToken));
+    await tx.update(sessions).set({ pushToken, pushTokenSetAt: clock.now() }).where(eq(sessions.id, sessionId));
+  });
+
+/** Sends in the background: a slow gateway delays nothing. */
+export function pushToUsers({ db, push, tasks }: Platform, userIds: string[], message: PushMessage) {
+  void tasks.run(async () => {
+    const devices = await db
+      .select({ token: sessions.pushToken })
+      .from(sessions)
+      .where(and(inArray(sessions.userId, userIds), isNotNull(sessions.pushToken)));
+    const tokens = devices.flatMap(({ token }) => token ?? []);
+    while (tokens.length > 0) await push.send(tokens.splice(0, TOKENS_PER_MESSAGE), message);
+  });
+}

@@ -1,0 +1,101 @@
+import { accountsApi } from "@shared/accounts/api";
+import { addressKey } from "../platform/addresses";
+import { fieldRefusal, Refusal } from "../platform/errors";
+import { route } from "../platform/http/route";
+import type { Platform } from "../platform/platform";
+import { countingFailures } from "../platform/rate-limits";
+import { createResetLink, hashPassword, passwordMatches, redeemResetToken, replacePassword } from "./passwords";
+import { endSession, refreshSession, startSession } from "./sessions";
+import { users } from "./tables";
+import { findUserByEmail, loadUser } from "./users";
+
+export function signInRoutes(platform: Platform) {
+  const { db, clock, mail, limiter, tasks } = platform;
+  const registrations = limiter({
+    name: "registrations",
+    times: 100,
+    seconds: 3600,
+    message: "Too many new accounts from this address: the limit is 100 an hour",
+  });
+  const accountFailures = limiter({
+    name: "sign-ins-by-account",
+    times: 10,
+    seconds: 900,
+    message: "Too many wrong passwords: the limit is 10 in 15 minutes",
+  });
+  const addressFailures = limiter({
+    name: "sign-ins-by-address",
+    times: 100,
+    seconds: 900,
+    message: "Too many wrong passwords from this address: the limit is 100 in 15 minutes",
+  });
+  const resetRequests = limiter({
+    name: "password-resets",
+    times: 10,
+    seconds: 3600,
+    message: "Too many password reset mails: the limit is 10 an hour",
+  });
+
+  const guessing = <Result>(address: string, account: string, attempt: () => Promise<Result>) =>
+    countingFailures(
+      [
+        [accountFailures, `${addressKey(address)} ${account}`],
+        [addressFailures, addressKey(address)],
+      ],
+      attempt,
+    );
+
+  return [
+    route(accountsApi.register, async ({ body: { password, ...profile }, address }) => {
+      await registrations.take(addressKey(address));
+      const [user] = await db
+        .insert(users)
+        .values({ ...profile, passwordHash: await hashPassword(password), createdAt: clock.now() })
+        .onConflictDoNothing()
+        .returning();
+      if (!user) throw fieldRefusal("email", "An account with this email already exists", "conflict");
+      return startSession(platform, user.id);
+    }),
+
+    route(accountsApi.login, ({ body, address }) =>
+      guessing(address, body.email, async () => {
+        const user = await findUserByEmail(db, body.email);
+        const matches = await passwordMatches(user?.passwordHash, body.password);
+        if (!user || !matches) throw new Refusal("wrong_credentials", "The email or the password is wrong");
+        return startSession(platform, user.id);
+      }),
+    ),
+
+    route(accountsApi.refresh, ({ body }) => refreshSession(platform, body.refreshToken)),
+
+    route(accountsApi.logout, ({ actor }) => endSession(platform, actor)),
+
+    route(accountsApi.changePassword, async ({ actor, body, address }) => {
+      const user = await loadUser(db, actor.userId);
+      await guessing(address, user.email, async () => {
+        if (await passwordMatches(user.passwordHash, body.currentPassword)) return;
+        throw fieldRefusal("currentPassword", "This is not your current password");
+      });
+      await replacePassword(platform, user.id, body.newPassword, actor.sessionId);
+    }),
+
+    route(accountsApi.requestPasswordReset, async ({ body, address }) => {
+      await resetRequests.take(addressKey(address));
+      // In the background, so that the time taken does not tell whether the account exists.
+      void tasks.run(async () => {
+        const user = mail.enabled && (await findUserByEmail(db, body.email));
+        if (!user) return;
+        const link = await createResetLink(platform, user.id);
+        const text = `Open this link within an hour to choose a new password:\n\n${link}\n\nIf you did not ask for it, ignore this mail.`;
+        mail.send({ to: user.email, subject: "Reset your intercom password", text });
+      });
+      return { mailed: mail.enabled };
+    }),
+
+    route(accountsApi.resetPassword, async ({ body }) => {
+      const userId = await redeemResetToken(platform, body.token);
+      await replacePassword(platform, userId, body.password);
+      return startSession(platform, userId);
+    }),
+  ];
+}

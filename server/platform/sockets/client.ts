@@ -1,0 +1,55 @@
+import { WebSocket } from "ws";
+import type { Problem } from "@shared/api/errors";
+import type { ServerEvent } from "@shared/socket/events";
+
+export interface Actor {
+  userId: string;
+  sessionId: string;
+}
+
+export type Identity = ({ kind: "user" } & Actor) | { kind: "visitor"; linkId: string; linkToken: string };
+
+/** An authenticated socket, as features see it. */
+export interface Client {
+  /** Unique among all servers; `serverOfSocket` reads the server from it. */
+  readonly id: string;
+  readonly address: string;
+  readonly identity: Identity;
+  tell(event: ServerEvent): void;
+}
+
+export const serverOfSocket = (socketId: string) => socketId.slice(0, socketId.indexOf(":"));
+
+// A client that stops reading would otherwise grow the server's memory without end.
+const MAX_UNREAD_BYTES = 1024 * 1024;
+
+const POLICY_VIOLATION = 1008;
+
+/** Its state lives in fields, not closures, because a server holds tens of thousands of these. */
+export class ClientSocket extends WebSocket {
+  id = "";
+  address = "";
+  identity: Identity | undefined;
+  awaitsPong = false;
+  /** The frames that are waiting or being handled, and the end of the last of them. */
+  backlog = 0;
+  lastTurn: Promise<void> | undefined;
+
+  isAuthenticated(): this is Client {
+    return this.identity !== undefined;
+  }
+
+  tell(event: ServerEvent) {
+    this.tellJson(JSON.stringify(event));
+  }
+
+  tellJson(json: string) {
+    if (this.bufferedAmount > MAX_UNREAD_BYTES) this.terminate();
+    else if (this.readyState === WebSocket.OPEN) this.send(json);
+  }
+
+  dismiss(problem: Problem) {
+    this.tell({ type: "error", ...problem });
+    this.close(POLICY_VIOLATION);
+  }
+}

@@ -1,0 +1,104 @@
+import { WebSocketServer, type RawData, type WebSocket } from "ws";
+import { SECOND } from "@shared/durations";
+import { limits } from "@shared/limits";
+import { clientAddress } from "../addresses";
+import { busRestored } from "../bus/bus";
+import { problemOf, Refusal } from "../errors";
+import type { Feature, UpgradeHandler } from "../feature";
+import type { Platform } from "../platform";
+import { ClientSocket } from "./client";
+import { createFrameReceiver, type Doorkeeper } from "./frames";
+
+const AUTH_DEADLINE_MS = 5 * SECOND;
+const PING_INTERVAL_MS = 15 * SECOND;
+const MAX_BACKLOG = 200;
+const SERVICE_RESTART = 1012;
+
+const ignore = () => {};
+
+/** The sockets at `/ws`: their admission, the order of their frames, and their liveness. */
+export function createSocketHub(platform: Platform, features: Feature[], doorkeeper: Doorkeeper) {
+  const { settings, serverId, tasks, networkTasks, sockets, bus, log } = platform;
+  const server = new WebSocketServer({ noServer: true, maxPayload: limits.socketFrameBytes, WebSocket: ClientSocket });
+  const receive = createFrameReceiver(platform, features, doorkeeper);
+  let opened = 0;
+
+  /** One socket's events are handled one at a time, in the order they came. */
+  function inTurn(socket: ClientSocket, work: () => Promise<void>) {
+    const previous = socket.lastTurn;
+    socket.backlog += 1;
+    socket.lastTurn = tasks.run(async () => {
+      await previous;
+      try {
+        await work();
+      } finally {
+        socket.backlog -= 1;
+        if (socket.backlog === 0) socket.lastTurn = undefined;
+      }
+    });
+  }
+
+  function onMessage(this: WebSocket, data: RawData) {
+    const socket = this as ClientSocket;
+    if (socket.readyState !== socket.OPEN) return;
+    if (socket.backlog < MAX_BACKLOG) inTurn(socket, () => receive(socket, data));
+    else socket.dismiss({ code: "rate_limited", message: `At most ${MAX_BACKLOG} frames may wait on one socket` });
+  }
+
+  function onPong(this: WebSocket) {
+    (this as ClientSocket).awaitsPong = false;
+  }
+
+  function onClose(this: WebSocket) {
+    const socket = this as ClientSocket;
+    inTurn(socket, async () => {
+      if (!socket.isAuthenticated()) return;
+      sockets.remove(socket);
+      for (const feature of features) await feature.onClosed?.(socket);
+    });
+  }
+
+  const upgrade: UpgradeHandler = (request, stream, head) =>
+    server.handleUpgrade(request, stream, head, (socket) => {
+      socket.id = `${serverId}:${(opened += 1)}`;
+      socket.address = clientAddress(request, settings.trustProxy);
+      socket.on("message", onMessage).on("pong", onPong).on("close", onClose).on("error", ignore);
+      networkTasks.after(AUTH_DEADLINE_MS, () => {
+        if (socket.identity || socket.backlog > 0) return;
+        socket.dismiss({ code: "unauthenticated", message: "Send auth within 5 seconds of connecting" });
+      });
+    });
+
+  networkTasks.every(PING_INTERVAL_MS, () => {
+    for (const socket of server.clients) {
+      if (socket.awaitsPong) socket.terminate();
+      else socket.ping();
+      socket.awaitsPong = true;
+    }
+  });
+
+  // A revocation or a call's event may have been lost in the gap.
+  bus.subscribe(busRestored, async () => {
+    for (const socket of [...server.clients]) {
+      if (!socket.isAuthenticated()) continue;
+      try {
+        await doorkeeper.confirm(socket.identity);
+        for (const feature of features) await feature.onReady?.(socket);
+      } catch (error) {
+        if (error instanceof Refusal) socket.dismiss(problemOf(error, log));
+        else socket.close(SERVICE_RESTART);
+      }
+    }
+  });
+
+  async function close() {
+    const closed = new Promise((resolve) => server.close(resolve));
+    for (const socket of server.clients) {
+      socket.close(SERVICE_RESTART);
+      socket.terminate();
+    }
+    await closed;
+  }
+
+  return { upgrade, close };
+}

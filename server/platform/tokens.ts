@@ -1,0 +1,13 @@
+import { createHash, randomBytes, randomInt } from "node:crypto";
+
+/** 192 random bits as 32 characters that are safe in a URL. */
+export const newToken = () => randomBytes(24).toString("base64url");
+
+// Crockford's base 32 leaves out the letters that people mistake for digits.
+const CODE_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ";
+
+/** A code for people to type: five random bits a character. */
+export const newCode = (length: number) =>
+  Array.from({ length }, () => CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length))).join("");
+
+export const hashToken = (token: string) => createHash("sha256").update(token).digest("base64url");

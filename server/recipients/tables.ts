@@ -1,0 +1,16 @@
+import { boolean, index, integer, pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
+import { users } from "../accounts/tables";
+import { unitColumn } from "../units/tables";
+
+export const recipientOrders = pgTable(
+  "recipient_orders",
+  {
+    unitId: unitColumn().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    position: integer().notNull(),
+    available: boolean().notNull().default(true),
+  },
+  (table) => [primaryKey({ columns: [table.unitId, table.userId] }), index().on(table.userId)],
+);

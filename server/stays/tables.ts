@@ -1,0 +1,25 @@
+import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { memberships } from "../people/tables";
+import { idColumn, instantColumn } from "../platform/database/columns";
+import { siteColumn } from "../sites/tables";
+import { unitColumn } from "../units/tables";
+
+/** The constraint `reservations_no_overlap`, which Drizzle cannot express, is in a hand-written migration. */
+export const reservations = pgTable(
+  "reservations",
+  {
+    id: idColumn(),
+    siteId: siteColumn(),
+    roomUnitId: unitColumn().notNull(),
+    guestEmail: text().notNull(),
+    /** The guest's membership, once the stay is claimed. */
+    membershipId: uuid()
+      .unique()
+      .references(() => memberships.id, { onDelete: "set null" }),
+    checkIn: instantColumn().notNull(),
+    checkOut: instantColumn().notNull(),
+    accessPointIds: uuid().array().notNull(),
+    cancelled: boolean().notNull().default(false),
+  },
+  (table) => [index().on(table.siteId, table.checkOut), index().on(table.roomUnitId, table.checkOut)],
+);

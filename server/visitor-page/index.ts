@@ -1,0 +1,3 @@
+import type { FeatureFactory } from "../platform/feature";
+
+export const visitorPageFeature: FeatureFactory = () => ({});

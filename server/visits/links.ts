@@ -1,0 +1,43 @@
+import { and, eq } from "drizzle-orm";
+import type { SiteType, UnitKind } from "@shared/sites/types";
+import { deadLink } from "../platform/errors";
+import type { Platform } from "../platform/platform";
+import { qrCodes } from "../qr-codes/tables";
+import { sites } from "../sites/tables";
+
+/** What a visitor holds: a QR code's token or an invitation's. */
+export interface Link {
+  kind: "qrCode" | "invitation";
+  id: string;
+  site: { id: string; name: string; type: SiteType; timezone: string };
+  /** Null for the code of a whole site. */
+  unitId: string | null;
+  /** The name on an invitation. */
+  guestName?: string;
+}
+
+/** The link, while it is good; otherwise a 410. */
+export async function openLink({ db }: Platform, token: string): Promise<Link> {
+  const [code] = await db
+    .select({
+      id: qrCodes.id,
+      unitId: qrCodes.unitId,
+      site: { id: sites.id, name: sites.name, type: sites.type, timezone: sites.timezone },
+    })
+    .from(qrCodes)
+    .innerJoin(sites, eq(sites.id, qrCodes.siteId))
+    .where(and(eq(qrCodes.token, token), eq(qrCodes.revoked, false)));
+  if (!code) throw deadLink();
+  return { kind: "qrCode", ...code };
+}
+
+/** Service units stay within reach of every link, for when nobody answers. A site's code never reaches a room. */
+export const linkReaches = (link: Link, unit: { id: string; siteId: string; kind: UnitKind }) =>
+  unit.siteId === link.site.id &&
+  (unit.kind === "serviceUnit" || (link.unitId ? link.unitId === unit.id : unit.kind !== "room"));
+
+/** Closes the sockets of links whose revocation has been committed. */
+export function dismissLinks({ sockets }: Platform, linkIds: string[]) {
+  const { code, message } = deadLink();
+  for (const linkId of linkIds) sockets.dismiss({ linkId }, { code, message });
+}
