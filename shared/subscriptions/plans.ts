@@ -15,6 +15,7 @@ export const featuresOfPlan: Record<Plan, PlanFeature[]> = {
 };
 
 export const TRIAL_MS = 30 * DAY;
+export const PERIOD_MS = 30 * DAY;
 export const GRACE_MS = 7 * DAY;
 
 export function subscriptionAt({ plan, renewsAt }: { plan: Plan; renewsAt: Date }, now: Date) {
