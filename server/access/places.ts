@@ -1,4 +1,5 @@
 import { and, eq, sql } from "drizzle-orm";
+import { stayStateAt } from "@shared/stays/state";
 import { memberships } from "../people/tables";
 import type { Db } from "../platform/database/types";
 import { sites } from "../sites/tables";
@@ -20,6 +21,7 @@ export async function loadPlaces(db: Db, now: Date, userId: string, siteId?: str
       stay: {
         checkIn: reservations.checkIn,
         checkOut: reservations.checkOut,
+        movedAt: reservations.movedAt,
         cancelled: reservations.cancelled,
         accessPointIds: reservations.accessPointIds,
       },
@@ -34,8 +36,8 @@ export async function loadPlaces(db: Db, now: Date, userId: string, siteId?: str
 
   return rows.map(({ approved, stay, ...place }) => ({
     ...place,
-    active: place.role === "guest" ? !!stay && !stay.cancelled && stay.checkIn <= now && now < stay.checkOut : approved,
-    since: stay?.checkIn ?? place.since,
+    active: place.role === "guest" ? !!stay && stayStateAt(stay, now) === "inStay" : approved,
+    since: stay?.movedAt ?? stay?.checkIn ?? place.since,
     stayAccessPointIds: stay?.accessPointIds ?? [],
   }));
 }

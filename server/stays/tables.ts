@@ -18,8 +18,15 @@ export const reservations = pgTable(
       .references(() => memberships.id, { onDelete: "set null" }),
     checkIn: instantColumn().notNull(),
     checkOut: instantColumn().notNull(),
+    /** When the guest changed rooms during the stay. The present room is theirs only from then. */
+    movedAt: instantColumn(),
     accessPointIds: uuid().array().notNull(),
     cancelled: boolean().notNull().default(false),
   },
-  (table) => [index().on(table.siteId, table.checkOut), index().on(table.roomUnitId, table.checkOut)],
+  (table) => [
+    index().on(table.siteId, table.checkOut, table.id),
+    index().on(table.roomUnitId, table.checkOut, table.id),
+    index().on(table.checkIn),
+    index().on(table.checkOut),
+  ],
 );
