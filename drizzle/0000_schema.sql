@@ -27,6 +27,25 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "alert_receipts" (
+	"alert_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"unread" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "alert_receipts_user_id_sent_at_alert_id_pk" PRIMARY KEY("user_id","sent_at","alert_id")
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"sender_id" uuid,
+	"scope" text NOT NULL,
+	"unit_id" uuid,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "access_points" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"site_id" uuid NOT NULL,
@@ -89,6 +108,7 @@ CREATE TABLE "reservations" (
 	"membership_id" uuid,
 	"check_in" timestamp (3) with time zone NOT NULL,
 	"check_out" timestamp (3) with time zone NOT NULL,
+	"moved_at" timestamp (3) with time zone,
 	"access_point_ids" uuid[] NOT NULL,
 	"cancelled" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "reservations_membershipId_unique" UNIQUE("membership_id")
@@ -116,6 +136,11 @@ CREATE TABLE "units" (
 --> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_receipts" ADD CONSTRAINT "alert_receipts_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_receipts" ADD CONSTRAINT "alert_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_points" ADD CONSTRAINT "access_points_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -133,6 +158,12 @@ ALTER TABLE "reservations" ADD CONSTRAINT "reservations_membership_id_membership
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "alert_receipts_alert_id_index" ON "alert_receipts" USING btree ("alert_id");--> statement-breakpoint
+CREATE INDEX "alert_receipts_unread" ON "alert_receipts" USING btree ("user_id") WHERE "alert_receipts"."unread";--> statement-breakpoint
+CREATE INDEX "alerts_site_id_index" ON "alerts" USING btree ("site_id");--> statement-breakpoint
+CREATE INDEX "alerts_sender_id_index" ON "alerts" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "alerts_unit_id_index" ON "alerts" USING btree ("unit_id");--> statement-breakpoint
+CREATE INDEX "alerts_sent_at_index" ON "alerts" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "access_points_site_id_index" ON "access_points" USING btree ("site_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_site_id_role_index" ON "memberships" USING btree ("site_id","role");--> statement-breakpoint
@@ -141,6 +172,8 @@ CREATE INDEX "permissions_membership_id_index" ON "permissions" USING btree ("me
 CREATE INDEX "qr_codes_site_id_index" ON "qr_codes" USING btree ("site_id");--> statement-breakpoint
 CREATE INDEX "qr_codes_unit_id_index" ON "qr_codes" USING btree ("unit_id");--> statement-breakpoint
 CREATE INDEX "recipient_orders_user_id_index" ON "recipient_orders" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "reservations_site_id_check_out_index" ON "reservations" USING btree ("site_id","check_out");--> statement-breakpoint
-CREATE INDEX "reservations_room_unit_id_check_out_index" ON "reservations" USING btree ("room_unit_id","check_out");--> statement-breakpoint
+CREATE INDEX "reservations_site_id_check_out_id_index" ON "reservations" USING btree ("site_id","check_out","id");--> statement-breakpoint
+CREATE INDEX "reservations_room_unit_id_check_out_id_index" ON "reservations" USING btree ("room_unit_id","check_out","id");--> statement-breakpoint
+CREATE INDEX "reservations_check_in_index" ON "reservations" USING btree ("check_in");--> statement-breakpoint
+CREATE INDEX "reservations_check_out_index" ON "reservations" USING btree ("check_out");--> statement-breakpoint
 CREATE INDEX "units_site_id_sort_key_index" ON "units" USING btree ("site_id","sort_key");
