@@ -2,7 +2,10 @@
 CREATE EXTENSION IF NOT EXISTS btree_gist;
 --> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_no_overlap"
-  EXCLUDE USING gist ("room_unit_id" WITH =, tstzrange("check_in", "check_out") WITH &&) WHERE (NOT "cancelled");
+  EXCLUDE USING gist (
+    "room_unit_id" WITH =,
+    tstzrange(least(greatest("check_in", "moved_at"), "check_out"), "check_out") WITH &&
+  ) WHERE (NOT "cancelled");
 --> statement-breakpoint
 -- Checked at commit, so that a reordering may pass through a moment with two people in one position.
 ALTER TABLE "recipient_orders" ADD CONSTRAINT "recipient_orders_position_unique"
