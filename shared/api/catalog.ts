@@ -3,6 +3,7 @@ import { alertsApi } from "../alerts/api";
 import { callsApi } from "../calls/api";
 import { gatesApi } from "../gates/api";
 import { invitationsApi } from "../invitations/api";
+import { operationsApi } from "../operations/api";
 import { peopleApi } from "../people/api";
 import { permissionsApi } from "../permissions/api";
 import { qrCodesApi } from "../qr-codes/api";
@@ -30,4 +31,5 @@ export const endpointsByArea: Record<string, Record<string, Endpoint>> = {
   stays: staysApi,
   alerts: alertsApi,
   subscriptions: subscriptionsApi,
+  operations: operationsApi,
 };
