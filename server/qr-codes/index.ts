@@ -1,3 +1,6 @@
 import type { FeatureFactory } from "../platform/feature";
+import { qrCodeRoutes } from "./routes";
 
-export const qrCodesFeature: FeatureFactory = () => ({});
+export { revokeUnitCodes, sitePageUrl } from "./codes";
+
+export const qrCodesFeature: FeatureFactory = (platform) => ({ routes: qrCodeRoutes(platform) });

@@ -1,3 +1,6 @@
 import type { FeatureFactory } from "../platform/feature";
+import { siteRoutes } from "./routes";
 
-export const sitesFeature: FeatureFactory = () => ({});
+export { deleteSite } from "./removal";
+
+export const sitesFeature: FeatureFactory = (platform) => ({ routes: siteRoutes(platform) });

@@ -1,3 +1,7 @@
 import type { FeatureFactory } from "../platform/feature";
+import { unitRoutes } from "./routes";
 
-export const unitsFeature: FeatureFactory = () => ({});
+export { findUnits } from "./directory";
+export { lockSite } from "./store";
+
+export const unitsFeature: FeatureFactory = (platform) => ({ routes: unitRoutes(platform) });

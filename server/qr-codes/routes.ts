@@ -1,0 +1,63 @@
+import { and, eq } from "drizzle-orm";
+import { qrCodesApi } from "@shared/qr-codes/api";
+import { announceChange, authorize, demand } from "../access";
+import { reviewLiveCalls } from "../calls";
+import { wholeList } from "../platform/database/paging";
+import { onlyRow } from "../platform/database/rows";
+import { found } from "../platform/errors";
+import { route } from "../platform/http/route";
+import type { Platform } from "../platform/platform";
+import { newToken } from "../platform/tokens";
+import { lockSite } from "../units";
+import { units } from "../units/tables";
+import { dismissLinks } from "../visits";
+import { codeOf, revokeCodes, withUrl, working } from "./codes";
+import { qrCodes } from "./tables";
+
+export function qrCodeRoutes(platform: Platform) {
+  const { db, clock, publicUrl } = platform;
+
+  async function authorizeCode(
+    userId: string,
+    action: "unit.view" | "unit.manage",
+    siteId: string,
+    unitId?: string | null,
+  ) {
+    const standing = await authorize(platform, userId, unitId ? "site.view" : "site.manage", siteId);
+    if (!unitId) return;
+    const [unit] = await db
+      .select()
+      .from(units)
+      .where(and(eq(units.id, unitId), eq(units.siteId, siteId)));
+    demand(standing, action, { unit: found(unit, "unit") });
+  }
+
+  return [
+    route(qrCodesApi.create, async ({ actor, params: { id: siteId }, body: { unitId } }) => {
+      await authorizeCode(actor.userId, "unit.manage", siteId, unitId);
+      const { revokedIds, made } = await db.transaction(async (tx) => {
+        await lockSite(tx, siteId);
+        return {
+          revokedIds: await revokeCodes(tx, codeOf(siteId, unitId)),
+          made: await tx
+            .insert(qrCodes)
+            .values({ siteId, unitId, token: newToken(), createdAt: clock.now() })
+            .returning(),
+        };
+      });
+      dismissLinks(platform, revokedIds);
+      if (revokedIds.length > 0) reviewLiveCalls(platform, siteId);
+      announceChange(platform, { siteId, unitIds: unitId ? [unitId] : [] }, "qr-codes");
+      return withUrl(publicUrl, onlyRow(made));
+    }),
+
+    route(qrCodesApi.current, async ({ actor, params: { id: siteId }, query: { unitId } }) => {
+      await authorizeCode(actor.userId, "unit.view", siteId, unitId);
+      const codes = await db
+        .select()
+        .from(qrCodes)
+        .where(working(codeOf(siteId, unitId)));
+      return wholeList(codes.map((code) => withUrl(publicUrl, code)));
+    }),
+  ];
+}

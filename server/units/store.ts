@@ -1,0 +1,49 @@
+import { count, eq } from "drizzle-orm";
+import { limits } from "@shared/limits";
+import type { SiteType, UnitKind } from "@shared/sites/types";
+import { onlyRow } from "../platform/database/rows";
+import type { Db } from "../platform/database/types";
+import { found, Refusal } from "../platform/errors";
+import { recipientOrders } from "../recipients/tables";
+import { sites } from "../sites/tables";
+import { labelColumns } from "./keys";
+import { units } from "./tables";
+
+export interface NewUnit {
+  label: string;
+  kind: UnitKind;
+}
+
+export interface Origin {
+  site: { id: string; type: SiteType };
+  makerId: string;
+  createdAt: Date;
+  importId?: string;
+}
+
+/** Makes the site's other changes of units wait for this transaction, without holding up its calls. */
+export async function lockSite(tx: Db, siteId: string) {
+  const [site] = await tx.select({ id: sites.id }).from(sites).where(eq(sites.id, siteId)).for("no key update");
+  found(site, "site");
+}
+
+export async function demandSpaceFor(tx: Db, siteId: string, added: number) {
+  const { present } = onlyRow(await tx.select({ present: count() }).from(units).where(eq(units.siteId, siteId)));
+  if (present + added <= limits.unitsPerSite) return;
+  throw new Refusal("limit_reached", `A site can have at most ${limits.unitsPerSite.toLocaleString("en")} units`);
+}
+
+/** In a home and in a service unit the maker is the first recipient. Elsewhere a manager only stands in. */
+export async function insertUnits(tx: Db, { site, makerId, createdAt, importId }: Origin, added: NewUnit[]) {
+  const rows = await tx
+    .insert(units)
+    .values(
+      added.map(({ label, kind }) => ({ ...labelColumns(label, kind), kind, siteId: site.id, createdAt, importId })),
+    )
+    .returning();
+  const answered = rows.filter(({ kind }) => site.type === "home" || kind === "serviceUnit");
+  if (answered.length > 0) {
+    await tx.insert(recipientOrders).values(answered.map(({ id }) => ({ unitId: id, userId: makerId, position: 1 })));
+  }
+  return rows;
+}
