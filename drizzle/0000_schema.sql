@@ -122,16 +122,27 @@ CREATE TABLE "subscriptions" (
 	CONSTRAINT "subscriptions_siteId_unique" UNIQUE("site_id")
 );
 --> statement-breakpoint
+CREATE TABLE "unit_imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"done" integer DEFAULT 0 NOT NULL,
+	"total" integer NOT NULL,
+	"touched_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "unit_imports_siteId_unique" UNIQUE("site_id")
+);
+--> statement-breakpoint
 CREATE TABLE "units" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"site_id" uuid NOT NULL,
 	"label" text NOT NULL,
 	"kind" text NOT NULL,
-	"search_key" text NOT NULL,
-	"sort_key" text NOT NULL,
+	"label_key" text COLLATE "C" NOT NULL,
+	"search_key" text COLLATE "C" NOT NULL,
+	"sort_key" text COLLATE "C" NOT NULL,
 	"qr_calls_paused" boolean DEFAULT false NOT NULL,
+	"import_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "units_label_unique" UNIQUE("site_id","search_key")
+	CONSTRAINT "units_label_unique" UNIQUE("site_id","label_key")
 );
 --> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -156,6 +167,7 @@ ALTER TABLE "reservations" ADD CONSTRAINT "reservations_site_id_sites_id_fk" FOR
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_room_unit_id_units_id_fk" FOREIGN KEY ("room_unit_id") REFERENCES "public"."units"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unit_imports" ADD CONSTRAINT "unit_imports_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "alert_receipts_alert_id_index" ON "alert_receipts" USING btree ("alert_id");--> statement-breakpoint
@@ -171,6 +183,8 @@ CREATE INDEX "memberships_unit_id_index" ON "memberships" USING btree ("unit_id"
 CREATE INDEX "permissions_membership_id_index" ON "permissions" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "qr_codes_site_id_index" ON "qr_codes" USING btree ("site_id");--> statement-breakpoint
 CREATE INDEX "qr_codes_unit_id_index" ON "qr_codes" USING btree ("unit_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "qr_codes_one_per_unit" ON "qr_codes" USING btree ("unit_id") WHERE not revoked;--> statement-breakpoint
+CREATE UNIQUE INDEX "qr_codes_one_per_site" ON "qr_codes" USING btree ("site_id") WHERE not revoked and unit_id is null;--> statement-breakpoint
 CREATE INDEX "recipient_orders_user_id_index" ON "recipient_orders" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reservations_site_id_check_out_id_index" ON "reservations" USING btree ("site_id","check_out","id");--> statement-breakpoint
 CREATE INDEX "reservations_room_unit_id_check_out_id_index" ON "reservations" USING btree ("room_unit_id","check_out","id");--> statement-breakpoint
