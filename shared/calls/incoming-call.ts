@@ -1,0 +1,125 @@
+import { SECOND } from "../durations";
+import type { EventOf, IceSettings, ServerEvent } from "../socket/events";
+import type { Cancel } from "../timers";
+import { openRecipientLeg, type RecipientLeg } from "./recipient-leg";
+import type { CallPlatform } from "./rtc";
+import { createSession } from "./session";
+
+type Ring = EventOf<"call.ring">;
+
+// The server ends a turn. This only stops a ring that can no longer hear from it.
+const TURN_GRACE_MS = 3 * SECOND;
+
+function receiveCall(platform: CallPlatform, ring: Ring, cameraOn: boolean) {
+  const { socket } = platform;
+  const { callId, media } = ring;
+  let leg: RecipientLeg | undefined;
+  let tappedAnswer = false;
+  let cancelTurnLimit: Cancel | undefined;
+
+  const session = createSession(
+    platform,
+    { phase: "ringing", callId, media, cameraOn: cameraOn && media === "video" },
+    { legs: () => (leg ? [leg] : []), mainLeg: () => leg, onEvent },
+  );
+
+  function switchToLeg(legId: string, { iceServers, iceTransportPolicy }: Partial<IceSettings>, preview: boolean) {
+    if (leg?.id === legId) return;
+    const previous = leg;
+    leg = openRecipientLeg({
+      ...session.legBasics,
+      callId,
+      legId,
+      configuration: { iceServers, iceTransportPolicy },
+      preview,
+      isAnswered: () => tappedAnswer,
+    });
+    session.onLegChange();
+    previous?.close();
+  }
+
+  const sendAnswer = () => socket.send({ type: "call.answer", callId });
+
+  function onRing(latest: Ring) {
+    if (session.isAnswered()) return;
+    switchToLeg(latest.legId, latest, latest.preview);
+    cancelTurnLimit?.();
+    cancelTurnLimit = session.after(latest.remainingMs + TURN_GRACE_MS, () =>
+      tappedAnswer ? session.hangUp("offline") : session.finish("timeout"),
+    );
+    if (tappedAnswer) sendAnswer();
+  }
+
+  function onState(event: EventOf<"call.state">) {
+    const { state, legId, answeredBy, answeredByName } = event;
+    if (state === "ringing") return;
+    if (state !== "answered") return session.finish("ended");
+    if (session.isAnswered()) {
+      if (legId && event.iceServers) switchToLeg(legId, event, true);
+    } else if (tappedAnswer && legId === leg?.id) {
+      cancelTurnLimit?.();
+      void session.local.openSoundFirst();
+      session.markAnswered();
+    } else session.finish("answered_elsewhere", { answeredBy, answeredByName });
+  }
+
+  function onEvent(event: ServerEvent) {
+    if (event.type === "ready" && leg) socket.send({ type: "call.resume", callId, legId: leg.id });
+    if (!("callId" in event) || event.callId !== callId) return;
+    if (event.type === "call.ring") onRing(event);
+    else if (event.type === "call.state") onState(event);
+    else if (event.type === "call.cancelled") {
+      session.finish(event.reason, { answeredBy: event.answeredBy, answeredByName: event.answeredByName });
+    } else if (event.type === "call.signal" && event.legId === leg?.id) {
+      if (event.still) session.update({ still: event.still });
+      leg.receive(event);
+    }
+  }
+
+  onRing(ring);
+
+  return {
+    /** Who calls, and which unit of which site. */
+    ring,
+    view: session.view,
+    ...session.local.actions,
+
+    /** The microphone opens only when the server confirms that this device won the call. */
+    answer() {
+      if (session.view.getState().phase !== "ringing") return;
+      tappedAnswer = true;
+      sendAnswer();
+      leg?.release();
+      session.update({ phase: "connecting" });
+    },
+    decline(options?: { forEveryone: boolean }) {
+      if (!tappedAnswer) session.leave("declined", { type: "call.decline", callId, forEveryone: options?.forEveryone });
+    },
+    hangUp: () => session.hangUp("hung_up"),
+  };
+}
+
+export type IncomingCall = ReturnType<typeof receiveCall>;
+
+interface Receiver {
+  /** Where the camera switch stands when a call begins to ring. */
+  cameraOn(): boolean;
+  /** Once for each call, however often its ring is sent. */
+  onCall(call: IncomingCall): void;
+}
+
+export function listenForCalls(platform: CallPlatform, { cameraOn, onCall }: Receiver): Cancel {
+  const live = new Set<string>();
+
+  return platform.socket.listen((event) => {
+    if (event.type !== "call.ring" || live.has(event.callId)) return;
+    const call = receiveCall(platform, event, cameraOn());
+    live.add(event.callId);
+    const unsubscribe = call.view.subscribe(({ phase }) => {
+      if (phase !== "ended") return;
+      live.delete(event.callId);
+      unsubscribe();
+    });
+    onCall(call);
+  });
+}
