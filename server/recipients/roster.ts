@@ -1,6 +1,11 @@
-import { eq } from "drizzle-orm";
+import { and, eq, gt, lte, sql } from "drizzle-orm";
+import { isQuietAt, type QuietPeriod } from "@shared/recipients/quiet-hours";
 import { users } from "../accounts/tables";
+import { memberships } from "../people/tables";
 import type { Db } from "../platform/database/types";
+import { sites } from "../sites/tables";
+import { reservations } from "../stays/tables";
+import { units } from "../units/tables";
 import { recipientOrders } from "./tables";
 
 export interface RosterEntry {
@@ -14,18 +19,49 @@ export interface RosterEntry {
   inQuietHours: boolean;
 }
 
-/** Who rings for a unit at this moment, in order. */
-export async function loadRoster(db: Db, unitId: string, _now: Date): Promise<RosterEntry[]> {
+const isManagerOfSite = and(eq(memberships.siteId, sites.id), sql`${memberships.role} = 'manager'`);
+
+/** Everyone who might ring for the unit of the outer query: the guest, its own rows, the longest-serving manager. */
+const candidates = (now: Date) => sql`lateral (
+  select ${memberships.userId}, 'guest' as source, 0 as rank, true as available, '[]'::jsonb as quiet_hours
+    from ${reservations} join ${memberships} on ${eq(memberships.id, reservations.membershipId)}
+    where ${and(eq(reservations.roomUnitId, units.id), lte(reservations.checkIn, now), gt(reservations.checkOut, now))}
+      and not ${reservations.cancelled}
+  union all
+  select ${recipientOrders.userId}, 'own', ${recipientOrders.position}, ${recipientOrders.available}, ${recipientOrders.quietHours}
+    from ${recipientOrders} where ${eq(recipientOrders.unitId, units.id)}
+  union all
+  (select ${memberships.userId}, 'standIn', null, ${sites.standInsRing} and ${memberships.standsIn}, '[]'::jsonb
+    from ${memberships} where ${isManagerOfSite} order by ${memberships.seniority} limit 1)
+) as candidate`;
+
+/** Who rings for a unit at this moment, in order. Every ring waits for this, so it is one query. */
+export async function loadRoster(
+  db: Db,
+  unitId: string,
+  now: Date,
+): Promise<(RosterEntry & { quietHours: QuietPeriod[] })[]> {
   const rows = await db
     .select({
       userId: users.id,
       displayName: users.displayName,
-      position: recipientOrders.position,
-      available: recipientOrders.available,
+      timezone: sites.timezone,
+      source: sql<RosterEntry["source"]>`candidate.source`,
+      available: sql<boolean>`candidate.available`,
+      quietHours: sql<QuietPeriod[]>`candidate.quiet_hours`,
     })
-    .from(recipientOrders)
-    .innerJoin(users, eq(users.id, recipientOrders.userId))
-    .where(eq(recipientOrders.unitId, unitId))
-    .orderBy(recipientOrders.position);
-  return rows.map((row) => ({ ...row, source: "own", inQuietHours: false }));
+    .from(units)
+    .innerJoin(sites, eq(sites.id, units.siteId))
+    .crossJoin(candidates(now))
+    .innerJoin(users, eq(users.id, sql`candidate.user_id`))
+    .where(eq(units.id, unitId))
+    .orderBy(sql`candidate.rank nulls last`);
+
+  return rows
+    .filter((row, index) => index === 0 || (row.source === "own" && row.userId !== rows[0]?.userId))
+    .map(({ timezone, ...row }, index) => ({
+      ...row,
+      position: index + 1,
+      inQuietHours: isQuietAt(row.quietHours, timezone, now),
+    }));
 }

@@ -1,4 +1,5 @@
-import { boolean, index, integer, pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, integer, jsonb, pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
+import type { QuietPeriod } from "@shared/recipients/quiet-hours";
 import { users } from "../accounts/tables";
 import { unitColumn } from "../units/tables";
 
@@ -11,6 +12,7 @@ export const recipientOrders = pgTable(
       .references(() => users.id, { onDelete: "cascade" }),
     position: integer().notNull(),
     available: boolean().notNull().default(true),
+    quietHours: jsonb().$type<QuietPeriod[]>().notNull().default([]),
   },
   (table) => [primaryKey({ columns: [table.unitId, table.userId] }), index().on(table.userId)],
 );

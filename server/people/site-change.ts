@@ -1,0 +1,72 @@
+import { eq } from "drizzle-orm";
+import type { Action } from "@shared/access/authority";
+import type { DecodedStanding } from "@shared/access/standing";
+import type { Topic } from "@shared/socket/events";
+import { announceChange, authorizeInUnit } from "../access";
+import { reviewLiveCalls } from "../calls";
+import type { Db } from "../platform/database/types";
+import { found } from "../platform/errors";
+import type { Platform } from "../platform/platform";
+import { sites } from "../sites/tables";
+import { units } from "../units/tables";
+import { dismissLinks } from "../visits";
+
+/**
+ * A transaction that edits one site's people, and notes whom to tell once it commits. It holds the site's row, so such
+ * edits take turns: a move touches two units and the last-manager rule all of them, and one lock cannot deadlock.
+ */
+export interface SiteChange extends Pick<Platform, "db" | "clock" | "publicUrl"> {
+  site: typeof sites.$inferSelect;
+  /** Units whose list changed. */
+  unitIds: Set<string>;
+  /** Users whose standing changed. */
+  userIds: Set<string>;
+  revokedLinkIds: string[];
+}
+
+const STANDING_TOPICS: Topic[] = ["me", "units", "access-points", "permissions", "invitations", "qr-codes", "stays"];
+
+export async function beginSiteChange({ clock, publicUrl }: Platform, tx: Db, siteId: string): Promise<SiteChange> {
+  // Unlike "update", this lock lets calls and other rows that refer to the site be inserted meanwhile.
+  const [site] = await tx.select().from(sites).where(eq(sites.id, siteId)).for("no key update");
+  const notes = { unitIds: new Set<string>(), userIds: new Set<string>(), revokedLinkIds: [] };
+  return { db: tx, clock, publicUrl, site: found(site, "site"), ...notes };
+}
+
+export function publishSiteChange(platform: Platform, { site, unitIds, userIds, revokedLinkIds }: SiteChange) {
+  dismissLinks(platform, revokedLinkIds);
+  reviewLiveCalls(platform, site.id);
+  const audience = { siteId: site.id, unitIds: [...unitIds], userIds: [...userIds] };
+  announceChange(platform, audience, "recipients", "people", ...(userIds.size > 0 ? STANDING_TOPICS : []));
+}
+
+export async function changeSite<Result>(
+  platform: Platform,
+  siteId: string,
+  work: (change: SiteChange) => Promise<Result>,
+) {
+  const { change, result } = await platform.db.transaction(async (tx) => {
+    const begun = await beginSiteChange(platform, tx, siteId);
+    return { change: begun, result: await work(begun) };
+  });
+  publishSiteChange(platform, change);
+  return result;
+}
+
+export interface UnitChange extends SiteChange {
+  unit: typeof units.$inferSelect;
+  standing: DecodedStanding;
+}
+
+/** Authority is read under the lock, so someone who has just been removed cannot slip one more edit in. */
+export async function changeUnit<Result>(
+  platform: Platform,
+  { userId, action, unitId }: { userId: string; action: Action; unitId: string },
+  work: (change: UnitChange) => Promise<Result>,
+) {
+  const [unit] = await platform.db.select({ siteId: units.siteId }).from(units).where(eq(units.id, unitId));
+  return changeSite(platform, found(unit, "unit").siteId, async (change) => {
+    change.unitIds.add(unitId);
+    return work({ ...change, ...(await authorizeInUnit(change, userId, action, unitId)) });
+  });
+}
