@@ -53,6 +53,19 @@ CREATE TABLE "access_points" (
 	"device_id" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "claims" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"code_hash" text NOT NULL,
+	"site_id" uuid NOT NULL,
+	"unit_id" uuid,
+	"reservation_id" uuid,
+	"role" text NOT NULL,
+	"email" text,
+	"maker_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "claims_codeHash_unique" UNIQUE("code_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -60,7 +73,10 @@ CREATE TABLE "memberships" (
 	"unit_id" uuid,
 	"role" text NOT NULL,
 	"active" boolean NOT NULL,
-	"since" timestamp (3) with time zone NOT NULL
+	"since" timestamp (3) with time zone NOT NULL,
+	"seniority" integer GENERATED ALWAYS AS IDENTITY (sequence name "memberships_seniority_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"stands_in" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "memberships_one_per_unit" UNIQUE("user_id","unit_id")
 );
 --> statement-breakpoint
 CREATE TABLE "permissions" (
@@ -86,6 +102,7 @@ CREATE TABLE "recipient_orders" (
 	"user_id" uuid NOT NULL,
 	"position" integer NOT NULL,
 	"available" boolean DEFAULT true NOT NULL,
+	"quiet_hours" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	CONSTRAINT "recipient_orders_unit_id_user_id_pk" PRIMARY KEY("unit_id","user_id")
 );
 --> statement-breakpoint
@@ -153,6 +170,10 @@ ALTER TABLE "alerts" ADD CONSTRAINT "alerts_site_id_sites_id_fk" FOREIGN KEY ("s
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_points" ADD CONSTRAINT "access_points_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_reservation_id_reservations_id_fk" FOREIGN KEY ("reservation_id") REFERENCES "public"."reservations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_maker_id_users_id_fk" FOREIGN KEY ("maker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -177,8 +198,13 @@ CREATE INDEX "alerts_sender_id_index" ON "alerts" USING btree ("sender_id");--> 
 CREATE INDEX "alerts_unit_id_index" ON "alerts" USING btree ("unit_id");--> statement-breakpoint
 CREATE INDEX "alerts_sent_at_index" ON "alerts" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "access_points_site_id_index" ON "access_points" USING btree ("site_id");--> statement-breakpoint
-CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "claims_site_id_expires_at_id_index" ON "claims" USING btree ("site_id","expires_at","id");--> statement-breakpoint
+CREATE INDEX "claims_unit_id_index" ON "claims" USING btree ("unit_id");--> statement-breakpoint
+CREATE INDEX "claims_reservation_id_index" ON "claims" USING btree ("reservation_id");--> statement-breakpoint
+CREATE INDEX "claims_maker_id_index" ON "claims" USING btree ("maker_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_one_as_manager" ON "memberships" USING btree ("site_id","user_id") WHERE "memberships"."role" = 'manager';--> statement-breakpoint
 CREATE INDEX "memberships_site_id_role_index" ON "memberships" USING btree ("site_id","role");--> statement-breakpoint
+CREATE INDEX "memberships_requests" ON "memberships" USING btree ("site_id","since") WHERE not "memberships"."active";--> statement-breakpoint
 CREATE INDEX "memberships_unit_id_index" ON "memberships" USING btree ("unit_id");--> statement-breakpoint
 CREATE INDEX "permissions_membership_id_index" ON "permissions" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "qr_codes_site_id_index" ON "qr_codes" USING btree ("site_id");--> statement-breakpoint
