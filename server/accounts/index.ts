@@ -7,7 +7,7 @@ import { signInRoutes } from "./sign-in-routes";
 export { createResetLink } from "./passwords";
 export { pushToUsers } from "./push-tokens";
 export { authenticate, confirmSession, signedOut } from "./sessions";
-export { findUserByEmail } from "./users";
+export { findUserByEmail, loadUser } from "./users";
 
 export const accountsFeature: FeatureFactory = (platform) => ({
   routes: [...signInRoutes(platform), ...profileRoutes(platform)],

@@ -1,3 +1,4 @@
+import { and, gt, lte, not } from "drizzle-orm";
 import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { memberships } from "../people/tables";
 import { idColumn, instantColumn } from "../platform/database/columns";
@@ -30,3 +31,7 @@ export const reservations = pgTable(
     index().on(table.checkOut),
   ],
 );
+
+/** `inStay`, as a filter. */
+export const stayInForce = (now: Date) =>
+  and(not(reservations.cancelled), lte(reservations.checkIn, now), gt(reservations.checkOut, now));
