@@ -1,1 +1,85 @@
-export const invitationsApi = {};
+import { z } from "zod";
+import { endpoint, listOf, pageQuery } from "../api/endpoint";
+import { calendarDate, id, instant, line } from "../api/fields";
+import { openingSchema } from "../gates/api";
+
+export const invitationKinds = ["visitor", "employee"] as const;
+
+const timeOfDay = /^([01]\d|2[0-3]):[0-5]\d$/;
+const endOfWindow = /^(([01]\d|2[0-3]):[0-5]\d|24:00)$/;
+const badTime = "Enter a time such as 09:30";
+const badWeekday = "A weekday is a number from 1 (Monday) to 7";
+const noWeekday = "Choose at least one day";
+const noAccessPoint = "Choose at least one access point";
+
+const invitationFields = {
+  guestName: line(60),
+  kind: z.enum(invitationKinds, "Choose visitor or employee"),
+  startDate: calendarDate,
+  endDate: calendarDate,
+  weekdays: z.array(z.int(badWeekday).min(1, badWeekday).max(7, badWeekday), noWeekday).min(1, noWeekday),
+  timeFrom: z.string(badTime).regex(timeOfDay, badTime),
+  timeTo: z.string(badTime).regex(endOfWindow, badTime),
+  accessPointIds: z.array(id, noAccessPoint).min(1, noAccessPoint),
+};
+
+export const invitationForm = z
+  .object(invitationFields)
+  .refine(({ startDate, endDate }) => endDate >= startDate, {
+    path: ["endDate"],
+    error: "The end date cannot be before the start date",
+  })
+  .refine(({ timeFrom, timeTo }) => timeFrom < timeTo, {
+    path: ["timeTo"],
+    error: "The end must be later than the start, on the same day",
+  });
+
+const invitationSchema = z.object({
+  id,
+  unitId: id,
+  unitLabel: z.string(),
+  /** A user's id. */
+  createdBy: id,
+  createdByName: z.string(),
+  createdAt: instant,
+  ...invitationFields,
+  /** The link opens gates, so only its creator is given it. */
+  token: z.string().nullable(),
+  url: z.string().nullable(),
+  state: z.enum(["active", "expired", "revoked"]),
+});
+
+export type InvitationForm = z.output<typeof invitationForm>;
+export type Invitation = z.input<typeof invitationSchema>;
+
+export const invitationsApi = {
+  create: endpoint({
+    method: "POST",
+    path: "/units/:id/invitations",
+    summary: "Make an invitation, for access points that its creator may open",
+    body: invitationForm,
+    response: invitationSchema,
+    status: 201,
+  }),
+  list: endpoint({
+    method: "GET",
+    path: "/sites/:id/invitations",
+    summary: "Newest first: one's own, those of the units one lives in, and for a manager all",
+    query: pageQuery.extend({ state: z.literal("active").optional() }),
+    response: listOf(invitationSchema),
+  }),
+  revoke: endpoint({
+    method: "POST",
+    path: "/invitations/:id/revoke",
+    summary: "End an invitation at once, on open pages too",
+    response: invitationSchema,
+  }),
+  open: endpoint({
+    method: "POST",
+    path: "/visit/:token/open",
+    summary: "Open an access point with an invitation's link",
+    public: true,
+    body: z.object({ accessPointId: id }),
+    response: openingSchema,
+  }),
+};

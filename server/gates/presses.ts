@@ -1,0 +1,59 @@
+import { refusalOf } from "@shared/access/authority";
+import { gatesApi } from "@shared/gates/api";
+import { loadPlaces, standingsOf } from "../access";
+import { tellCallerGateOpened } from "../calls";
+import { Refusal } from "../platform/errors";
+import type { Feature } from "../platform/feature";
+import { route } from "../platform/http/route";
+import type { Platform } from "../platform/platform";
+import { openerOf } from "./opener";
+import { loadPoint } from "./points";
+
+const actionOf = { app: "gate.open", test: "gates.manage" } as const;
+
+/** Opening by someone who is signed in: a press on the socket, or a manager's test. */
+export function memberPresses(platform: Platform) {
+  const { db, clock, tasks } = platform;
+  const opener = openerOf(platform);
+  const limiter = platform.limiter({
+    name: "gate-presses",
+    times: 60,
+    seconds: 60,
+    message: "At most 60 presses a minute. Wait a moment and try again",
+  });
+
+  /** Resolves once the press is allowed and under way; its result comes later. */
+  async function start(userId: string, accessPointId: string, means: keyof typeof actionOf) {
+    const press = opener.press(accessPointId);
+    await limiter.take(userId);
+    const point = await loadPoint(db, accessPointId);
+    const now = clock.now();
+    const places = await loadPlaces(db, now, userId, point.siteId);
+    const [standing] = await standingsOf(db, now, places);
+    const presser = { means, userId, actor: standing?.places[0]?.membershipId ?? places[0]?.id };
+
+    const problem = refusalOf(standing, actionOf[means], { accessPointId });
+    if (problem) throw await press.refuse(point, presser, problem);
+    return { siteId: point.siteId, outcome: press.open(point, presser) };
+  }
+
+  const frames: Feature["frames"] = {
+    async "gate.open"(client, { accessPointId }) {
+      if (client.identity.kind !== "user") throw new Refusal("forbidden", "Sign in to open an access point");
+      const { userId } = client.identity;
+      const { siteId, outcome } = await start(userId, accessPointId, "app");
+      void tasks.run(async () => {
+        const result = await outcome;
+        client.tell({ type: "gate.result", accessPointId, result });
+        if (result === "ok") tellCallerGateOpened(platform, siteId, userId);
+      });
+    },
+  };
+
+  const testRoute = route(gatesApi.test, async ({ actor, params }) => {
+    const { outcome } = await start(actor.userId, params.id, "test");
+    return { result: await outcome };
+  });
+
+  return { frames, testRoute };
+}
