@@ -46,11 +46,49 @@ CREATE TABLE "alerts" (
 	"sent_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "access_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"access_point_id" uuid NOT NULL,
+	"access_point_name" text NOT NULL,
+	"actor" uuid,
+	"user_id" uuid,
+	"guest_name" text,
+	"means" text NOT NULL,
+	"result" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "access_points" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"site_id" uuid NOT NULL,
 	"name" text NOT NULL,
-	"device_id" text NOT NULL
+	"device_id" text NOT NULL,
+	"secret_hash" text NOT NULL,
+	"connection_id" text,
+	"seen_at" timestamp (3) with time zone,
+	"last_result" text,
+	"last_at" timestamp (3) with time zone,
+	CONSTRAINT "access_points_secretHash_unique" UNIQUE("secret_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"guest_name" text NOT NULL,
+	"kind" text NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"weekdays" integer[] NOT NULL,
+	"time_from" text NOT NULL,
+	"time_to" text NOT NULL,
+	"access_point_ids" uuid[] NOT NULL,
+	"token" text NOT NULL,
+	"revoked" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invitations_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
 CREATE TABLE "claims" (
@@ -169,7 +207,11 @@ ALTER TABLE "alert_receipts" ADD CONSTRAINT "alert_receipts_user_id_users_id_fk"
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_events" ADD CONSTRAINT "access_events_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_points" ADD CONSTRAINT "access_points_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_reservation_id_reservations_id_fk" FOREIGN KEY ("reservation_id") REFERENCES "public"."reservations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -197,7 +239,14 @@ CREATE INDEX "alerts_site_id_index" ON "alerts" USING btree ("site_id");--> stat
 CREATE INDEX "alerts_sender_id_index" ON "alerts" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "alerts_unit_id_index" ON "alerts" USING btree ("unit_id");--> statement-breakpoint
 CREATE INDEX "alerts_sent_at_index" ON "alerts" USING btree ("sent_at");--> statement-breakpoint
+CREATE INDEX "access_events_site_id_at_id_index" ON "access_events" USING btree ("site_id","at","id");--> statement-breakpoint
+CREATE INDEX "access_events_at_index" ON "access_events" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "access_points_site_id_index" ON "access_points" USING btree ("site_id");--> statement-breakpoint
+CREATE INDEX "access_points_connection_id_index" ON "access_points" USING btree ("connection_id");--> statement-breakpoint
+CREATE INDEX "invitations_site_id_created_at_id_index" ON "invitations" USING btree ("site_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invitations_end_date_index" ON "invitations" USING btree ("end_date");--> statement-breakpoint
+CREATE INDEX "invitations_unit_id_index" ON "invitations" USING btree ("unit_id");--> statement-breakpoint
+CREATE INDEX "invitations_membership_id_index" ON "invitations" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "claims_site_id_expires_at_id_index" ON "claims" USING btree ("site_id","expires_at","id");--> statement-breakpoint
 CREATE INDEX "claims_unit_id_index" ON "claims" USING btree ("unit_id");--> statement-breakpoint
 CREATE INDEX "claims_reservation_id_index" ON "claims" USING btree ("reservation_id");--> statement-breakpoint
