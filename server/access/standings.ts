@@ -1,11 +1,10 @@
 import { and, inArray, isNull, or } from "drizzle-orm";
 import type { DecodedStanding } from "@shared/access/standing";
+import { countsAsResident } from "@shared/permissions/residents";
 import { subscriptionAt } from "@shared/subscriptions/plans";
 import { permissions } from "../permissions/tables";
 import type { Db } from "../platform/database/types";
 import type { Place } from "./places";
-
-const countsAsResident = ({ role, site }: Place) => role === "resident" || (role === "manager" && site.type === "home");
 
 function loadPermissions(db: Db, places: Place[]) {
   const membershipIds = places.map(({ id }) => id);

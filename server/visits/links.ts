@@ -1,5 +1,6 @@
 import { and, eq } from "drizzle-orm";
 import type { SiteType, UnitKind } from "@shared/sites/types";
+import { findInvitationLink } from "../invitations";
 import { deadLink } from "../platform/errors";
 import type { Platform } from "../platform/platform";
 import { qrCodes } from "../qr-codes/tables";
@@ -17,8 +18,8 @@ export interface Link {
 }
 
 /** The link, while it is good; otherwise a 410. */
-export async function openLink({ db }: Platform, token: string): Promise<Link> {
-  const [code] = await db
+export async function openLink(platform: Platform, token: string): Promise<Link> {
+  const [code] = await platform.db
     .select({
       id: qrCodes.id,
       unitId: qrCodes.unitId,
@@ -27,8 +28,9 @@ export async function openLink({ db }: Platform, token: string): Promise<Link> {
     .from(qrCodes)
     .innerJoin(sites, eq(sites.id, qrCodes.siteId))
     .where(and(eq(qrCodes.token, token), eq(qrCodes.revoked, false)));
-  if (!code) throw deadLink();
-  return { kind: "qrCode", ...code };
+  const link: Link | undefined = code ? { kind: "qrCode", ...code } : await findInvitationLink(platform, token);
+  if (!link) throw deadLink();
+  return link;
 }
 
 /** Service units stay within reach of every link, for when nobody answers. A site's code never reaches a room. */

@@ -1,32 +1,33 @@
-import { and, eq, ne, type SQL } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { mediaFor } from "@shared/sites/types";
 import type { DecodedVisit } from "@shared/visits/api";
+import { invitedAccess } from "../invitations";
 import type { Platform } from "../platform/platform";
+import { findUnits } from "../units";
 import { units } from "../units/tables";
 import { openLink } from "./links";
 
 const DIRECTORY_SIZE = 500;
+const SERVICE_UNITS_OFFERED = 20;
 
-export async function loadVisit(platform: Platform, token: string, _search?: string): Promise<DecodedVisit> {
-  const { site, unitId } = await openLink(platform, token);
-  const media = mediaFor(site.type);
+export async function loadVisit(platform: Platform, token: string, search?: string): Promise<DecodedVisit> {
+  const { db } = platform;
+  const link = await openLink(platform, token);
+  const { site, unitId } = link;
+  const callable = ({ id, label }: { id: string; label: string }) => ({ id, label, media: mediaFor(site.type) });
 
-  async function directory(which: SQL) {
-    const rows = await platform.db
-      .select({ id: units.id, label: units.label })
-      .from(units)
-      .where(and(eq(units.siteId, site.id), which))
-      .orderBy(units.sortKey)
-      .limit(DIRECTORY_SIZE + 1);
-    return rows.map((unit) => ({ ...unit, media }));
-  }
-
-  const listed = await directory(unitId ? eq(units.id, unitId) : ne(units.kind, "room"));
+  const [listed, serviceUnits, invited] = await Promise.all([
+    unitId
+      ? db.select().from(units).where(eq(units.id, unitId))
+      : findUnits(db, { siteId: site.id, kinds: ["serviceUnit", "residence"], search, limit: DIRECTORY_SIZE + 1 }),
+    findUnits(db, { siteId: site.id, kinds: ["serviceUnit"], limit: SERVICE_UNITS_OFFERED }),
+    link.kind === "invitation" ? invitedAccess(platform, link.id) : { accessPoints: [] },
+  ]);
   return {
     site,
-    units: listed.slice(0, DIRECTORY_SIZE),
+    units: listed.slice(0, DIRECTORY_SIZE).map(callable),
     more: listed.length > DIRECTORY_SIZE || undefined,
-    serviceUnits: await directory(eq(units.kind, "serviceUnit")),
-    accessPoints: [],
+    serviceUnits: serviceUnits.map(callable),
+    ...invited,
   };
 }
