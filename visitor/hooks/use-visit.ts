@@ -1,0 +1,31 @@
+import { useCallback, useEffect, useState } from "preact/hooks";
+import { SECOND } from "@shared/durations";
+import type { SocketClient } from "@shared/socket/client";
+import type { Visit } from "@shared/visits/api";
+import { readVisit } from "../link";
+
+const REFRESH_MS = 15 * SECOND;
+
+/** An invitation's window opens and closes, and its gates come and go, while its page stays open. */
+export function useVisit(loaded: Visit, socket: SocketClient) {
+  const [visit, setVisit] = useState(loaded);
+
+  const refresh = useCallback(async () => {
+    if (document.hidden || socket.status.getState() === "stopped") return;
+    const answer = await readVisit();
+    if (!("error" in answer)) setVisit(answer);
+    else if (answer.error.code === "link_invalid") socket.stop();
+  }, [socket]);
+
+  useEffect(() => {
+    if (!loaded.invitation) return;
+    const timer = setInterval(refresh, REFRESH_MS);
+    document.addEventListener("visibilitychange", refresh);
+    return () => {
+      clearInterval(timer);
+      document.removeEventListener("visibilitychange", refresh);
+    };
+  }, [loaded, refresh]);
+
+  return { visit, refresh };
+}

@@ -1,0 +1,56 @@
+/** @jsxImportSource preact */
+import type { CallView } from "@shared/calls/call-view";
+import type { Unit } from "../link";
+import { Icon } from "../parts/icon";
+import { Note } from "../parts/note";
+import { texts } from "../texts";
+
+const words = texts.ended;
+
+interface Props {
+  unit: Unit;
+  view: CallView;
+  serviceUnits: Unit[];
+  onCall(unit: Unit): void;
+  onDone(): void;
+}
+
+function adviceOf({ ending, problem, microphoneFault }: CallView) {
+  if (ending === "media_failed") return words.otherNetwork;
+  if (ending === "offline") return texts.unreachable;
+  return microphoneFault ? words.microphone[microphoneFault] : problem?.message;
+}
+
+export function EndedCall({ unit, view, serviceUnits, onCall, onDone }: Props) {
+  // Whichever side gave up first, both are told that there was no sound.
+  const ending = view.ending === "ended" && view.mediaFailed ? "media_failed" : view.ending;
+  const unreached = ending === "no_answer" || ending === "refused";
+  const others = unreached ? serviceUnits.filter(({ id }) => id !== unit.id) : [];
+
+  return (
+    <main class="page call">
+      <div class="hero" role="alert">
+        <div class="avatar">
+          <Icon name={ending === "no_microphone" ? "microphoneOff" : "door"} />
+        </div>
+        <h1>{(ending && words.titles[ending]) ?? words.title}</h1>
+        <p>{adviceOf({ ...view, ending }) ?? unit.label}</p>
+      </div>
+      <div class="actions">
+        {view.gateOpened && <Note tone="success">{texts.call.gateOpened}</Note>}
+        <button class="solid" onClick={() => onCall(unit)}>
+          <Icon name="phone" />
+          {words.again}
+        </button>
+        {others.length > 0 && <h2>{words.others}</h2>}
+        {others.map((other) => (
+          <button key={other.id} class="soft" onClick={() => onCall(other)}>
+            <Icon name="bell" />
+            {other.label}
+          </button>
+        ))}
+        <button onClick={onDone}>{words.done}</button>
+      </div>
+    </main>
+  );
+}

@@ -1,0 +1,175 @@
+.call {
+  --muted: var(--call-muted);
+  --glass: color-mix(in srgb, var(--call-text) 16%, transparent);
+  position: relative;
+  color: var(--call-text);
+  background: linear-gradient(var(--call-top), var(--call-ground) 70%);
+}
+
+.call .hero,
+.call .actions {
+  position: relative;
+}
+
+.call .hero p {
+  font-size: 1.125rem;
+  font-variant-numeric: tabular-nums;
+}
+
+.call .avatar {
+  color: var(--on-solid);
+  background: var(--primary-solid);
+}
+
+.call .actions h2 {
+  color: var(--muted);
+  font-size: 0.875rem;
+  text-align: center;
+}
+
+/* These buttons appear under a thumb that may be tapping for the second time. */
+.call .actions {
+  animation: settle 0.4s;
+}
+
+@keyframes settle {
+  from,
+  to {
+    pointer-events: none;
+  }
+}
+
+.soft {
+  min-height: 56px;
+  background: var(--glass);
+}
+
+video {
+  position: fixed;
+  object-fit: cover;
+}
+
+.remote {
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  opacity: 0;
+}
+
+.self {
+  top: max(16px, env(safe-area-inset-top));
+  right: 16px;
+  z-index: 1;
+  width: 100px;
+  height: 140px;
+  border-radius: 12px;
+  transform: scaleX(-1);
+}
+
+.self ~ .hero {
+  padding-top: 110px;
+}
+
+.controls {
+  display: flex;
+  justify-content: space-evenly;
+  align-items: start;
+}
+
+.control {
+  flex-direction: column;
+  gap: 6px;
+  padding: 8px;
+  font-size: 0.8125rem;
+}
+
+.control span {
+  display: grid;
+  place-items: center;
+  width: 72px;
+  height: 72px;
+  border-radius: 50%;
+  background: var(--glass);
+}
+
+.control svg {
+  width: 30px;
+  height: 30px;
+}
+
+.off span {
+  color: var(--call-ground);
+  background: var(--call-text);
+}
+
+.end span {
+  background: var(--danger-solid);
+  transform: rotate(135deg);
+}
+
+/* With a live picture, the words move onto dark panes at its edges. */
+.pictured {
+  --pane: color-mix(in srgb, var(--call-ground) 72%, transparent);
+  --muted: var(--call-text);
+  justify-content: space-between;
+}
+
+.pictured .remote {
+  opacity: 1;
+}
+
+.pictured .avatar {
+  display: none;
+}
+
+.call.pictured .hero {
+  flex: none;
+  gap: 0;
+  align-items: start;
+  align-self: start;
+  max-width: calc(100% - 108px);
+  margin-top: 16px;
+  padding: 10px 14px;
+  border-radius: 12px;
+  background: var(--pane);
+  text-align: left;
+}
+
+.pictured .hero h1 {
+  font-size: 1.25rem;
+}
+
+.call.pictured .hero p {
+  font-size: 0.9375rem;
+}
+
+.pictured .controls {
+  padding-top: 6px;
+  border-radius: 24px;
+  background: var(--pane);
+}
+
+@media (min-aspect-ratio: 1) {
+  .remote {
+    object-fit: contain;
+  }
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  .ringing .avatar::before {
+    content: "";
+    position: absolute;
+    width: 110px;
+    height: 110px;
+    border: 2px solid var(--primary);
+    border-radius: 50%;
+    animation: ripple 1.6s ease-out infinite;
+  }
+}
+
+@keyframes ripple {
+  to {
+    opacity: 0;
+    transform: scale(1.5);
+  }
+}
