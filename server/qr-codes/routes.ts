@@ -1,4 +1,4 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 import { qrCodesApi } from "@shared/qr-codes/api";
 import { announceChange, authorize, demand } from "../access";
 import { reviewLiveCalls } from "../calls";
@@ -8,7 +8,7 @@ import { found } from "../platform/errors";
 import { route } from "../platform/http/route";
 import type { Platform } from "../platform/platform";
 import { newToken } from "../platform/tokens";
-import { lockSite } from "../units";
+import { loadUnitsOfSite, lockSite } from "../units";
 import { units } from "../units/tables";
 import { dismissLinks } from "../visits";
 import { codeOf, revokeCodes, withUrl, working } from "./codes";
@@ -57,6 +57,23 @@ export function qrCodeRoutes(platform: Platform) {
         .select()
         .from(qrCodes)
         .where(working(codeOf(siteId, unitId)));
+      return wholeList(codes.map((code) => withUrl(publicUrl, code)));
+    }),
+
+    route(qrCodesApi.forPrinting, async ({ actor, params: { id: siteId }, body }) => {
+      await authorize(platform, actor.userId, "site.manage", siteId);
+      const unitIds = [...new Set(body.unitIds)];
+      const codes = await db.transaction(async (tx) => {
+        await lockSite(tx, siteId);
+        await loadUnitsOfSite(tx, siteId, unitIds);
+        const fresh = unitIds.map((unitId) => ({ siteId, unitId, token: newToken(), createdAt: clock.now() }));
+        await tx.insert(qrCodes).values(fresh).onConflictDoNothing();
+        return tx
+          .select()
+          .from(qrCodes)
+          .where(working(inArray(qrCodes.unitId, unitIds)));
+      });
+      announceChange(platform, { siteId, unitIds }, "qr-codes");
       return wholeList(codes.map((code) => withUrl(publicUrl, code)));
     }),
   ];

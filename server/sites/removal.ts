@@ -1,5 +1,7 @@
 import { and, eq, not } from "drizzle-orm";
 import { reviewLiveCalls } from "../calls";
+import { disconnectOrphanedDevices } from "../gates";
+import { invitations } from "../invitations/tables";
 import { memberships } from "../people/tables";
 import type { Platform } from "../platform/platform";
 import { qrCodes } from "../qr-codes/tables";
@@ -17,11 +19,13 @@ export async function deleteSite(platform: Platform, siteId: string) {
     .select({ id: qrCodes.id })
     .from(qrCodes)
     .where(and(eq(qrCodes.siteId, siteId), not(qrCodes.revoked)));
+  const invited = await db.select({ id: invitations.id }).from(invitations).where(eq(invitations.siteId, siteId));
   await db.delete(sites).where(eq(sites.id, siteId));
   dismissLinks(
     platform,
-    codes.map(({ id }) => id),
+    [...codes, ...invited].map(({ id }) => id),
   );
+  disconnectOrphanedDevices(platform);
   reviewLiveCalls(platform, siteId);
   sockets.tellUsers(
     members.map(({ userId }) => userId),

@@ -1,6 +1,7 @@
 import { and, eq, gt, gte, inArray, like, lt } from "drizzle-orm";
 import type { UnitKind } from "@shared/sites/types";
 import { searchKeyOf } from "@shared/units/labels";
+import { containing } from "../platform/database/patterns";
 import type { Db } from "../platform/database/types";
 import { rankOfKind } from "./keys";
 import { unitIsListed, units } from "./tables";
@@ -15,7 +16,7 @@ interface DirectoryQuery {
   limit: number;
 }
 
-const holdsWord = (word: string) => like(units.searchKey, `%${word.replace(/[\\%_]/g, "\\$&")}%`);
+const holdsWord = (word: string) => like(units.searchKey, containing(word));
 
 /** A site's units: service units first, then in natural order. */
 export async function findUnits(db: Db, { siteId, kinds, search = "", after, limit }: DirectoryQuery) {

@@ -16,6 +16,8 @@ import type { Platform } from "../platform/platform";
 import { recipientOrders } from "../recipients/tables";
 import { findUnits } from "./directory";
 import { labelColumns } from "./keys";
+import { deleteUnit } from "./removal";
+import { discardAbandonedImports } from "./staging";
 import { demandSpaceFor, insertUnits, lockSite } from "./store";
 import { units } from "./tables";
 
@@ -52,6 +54,7 @@ export function unitRoutes(platform: Platform) {
       const { label, kind = defaultKindIn(site.type) } = body;
       const problem = kindProblem(site.type, kind);
       if (problem) throw fieldRefusal("kind", problem);
+      await discardAbandonedImports(platform, site.id);
       const added = await db
         .transaction(async (tx) => {
           await lockSite(tx, site.id);
@@ -97,6 +100,11 @@ export function unitRoutes(platform: Platform) {
       else announceChange(platform, { siteId: unit.siteId, unitIds: [unit.id] }, "units");
       reviewLiveCalls(platform, unit.siteId);
       return found(changed, "unit");
+    }),
+
+    route(unitsApi.remove, async ({ actor, params }) => {
+      const { unit } = await authorizeInUnit(platform, actor.userId, "site.manage", params.id);
+      await deleteUnit(platform, unit);
     }),
   ];
 }

@@ -1,20 +1,21 @@
-import { count, eq } from "drizzle-orm";
+import { and, count, eq, inArray } from "drizzle-orm";
 import { limits } from "@shared/limits";
 import type { SiteType, UnitKind } from "@shared/sites/types";
 import { onlyRow } from "../platform/database/rows";
 import type { Db } from "../platform/database/types";
-import { found, Refusal } from "../platform/errors";
+import { fieldRefusal, found, Refusal } from "../platform/errors";
 import { recipientOrders } from "../recipients/tables";
 import { sites } from "../sites/tables";
 import { labelColumns } from "./keys";
 import { units } from "./tables";
 
-export interface NewUnit {
+interface NewUnit {
+  id?: string;
   label: string;
   kind: UnitKind;
 }
 
-export interface Origin {
+interface Origin {
   site: { id: string; type: SiteType };
   makerId: string;
   createdAt: Date;
@@ -27,10 +28,22 @@ export async function lockSite(tx: Db, siteId: string) {
   found(site, "site");
 }
 
+export async function loadUnitsOfSite(db: Db, siteId: string, unitIds: string[]) {
+  const rows = await db
+    .select()
+    .from(units)
+    .where(and(eq(units.siteId, siteId), inArray(units.id, unitIds)))
+    .orderBy(units.sortKey);
+  if (rows.length < new Set(unitIds).size) throw fieldRefusal("unitIds", "One of these units is not in this site");
+  return rows;
+}
+
+export const siteIsFull = () =>
+  new Refusal("limit_reached", `A site can have at most ${limits.unitsPerSite.toLocaleString("en")} units`);
+
 export async function demandSpaceFor(tx: Db, siteId: string, added: number) {
   const { present } = onlyRow(await tx.select({ present: count() }).from(units).where(eq(units.siteId, siteId)));
-  if (present + added <= limits.unitsPerSite) return;
-  throw new Refusal("limit_reached", `A site can have at most ${limits.unitsPerSite.toLocaleString("en")} units`);
+  if (present + added > limits.unitsPerSite) throw siteIsFull();
 }
 
 /** In a home and in a service unit the maker is the first recipient. Elsewhere a manager only stands in. */
@@ -38,7 +51,14 @@ export async function insertUnits(tx: Db, { site, makerId, createdAt, importId }
   const rows = await tx
     .insert(units)
     .values(
-      added.map(({ label, kind }) => ({ ...labelColumns(label, kind), kind, siteId: site.id, createdAt, importId })),
+      added.map(({ id, label, kind }) => ({
+        ...labelColumns(label, kind),
+        id,
+        kind,
+        siteId: site.id,
+        createdAt,
+        importId,
+      })),
     )
     .returning();
   const answered = rows.filter(({ kind }) => site.type === "home" || kind === "serviceUnit");

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { endpoint, listOf } from "../api/endpoint";
 import { id, instant } from "../api/fields";
+import { unitBatch } from "../units/api";
 
 const qrCodeSchema = z.object({
   id,
@@ -29,6 +30,13 @@ export const qrCodesApi = {
     path: "/sites/:id/qr-codes",
     summary: "The working QR code of a unit, or of the site: a list of one, or none",
     query: z.object({ unitId: id.optional() }),
+    response: listOf(qrCodeSchema),
+  }),
+  forPrinting: endpoint({
+    method: "POST",
+    path: "/sites/:id/qr-codes/batch",
+    summary: "The working QR codes of many units; makes those that are missing, and revokes none",
+    body: unitBatch,
     response: listOf(qrCodeSchema),
   }),
 };

@@ -1,0 +1,17 @@
+/** The labels on every page of a site's unit list. */
+export async function allLabels(person, site, query = {}) {
+  const labels = [];
+  let cursor;
+  do {
+    const page = await person.get(
+      `/sites/${site.id}/units?${new URLSearchParams({ ...query, ...(cursor && { cursor }) })}`,
+    );
+    labels.push(...page.items.map(({ label }) => label));
+    cursor = page.nextCursor;
+  } while (cursor);
+  return labels;
+}
+
+/** An import file of flats numbered from 1. */
+export const flatsFile = (count, name = "Flat") =>
+  ["label", ...Array.from({ length: count }, (_, index) => `${name} ${index + 1}`)].join("\n");
