@@ -1,4 +1,4 @@
-import { and, eq, gt, gte, inArray, like, lt } from "drizzle-orm";
+import { and, eq, gt, gte, inArray, like, lt, type SQL } from "drizzle-orm";
 import type { UnitKind } from "@shared/sites/types";
 import { searchKeyOf } from "@shared/units/labels";
 import { containing } from "../platform/database/patterns";
@@ -13,13 +13,15 @@ interface DirectoryQuery {
   search?: string;
   /** The sort key of the last unit of the page before. */
   after?: string;
+  /** A further filter. */
+  only?: SQL;
   limit: number;
 }
 
 const holdsWord = (word: string) => like(units.searchKey, containing(word));
 
 /** A site's units: service units first, then in natural order. */
-export async function findUnits(db: Db, { siteId, kinds, search = "", after, limit }: DirectoryQuery) {
+export async function findUnits(db: Db, { siteId, kinds, search = "", after, only, limit }: DirectoryQuery) {
   if (kinds.length === 0) return [];
   const ranks = kinds.map((kind) => rankOfKind[kind]);
   return db
@@ -33,6 +35,7 @@ export async function findUnits(db: Db, { siteId, kinds, search = "", after, lim
         inArray(units.kind, kinds),
         ...searchKeyOf(search).split(" ").filter(Boolean).map(holdsWord),
         unitIsListed,
+        only,
       ),
     )
     .orderBy(units.sortKey)
