@@ -1,0 +1,48 @@
+import { existsSync } from "node:fs";
+import type { ExpoConfig } from "expo/config";
+
+const applicationId = process.env.APP_ID ?? "org.example.intercom";
+const googleFiles = { ios: "./GoogleService-Info.plist", android: "./google-services.json" };
+const withFirebase = Object.values(googleFiles).every((file) => existsSync(file));
+
+const cameraPermission = "The person you are talking to sees you during a video call.";
+const microphonePermission = "The person you are talking to hears you during a call.";
+
+const firebasePlugins: ExpoConfig["plugins"] = [
+  ["@react-native-firebase/app", { ios: { disableSPM: true } }],
+  "@react-native-firebase/crashlytics",
+  ["expo-build-properties", { ios: { useFrameworks: "static" } }],
+];
+
+const config: ExpoConfig = {
+  name: "Intercom",
+  slug: "residential-intercom",
+  version: "1.0.0",
+  scheme: "intercom",
+  userInterfaceStyle: "automatic",
+  ios: {
+    bundleIdentifier: applicationId,
+    supportsTablet: true,
+    infoPlist: { UIBackgroundModes: ["audio", "remote-notification"] },
+    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+    ...(withFirebase && { googleServicesFile: googleFiles.ios }),
+  },
+  android: {
+    package: applicationId,
+    permissions: ["BLUETOOTH_CONNECT", "POST_NOTIFICATIONS", "VIBRATE"],
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    ...(withFirebase && { googleServicesFile: googleFiles.android }),
+  },
+  web: { output: "single" },
+  experiments: { baseUrl: "/app" },
+  extra: { crashReports: withFirebase },
+  plugins: [
+    ["@config-plugins/react-native-webrtc", { cameraPermission, microphonePermission }],
+    ["expo-camera", { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    "expo-notifications",
+    ...(withFirebase ? firebasePlugins : []),
+  ],
+};
+
+export default config;

@@ -1,0 +1,31 @@
+import { Component, type ReactNode } from "react";
+import { View } from "react-native";
+import { Button, EmptyState } from "@/components/ui";
+import { reportError } from "@/lib/crash-reports";
+import { i18n } from "@/lib/i18n";
+
+export class ErrorBoundary extends Component<{ children: ReactNode; onRecover?(): void }> {
+  state = { failed: false };
+
+  static getDerivedStateFromError = () => ({ failed: true });
+
+  componentDidCatch(error: Error) {
+    reportError(error);
+  }
+
+  recover = () => {
+    this.props.onRecover?.();
+    this.setState({ failed: false });
+  };
+
+  render() {
+    if (!this.state.failed) return this.props.children;
+    return (
+      <View className="absolute inset-0 bg-background">
+        <EmptyState icon="error-outline" title={i18n.t("crash.title")} hint={i18n.t("crash.hint")}>
+          <Button worksOffline label={i18n.t("crash.action")} onPress={this.recover} />
+        </EmptyState>
+      </View>
+    );
+  }
+}

@@ -1,0 +1,46 @@
+import { getPathFromState, getStateFromPath, type LinkingOptions } from "@react-navigation/native";
+import * as Linking from "expo-linking";
+import { Platform } from "react-native";
+import { holdClaim } from "@/lib/accounts/held-claim";
+import { serverUrl } from "@/lib/session/server-address";
+import { currentSession } from "@/lib/session/store";
+import { signedOutScreens } from "../accounts/signed-out-screens";
+import { signedInScreens, type Routes } from "./routes";
+import { tabs } from "./tabs";
+
+const WEB_BASE = "/app";
+
+const pathsOf = (screens: Record<string, { path: string }>) =>
+  Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path]));
+
+const signedIn = {
+  initialRouteName: "Tabs" as const,
+  screens: {
+    Tabs: { screens: pathsOf(tabs) },
+    ...pathsOf({ ...signedInScreens, ...signedOutScreens }),
+    Claim: "c/:code",
+  },
+};
+
+const signedOut = { initialRouteName: "SignIn" as const, screens: pathsOf(signedOutScreens) };
+
+function stateOf(address: string) {
+  const path = address.replace(/^\/?(app(\/|$))?/, "/");
+  if (/^\/[iv]\/[\w-]+$/.test(path)) {
+    // Invitations and QR codes belong to the visitor page, which needs no account.
+    void Linking.openURL(serverUrl() + path);
+    return undefined;
+  }
+  if (currentSession()) return getStateFromPath<Routes>(path, signedIn);
+
+  const code = /^\/c\/([\w-]+)/.exec(path)?.[1];
+  if (code) holdClaim(code);
+  return getStateFromPath<Routes>(code ? "/register" : path, signedOut);
+}
+
+export const linking: LinkingOptions<Routes> = {
+  prefixes: [Linking.createURL("/"), "https://*", "http://*"],
+  config: signedIn,
+  getStateFromPath: stateOf,
+  getPathFromState: (state, options) => (Platform.OS === "web" ? WEB_BASE : "") + getPathFromState(state, options),
+};

@@ -1,0 +1,28 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ComponentType } from "react";
+import { signedOutScreens } from "../accounts/signed-out-screens";
+import { signedInScreens, type Routes } from "./routes";
+import { SiteScope } from "./site-scope";
+import { Tabs } from "./tabs";
+import type { Screen } from "./types";
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const routesOf = (screens: Record<string, Screen<never>>, scoped: boolean) =>
+  Object.entries(screens).map(([name, { component, siteless }]) => (
+    <Stack.Screen
+      key={name}
+      name={name as keyof Routes}
+      component={component as ComponentType}
+      layout={scoped ? ({ children }) => <SiteScope siteless={siteless}>{children}</SiteScope> : undefined}
+    />
+  ));
+
+export function RootStack({ signedIn }: { signedIn: boolean }) {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {signedIn && <Stack.Screen name="Tabs" component={Tabs} />}
+      {signedIn ? routesOf(signedInScreens, true) : routesOf(signedOutScreens, false)}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,47 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
+import type { IconName } from "@/components/ui";
+import { useWideLayout } from "@/hooks/use-wide-layout";
+import { tabsFor, type TabName } from "@/lib/home/tabs";
+import { useActiveStanding, useMe } from "@/lib/session/me";
+import { alertsTab } from "../alerts/screens";
+import { callsTab } from "../calls/screens";
+import { Home } from "../home/home";
+import { Settings } from "../settings/settings";
+import { roomsTab, servicesTab } from "../stays/screens";
+import { unitsTab } from "../units/screens";
+import type { TabRoutes } from "./routes";
+import { SiteScope } from "./site-scope";
+import { TabBar } from "./tab-bar";
+import type { Tab } from "./types";
+
+export const tabs: Record<TabName, Tab & { icon: IconName; path: string; siteless?: true }> = {
+  Home: { component: Home, icon: "home", path: "", siteless: true },
+  Calls: { ...callsTab, icon: "call", path: "calls" },
+  Units: { ...unitsTab, icon: "apartment", path: "directory" },
+  Rooms: { ...roomsTab, icon: "hotel", path: "rooms" },
+  Services: { ...servicesTab, icon: "room-service", path: "services" },
+  Alerts: { ...alertsTab, icon: "notifications", path: "alerts" },
+  Settings: { component: Settings, icon: "settings", path: "settings", siteless: true },
+};
+
+const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs() {
+  const { t } = useTranslation();
+  const wide = useWideLayout();
+  const standing = useActiveStanding();
+  // Which tabs exist depends on the account, and a link to one of them must find it there.
+  if (!useMe()) return <SiteScope>{null}</SiteScope>;
+  return (
+    <Navigator
+      tabBar={(props) => <TabBar {...props} tabs={tabs} wide={wide} />}
+      screenOptions={{ headerShown: false, tabBarPosition: wide ? "left" : "bottom" }}
+      screenLayout={({ route, children }) => <SiteScope siteless={tabs[route.name].siteless}>{children}</SiteScope>}
+    >
+      {tabsFor(standing).map((name) => (
+        <Screen key={name} name={name} component={tabs[name].component} options={{ title: t(`tabs.${name}`) }} />
+      ))}
+    </Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Screens } from "../navigation/types";
+
+export type PermissionRoutes = { Permissions: undefined };
+
+export const permissionScreens: Screens<PermissionRoutes> = {};

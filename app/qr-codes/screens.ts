@@ -1,0 +1,5 @@
+import type { Screens } from "../navigation/types";
+
+export type QrCodeRoutes = { QrCode: { unitId?: string } | undefined; PrintSheets: undefined };
+
+export const qrCodeScreens: Screens<QrCodeRoutes> = {};

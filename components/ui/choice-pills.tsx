@@ -1,0 +1,55 @@
+import { clsx } from "clsx";
+import { Pressable, View } from "react-native";
+import { Field, type FieldProps } from "./field";
+import { toggled, type Option } from "./options";
+import { Text } from "./text";
+
+interface PillProps {
+  role: "radio" | "checkbox";
+  label: string;
+  chosen: boolean;
+  onPress(): void;
+}
+
+function Pill({ role, label, chosen, onPress }: PillProps) {
+  const look = chosen ? "border-primary-solid bg-primary-solid" : "border-border bg-surface";
+  return (
+    <Pressable role={role} aria-label={label} aria-checked={chosen} onPress={onPress} className="min-h-11 max-w-full justify-center active:opacity-60">
+      <View className={clsx("min-w-11 items-center rounded-full border px-3.5 py-2", look)}>
+        <Text variant="detail" tone={chosen ? "on-solid" : "foreground"} className="font-semibold">
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+type Key = string | number;
+
+/** One of a few options. As a `filter` above a list, its label is for screen readers alone. */
+export function ChoicePills<Value extends Key>(props: FieldProps<Value> & { options: Option<Value>[]; filter?: boolean }) {
+  const { options, value, onChange, filter, ...frame } = props;
+  const pills = (
+    <View role="radiogroup" aria-label={frame.label} className={clsx("flex-row flex-wrap gap-x-2", filter && frame.className)}>
+      {options.map((option) => (
+        <Pill key={option.value} role="radio" label={option.label} chosen={option.value === value} onPress={() => onChange(option.value)} />
+      ))}
+    </View>
+  );
+  return filter ? pills : <Field {...frame}>{pills}</Field>;
+}
+
+/** Any number of a few short options, such as weekdays. */
+export function TogglePills<Value extends Key>(props: FieldProps<Value[]> & { options: Option<Value>[] }) {
+  const { options, value, onChange, ...frame } = props;
+  const chosen = value ?? [];
+  return (
+    <Field {...frame}>
+      <View role="group" aria-label={frame.label} className="flex-row flex-wrap gap-x-2">
+        {options.map((option) => (
+          <Pill key={option.value} role="checkbox" label={option.label} chosen={chosen.includes(option.value)} onPress={() => onChange(toggled(chosen, option.value))} />
+        ))}
+      </View>
+    </Field>
+  );
+}

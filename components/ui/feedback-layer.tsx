@@ -1,0 +1,47 @@
+import { useTranslation } from "react-i18next";
+import { Modal, ScrollView, View } from "react-native";
+import { dismissQuestion, useQuestion } from "@/lib/feedback/confirm";
+import { useIsTopLayer } from "@/lib/feedback/layers";
+import { Button } from "./button";
+import { Text } from "./text";
+import { Toast } from "./toast";
+
+function Question() {
+  const { t } = useTranslation();
+  const asked = useQuestion((state) => state.asked);
+  if (!asked) return null;
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={asked.title} onRequestClose={dismissQuestion}>
+      <View className="flex-1 items-center justify-center bg-call-ground/60 p-6">
+        <View className="max-h-full w-full max-w-sm rounded-[20px] border border-border bg-surface">
+          <ScrollView contentContainerClassName="gap-2 p-5">
+            <Text role="heading" variant="heading">
+              {asked.title}
+            </Text>
+            {!!asked.message && <Text tone="muted">{asked.message}</Text>}
+            <View className="mt-3 flex-col-reverse gap-2">
+              <Button worksOffline variant="secondary" label={asked.cancel ?? t("cancel")} onPress={dismissQuestion} />
+              <Button
+                worksOffline
+                variant={asked.destructive ? "destructive" : "primary"}
+                label={asked.action}
+                onPress={() => asked.answer(true)}
+              />
+            </View>
+          </ScrollView>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+/** Draws `showToast` and `confirm`. The root has one, and so has each sheet. */
+export function FeedbackLayer() {
+  if (!useIsTopLayer()) return null;
+  return (
+    <>
+      <Toast />
+      <Question />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { translateMessage } from "@/lib/i18n";
+import { useCan } from "@/lib/session/me";
+import { Banner } from "./banner";
+import { Button } from "./button";
+import { EmptyState } from "./empty-state";
+
+interface Props {
+  /** The refusal whose code is `upgrade_required`. */
+  refusal: { message: string };
+  /** A banner, for above content that stays usable. */
+  compact?: boolean;
+  children?: ReactNode;
+}
+
+export function UpgradePrompt({ refusal, compact, children }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const reason = translateMessage(refusal.message);
+  const hint = t(useCan("site.manage") ? "upgrade.manager" : "upgrade.member", { reason });
+  const buttons = (
+    <>
+      <Button worksOffline compact={compact} label={t("upgrade.action")} onPress={() => navigation.navigate("Subscription")} />
+      {children}
+    </>
+  );
+  return compact ? (
+    <Banner tone="warning" icon="lock-outline" title={t("upgrade.title")} message={hint}>
+      {buttons}
+    </Banner>
+  ) : (
+    <EmptyState icon="lock-outline" title={t("upgrade.title")} hint={hint}>
+      {buttons}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,1 @@
+export const alertTexts = {} as const;

@@ -1,0 +1,4 @@
+export interface Reporter {
+  record(error: Error): void;
+  identify(userId: string): void;
+}

@@ -1,0 +1,81 @@
+import { create } from "zustand";
+import type { SignedIn } from "@shared/accounts/api";
+import { reportError, setReportedUser } from "../crash-reports";
+import { closeCache, openCache } from "../queries/cache";
+import { restoreServerAddress } from "./server-address";
+import type { Session } from "./types";
+import { vault } from "./vault";
+
+export const useSession = create<{ restored: boolean; session?: Session }>(() => ({ restored: false }));
+
+export const currentSession = () => useSession.getState().session;
+
+export const useUserId = () => useSession((state) => state.session?.userId);
+
+const cleanUps = new Set<() => unknown>();
+
+/** Runs whenever a person's session ends on this device, for whatever reason. Their tokens are gone by then. */
+export function onSignOut(cleanUp: () => unknown) {
+  cleanUps.add(cleanUp);
+  return () => void cleanUps.delete(cleanUp);
+}
+
+async function switchTo(next: Session | undefined) {
+  const previous = currentSession();
+  if (previous?.userId !== next?.userId) {
+    if (previous) {
+      useSession.setState({ session: undefined });
+      await Promise.allSettled([closeCache(), ...[...cleanUps].map(async (cleanUp) => cleanUp())]);
+    }
+    if (next) await openCache(next.userId);
+    setReportedUser(next?.userId);
+  }
+  useSession.setState({ restored: true, session: next });
+}
+
+let latestChange: Promise<unknown> = Promise.resolve();
+
+/** One change at a time, so that a late refresh cannot bring back a session that has ended. */
+function inTurn(change: () => Promise<void>) {
+  const done = latestChange.then(change);
+  latestChange = done.catch(() => {});
+  return done;
+}
+
+async function keep({ user, accessToken, refreshToken }: SignedIn) {
+  const session: Session = { userId: user.id, accessToken, refreshToken, receivedAt: Date.now() };
+  await vault.write(JSON.stringify(session));
+  await switchTo(session);
+}
+
+export const beginSession = (signedIn: SignedIn) => inTurn(() => keep(signedIn));
+
+export const renewSession = (renewed: Session, signedIn: SignedIn) =>
+  inTurn(async () => {
+    if (currentSession()?.refreshToken === renewed.refreshToken) await keep(signedIn);
+  });
+
+export const forgetSession = () =>
+  inTurn(async () => {
+    await vault.clear().catch(reportError);
+    await switchTo(undefined);
+  });
+
+/** Takes up what is stored, which another tab may have changed. */
+export const readStoredSession = () =>
+  inTurn(async () => {
+    const stored = await vault.read();
+    await switchTo(stored ? (JSON.parse(stored) as Session) : undefined);
+  });
+
+export async function restoreSession() {
+  try {
+    await restoreServerAddress();
+    await readStoredSession();
+  } catch (error) {
+    reportError(error);
+    useSession.setState({ restored: true });
+  }
+}
+
+vault.onChangedElsewhere?.(() => void restoreSession());

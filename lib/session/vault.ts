@@ -1,0 +1,12 @@
+import * as SecureStore from "expo-secure-store";
+import type { Vault } from "./types";
+
+const KEY = "session";
+// A call can arrive while the phone is locked, when the default setting would make every read throw.
+const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const vault: Vault = {
+  read: () => SecureStore.getItemAsync(KEY, options),
+  write: (value) => SecureStore.setItemAsync(KEY, value, options),
+  clear: () => SecureStore.deleteItemAsync(KEY, options),
+};

@@ -1,0 +1,1 @@
+export const siteTexts = {} as const;
