@@ -8,6 +8,11 @@ const withFirebase = Object.values(googleFiles).every((file) => existsSync(file)
 const cameraPermission = "The person you are talking to sees you during a video call.";
 const microphonePermission = "The person you are talking to hears you during a call.";
 
+const foregroundService = {
+  types: ["specialUse", "microphone"],
+  specialUseSubtype: "Keeps the connection to the user's own intercom server open, so that a visitor's call rings",
+};
+
 const firebasePlugins: ExpoConfig["plugins"] = [
   ["@react-native-firebase/app", { ios: { disableSPM: true } }],
   "@react-native-firebase/crashlytics",
@@ -23,14 +28,17 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: applicationId,
     supportsTablet: true,
-    infoPlist: { UIBackgroundModes: ["audio", "remote-notification"] },
+    infoPlist: {
+      UIBackgroundModes: ["audio", "remote-notification"],
+      NSLocalNetworkUsageDescription: "A call connects directly when the other person is on the same network.",
+    },
     entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
     ...(withFirebase && { googleServicesFile: googleFiles.ios }),
   },
   android: {
     package: applicationId,
     permissions: ["BLUETOOTH_CONNECT", "POST_NOTIFICATIONS", "VIBRATE"],
-    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW", "android.permission.SCHEDULE_EXACT_ALARM"],
     ...(withFirebase && { googleServicesFile: googleFiles.android }),
   },
   web: { output: "single" },
@@ -40,7 +48,9 @@ const config: ExpoConfig = {
     ["@config-plugins/react-native-webrtc", { cameraPermission, microphonePermission }],
     ["expo-camera", { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
     ["expo-secure-store", { faceIDPermission: false }],
-    "expo-notifications",
+    ["expo-audio", { microphonePermission, enableBackgroundPlayback: false }],
+    ["expo-notifications", { sounds: ["./assets/sounds/ring.wav"] }],
+    ["react-native-notify-kit", { android: { foregroundService } }],
     ...(withFirebase ? firebasePlugins : []),
   ],
 };

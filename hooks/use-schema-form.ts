@@ -1,7 +1,15 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { usePreventRemove, useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
-import { get, useForm, useWatch, type DefaultValues, type FieldValues, type Path, type PathValue } from "react-hook-form";
+import {
+  get,
+  useForm,
+  useWatch,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type PathValue,
+} from "react-hook-form";
 import type { z } from "zod";
 import type { Topic } from "@shared/socket/events";
 import { messageOf, RequestError } from "@/lib/api/errors";
@@ -80,7 +88,10 @@ export function useSchemaForm<Values extends FieldValues, Result>(options: Optio
       return { value: form.getValues(name), onChange, error: errorOf(name) };
     },
     /** What went wrong that no field shows. */
-    failure: () => Object.keys(errors).filter((name) => !shown.has(name)).map(errorOf)[0],
+    failure: () =>
+      Object.keys(errors)
+        .filter((name) => !shown.has(name))
+        .map(errorOf)[0],
     submit: () => void form.handleSubmit(saveOnce)(),
     reset: (values = defaults) => form.reset(values),
     /** For a sheet: calls `close`, after asking if that would lose typed text. */

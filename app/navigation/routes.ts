@@ -17,7 +17,20 @@ import type { TabName } from "@/lib/home/tabs";
 
 export type TabRoutes = Record<TabName, undefined>;
 
-export type Routes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & SignedOutRoutes & AccountRoutes & AlertRoutes & CallRoutes & GateRoutes & InvitationRoutes & PeopleRoutes & PermissionRoutes & QrCodeRoutes & RecipientRoutes & SiteRoutes & StayRoutes & SubscriptionRoutes & UnitRoutes;
+export type Routes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & SignedOutRoutes &
+  AccountRoutes &
+  AlertRoutes &
+  CallRoutes &
+  GateRoutes &
+  InvitationRoutes &
+  PeopleRoutes &
+  PermissionRoutes &
+  QrCodeRoutes &
+  RecipientRoutes &
+  SiteRoutes &
+  StayRoutes &
+  SubscriptionRoutes &
+  UnitRoutes;
 
 declare global {
   namespace ReactNavigation {
@@ -26,4 +39,18 @@ declare global {
   }
 }
 
-export const signedInScreens = { ...accountScreens, ...alertScreens, ...callScreens, ...gateScreens, ...invitationScreens, ...peopleScreens, ...permissionScreens, ...qrCodeScreens, ...recipientScreens, ...siteScreens, ...stayScreens, ...subscriptionScreens, ...unitScreens };
+export const signedInScreens = {
+  ...accountScreens,
+  ...alertScreens,
+  ...callScreens,
+  ...gateScreens,
+  ...invitationScreens,
+  ...peopleScreens,
+  ...permissionScreens,
+  ...qrCodeScreens,
+  ...recipientScreens,
+  ...siteScreens,
+  ...stayScreens,
+  ...subscriptionScreens,
+  ...unitScreens,
+};

@@ -22,7 +22,11 @@ export function SiteScope({ siteless, children }: { siteless?: boolean; children
     <Page title={t("appName")}>
       {me.data ? (
         <EmptyState icon="home-work" title={t("noSite.title")} hint={t("noSite.hint")}>
-          <Button worksOffline label={t("noSite.action")} onPress={() => navigation.navigate("Tabs", { screen: "Home" }, { pop: true })} />
+          <Button
+            worksOffline
+            label={t("noSite.action")}
+            onPress={() => navigation.navigate("Tabs", { screen: "Home" }, { pop: true })}
+          />
         </EmptyState>
       ) : (
         <QueryFallback query={me} />

@@ -46,7 +46,11 @@ function TabButton({ name, tab: { icon, useBadge = noBadge }, selected, wide, on
       <Text
         maxFontSizeMultiplier={1.4}
         numberOfLines={1}
-        className={clsx("font-semibold", wide ? "text-[15px]" : "text-[10px]", selected ? "text-primary-text" : "text-muted")}
+        className={clsx(
+          "font-semibold",
+          wide ? "text-[15px]" : "text-[10px]",
+          selected ? "text-primary-text" : "text-muted",
+        )}
       >
         {label}
       </Text>
@@ -72,7 +76,14 @@ export function TabBar(props: BottomTabBarProps & { tabs: Record<TabName, ShownT
       >
         <View role="tablist" className={wide ? "gap-1 p-3" : "flex-row"}>
           {state.routes.map(({ key, name }, index) => (
-            <TabButton key={key} name={name as TabName} tab={tabs[name as TabName]} selected={index === state.index} wide={wide} onPress={() => open(name)} />
+            <TabButton
+              key={key}
+              name={name as TabName}
+              tab={tabs[name as TabName]}
+              selected={index === state.index}
+              wide={wide}
+              onPress={() => open(name)}
+            />
           ))}
         </View>
       </View>

@@ -1,16 +1,16 @@
 import type { RouteProp } from "@react-navigation/native";
-import type { ComponentType } from "react";
+import type { ComponentType, ReactNode } from "react";
 
 type Routes = ReactNavigation.RootParamList;
 
 export interface ScreenProps<Name extends keyof Routes> {
-  route: RouteProp<Routes, Name>;
+  route: RouteProp<Pick<Routes, Name>, Name>;
 }
 
 export interface Screen<Props = object> {
   /** Its address in the web build and in links, such as "units/:unitId". Other parameters go in the query. */
   path: string;
-  component: ComponentType<Props>;
+  component(props: Props): ReactNode;
   /** It also works for someone who holds no place in any site, and so cannot call `useStanding`. */
   siteless?: true;
 }

@@ -14,7 +14,13 @@ interface PillProps {
 function Pill({ role, label, chosen, onPress }: PillProps) {
   const look = chosen ? "border-primary-solid bg-primary-solid" : "border-border bg-surface";
   return (
-    <Pressable role={role} aria-label={label} aria-checked={chosen} onPress={onPress} className="min-h-11 max-w-full justify-center active:opacity-60">
+    <Pressable
+      role={role}
+      aria-label={label}
+      aria-checked={chosen}
+      onPress={onPress}
+      className="min-h-11 max-w-full justify-center active:opacity-60"
+    >
       <View className={clsx("min-w-11 items-center rounded-full border px-3.5 py-2", look)}>
         <Text variant="detail" tone={chosen ? "on-solid" : "foreground"} className="font-semibold">
           {label}
@@ -27,12 +33,24 @@ function Pill({ role, label, chosen, onPress }: PillProps) {
 type Key = string | number;
 
 /** One of a few options. As a `filter` above a list, its label is for screen readers alone. */
-export function ChoicePills<Value extends Key>(props: FieldProps<Value> & { options: Option<Value>[]; filter?: boolean }) {
+export function ChoicePills<Value extends Key>(
+  props: FieldProps<Value> & { options: Option<Value>[]; filter?: boolean },
+) {
   const { options, value, onChange, filter, ...frame } = props;
   const pills = (
-    <View role="radiogroup" aria-label={frame.label} className={clsx("flex-row flex-wrap gap-x-2", filter && frame.className)}>
+    <View
+      role="radiogroup"
+      aria-label={frame.label}
+      className={clsx("flex-row flex-wrap gap-x-2", filter && frame.className)}
+    >
       {options.map((option) => (
-        <Pill key={option.value} role="radio" label={option.label} chosen={option.value === value} onPress={() => onChange(option.value)} />
+        <Pill
+          key={option.value}
+          role="radio"
+          label={option.label}
+          chosen={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
       ))}
     </View>
   );
@@ -47,7 +65,13 @@ export function TogglePills<Value extends Key>(props: FieldProps<Value[]> & { op
     <Field {...frame}>
       <View role="group" aria-label={frame.label} className="flex-row flex-wrap gap-x-2">
         {options.map((option) => (
-          <Pill key={option.value} role="checkbox" label={option.label} chosen={chosen.includes(option.value)} onPress={() => onChange(toggled(chosen, option.value))} />
+          <Pill
+            key={option.value}
+            role="checkbox"
+            label={option.label}
+            chosen={chosen.includes(option.value)}
+            onPress={() => onChange(toggled(chosen, option.value))}
+          />
         ))}
       </View>
     </Field>

@@ -20,7 +20,13 @@ export function ClockField({ mode, value, onChange, ...frame }: ClockFieldProps)
   function open() {
     const start = inZone(ZONE, isDate ? value || undefined : `2000-01-01T${value || "12:00"}`).toDate();
     if (Platform.OS !== "android") return setDraft(start);
-    DateTimePickerAndroid.open({ mode, value: start, is24Hour: true, timeZoneName: ZONE, onValueChange: (_, date) => choose(date) });
+    DateTimePickerAndroid.open({
+      mode,
+      value: start,
+      is24Hour: true,
+      timeZoneName: ZONE,
+      onValueChange: (_, date) => choose(date),
+    });
   }
 
   const shown = value ? (isDate ? formatDate(value, ZONE) : value) : undefined;
@@ -29,7 +35,13 @@ export function ClockField({ mode, value, onChange, ...frame }: ClockFieldProps)
       <OpenerField {...frame} shown={shown} icon={isDate ? "event" : "schedule"} onPress={open} />
       {draft && (
         <Sheet title={frame.label} onClose={() => setDraft(undefined)}>
-          <NativePicker mode={mode} display={isDate ? "inline" : "spinner"} value={draft} timeZoneName={ZONE} onValueChange={(_, date) => setDraft(date)} />
+          <NativePicker
+            mode={mode}
+            display={isDate ? "inline" : "spinner"}
+            value={draft}
+            timeZoneName={ZONE}
+            onValueChange={(_, date) => setDraft(date)}
+          />
           <Button
             worksOffline
             label={t("done")}

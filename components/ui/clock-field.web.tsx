@@ -12,7 +12,10 @@ export function ClockField({ mode, value, onChange, ...frame }: ClockFieldProps)
         aria-invalid={!!frame.error}
         value={value ?? ""}
         onChange={(event) => onChange(event.target.value)}
-        className={clsx(inputBox(frame.error), "w-full min-w-0 px-3 font-sans text-[16px] text-foreground [color-scheme:light_dark]")}
+        className={clsx(
+          inputBox(frame.error),
+          "w-full min-w-0 px-3 font-sans text-[16px] text-foreground [color-scheme:light_dark]",
+        )}
       />
     </Field>
   );

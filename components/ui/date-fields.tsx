@@ -40,8 +40,18 @@ export function DateTimeField({ zone, value, onChange, label, hint, error }: Fie
   return (
     <View className="gap-1.5">
       <View className="flex-row gap-3">
-        <DateField className="flex-[4]" label={t("datePart", { label })} value={date} onChange={(next) => change({ date: next, time })} />
-        <TimeField className="flex-[3]" label={t("timePart", { label })} value={time} onChange={(next) => change({ date, time: next })} />
+        <DateField
+          className="flex-[4]"
+          label={t("datePart", { label })}
+          value={date}
+          onChange={(next) => change({ date: next, time })}
+        />
+        <TimeField
+          className="flex-[3]"
+          label={t("timePart", { label })}
+          value={time}
+          onChange={(next) => change({ date, time: next })}
+        />
       </View>
       <FieldNote hint={hint} error={error} />
     </View>

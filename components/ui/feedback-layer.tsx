@@ -11,7 +11,13 @@ function Question() {
   const asked = useQuestion((state) => state.asked);
   if (!asked) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={asked.title} onRequestClose={dismissQuestion}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={asked.title}
+      onRequestClose={dismissQuestion}
+    >
       <View className="flex-1 items-center justify-center bg-call-ground/60 p-6">
         <View className="max-h-full w-full max-w-sm rounded-[20px] border border-border bg-surface">
           <ScrollView contentContainerClassName="gap-2 p-5">

@@ -19,11 +19,18 @@ export interface FieldProps<Value> extends FieldFrame {
 }
 
 export const inputBox = (error?: string, focused?: boolean) =>
-  clsx("min-h-12 rounded-xl border bg-surface", error ? "border-danger" : focused ? "border-primary" : "border-muted/40");
+  clsx(
+    "min-h-12 rounded-xl border bg-surface",
+    error ? "border-danger" : focused ? "border-primary" : "border-muted/40",
+  );
 
 export function FieldNote({ hint, error }: Pick<FieldFrame, "hint" | "error">) {
   if (!error) return hint ? <Text variant="detail">{hint}</Text> : null;
-  return <Text role="alert" variant="detail" tone="danger">{error}</Text>;
+  return (
+    <Text role="alert" variant="detail" tone="danger">
+      {error}
+    </Text>
+  );
 }
 
 /** A label above a control, and its error or hint below. */

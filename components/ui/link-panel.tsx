@@ -21,8 +21,25 @@ export function LinkPanel({ url, code, message }: Props) {
         {url}
       </Text>
       <View className="flex-row flex-wrap gap-2">
-        <Button compact worksOffline className="grow" variant={canShare ? "secondary" : "primary"} icon="content-copy" label={t("link.copy")} onPress={() => copyText(url)} />
-        {canShare && <Button compact worksOffline className="grow" icon="share" label={t("link.share")} onPress={() => shareText(message ? `${message}\n${url}` : url)} />}
+        <Button
+          compact
+          worksOffline
+          className="grow"
+          variant={canShare ? "secondary" : "primary"}
+          icon="content-copy"
+          label={t("link.copy")}
+          onPress={() => copyText(url)}
+        />
+        {canShare && (
+          <Button
+            compact
+            worksOffline
+            className="grow"
+            icon="share"
+            label={t("link.share")}
+            onPress={() => shareText(message ? `${message}\n${url}` : url)}
+          />
+        )}
       </View>
       {!!code && (
         <View className="items-center gap-1 border-t border-border pt-3">

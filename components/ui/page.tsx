@@ -41,10 +41,17 @@ export function Page({ title, subtitle, heading, actions, scroll = true, footer,
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
       <View
         className="flex-1"
-        style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: inTab ? 0 : insets.bottom }}
+        style={{
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          paddingBottom: inTab ? 0 : insets.bottom,
+        }}
       >
         <View className="border-b border-border">
-          <View className={clsx(column, "min-h-14 flex-row items-center gap-1 py-1.5 pr-2", hasWayBack ? "pl-1" : "pl-5")}>
+          <View
+            className={clsx(column, "min-h-14 flex-row items-center gap-1 py-1.5 pr-2", hasWayBack ? "pl-1" : "pl-5")}
+          >
             {hasWayBack && <IconButton worksOffline icon="arrow-back" label={t("back")} onPress={navigation.goBack} />}
             <View className="flex-1">
               {heading ?? (

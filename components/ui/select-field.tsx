@@ -12,7 +12,12 @@ import { SearchField } from "./text-field";
 
 const SEARCH_FROM = 8;
 
-const folded = (text: string) => text.normalize("NFD").replace(/[\u0300-\u036f]/g, "").replace(/_/g, " ").toLowerCase();
+const folded = (text: string) =>
+  text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .replace(/_/g, " ")
+    .toLowerCase();
 
 interface Choices<Value> {
   options: Option<Value>[];
@@ -32,10 +37,19 @@ interface SheetProps<Value> extends Choices<Value> {
 }
 
 /** Mount it while it is open. */
-export function SelectSheet<Value extends string>({ title, options, remote, value, onChoose, onClose }: SheetProps<Value>) {
+export function SelectSheet<Value extends string>({
+  title,
+  options,
+  remote,
+  value,
+  onChoose,
+  onClose,
+}: SheetProps<Value>) {
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
-  const matches = remote ? options : options.filter(({ label, detail = "" }) => folded(`${label} ${detail}`).includes(folded(search.trim())));
+  const matches = remote
+    ? options
+    : options.filter(({ label, detail = "" }) => folded(`${label} ${detail}`).includes(folded(search.trim())));
   return (
     <Sheet title={title} onClose={onClose} scroll={false}>
       {(remote || options.length >= SEARCH_FROM) && (
@@ -48,7 +62,13 @@ export function SelectSheet<Value extends string>({ title, options, remote, valu
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={() => remote?.list.hasNextPage && remote.list.fetchNextPage?.()}
-        ListEmptyComponent={remote && !isReadable(remote.list) ? <QueryFallback query={remote.list} /> : <EmptyState icon="search-off" title={t("noMatches")} />}
+        ListEmptyComponent={
+          remote && !isReadable(remote.list) ? (
+            <QueryFallback query={remote.list} />
+          ) : (
+            <EmptyState icon="search-off" title={t("noMatches")} />
+          )
+        }
         renderItem={({ item }) => (
           <ListRow
             title={item.label}
@@ -69,7 +89,14 @@ interface Props<Value> extends FieldProps<Value>, Choices<Value> {
   valueLabel?: string;
 }
 
-export function SelectField<Value extends string>({ options, remote, value, valueLabel, onChange, ...frame }: Props<Value>) {
+export function SelectField<Value extends string>({
+  options,
+  remote,
+  value,
+  valueLabel,
+  onChange,
+  ...frame
+}: Props<Value>) {
   const [open, setOpen] = useState(false);
   const [picked, setPicked] = useState<Option<Value>>();
   const shown = [...options, picked].find((option) => option?.value === value)?.label ?? valueLabel;

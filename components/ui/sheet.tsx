@@ -29,12 +29,31 @@ export function Sheet({ title, visible = true, onClose, scroll = true, overCall,
   if (!visible || (covered && !overCall)) return null;
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={title} onRequestClose={() => onClose()}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={() => onClose()}
+    >
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-call-ground/60">
-        <View className={clsx("flex-1 items-center", wide ? "justify-center pb-8" : "justify-end")} style={{ paddingTop: insets.top + 32 }}>
-          <View aria-hidden className="absolute inset-0" onStartShouldSetResponder={() => true} onResponderRelease={() => onClose()} />
+        <View
+          className={clsx("flex-1 items-center", wide ? "justify-center pb-8" : "justify-end")}
+          style={{ paddingTop: insets.top + 32 }}
+        >
           <View
-            className={clsx("w-full max-w-lg shrink overflow-hidden border border-border bg-background", wide ? "rounded-[20px]" : "rounded-t-[20px]", !scroll && "h-[640px]")}
+            aria-hidden
+            className="absolute inset-0"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={() => onClose()}
+          />
+          <View
+            className={clsx(
+              "w-full max-w-lg shrink overflow-hidden border border-border bg-background",
+              wide ? "rounded-[20px]" : "rounded-t-[20px]",
+              !scroll && "h-[640px]",
+            )}
             style={{ paddingBottom: insets.bottom }}
           >
             <View className="flex-row items-center py-2 pl-5 pr-2">

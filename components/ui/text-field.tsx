@@ -92,7 +92,9 @@ export function SearchField({ label, value, onChange, className, ...input }: Sea
         {...verbatim}
         {...input}
       />
-      {!!value && <IconButton worksOffline icon="close" color="muted" label={t("clearSearch")} onPress={() => onChange("")} />}
+      {!!value && (
+        <IconButton worksOffline icon="close" color="muted" label={t("clearSearch")} onPress={() => onChange("")} />
+      )}
     </View>
   );
 }

@@ -57,7 +57,9 @@ const marks = {
 } as const;
 
 export function CheckRow({ role = "checkbox", ...props }: Props & { role?: keyof typeof marks }) {
-  const mark = <Icon name={marks[role][props.value ? "on" : "off"]} size={24} color={props.value ? "primary" : "muted"} />;
+  const mark = (
+    <Icon name={marks[role][props.value ? "on" : "off"]} size={24} color={props.value ? "primary" : "muted"} />
+  );
   return <ToggleRow worksOffline role={role} mark={mark} {...props} />;
 }
 

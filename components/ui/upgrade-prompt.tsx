@@ -22,7 +22,12 @@ export function UpgradePrompt({ refusal, compact, children }: Props) {
   const hint = t(useCan("site.manage") ? "upgrade.manager" : "upgrade.member", { reason });
   const buttons = (
     <>
-      <Button worksOffline compact={compact} label={t("upgrade.action")} onPress={() => navigation.navigate("Subscription")} />
+      <Button
+        worksOffline
+        compact={compact}
+        label={t("upgrade.action")}
+        onPress={() => navigation.navigate("Subscription")}
+      />
       {children}
     </>
   );

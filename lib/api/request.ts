@@ -12,7 +12,11 @@ type Upload = string | ArrayBuffer | Uint8Array;
 export type Reply<E extends Endpoint> = Wire<E, "response">;
 
 export type RequestParts<E extends Endpoint> = (keyof ParamsOf<E> extends never ? unknown : { params: ParamsOf<E> }) &
-  (E extends { upload: string } ? { body: Upload } : E extends { body: object } ? { body: Wire<E, "body"> } : unknown) & {
+  (E extends { upload: string }
+    ? { body: Upload }
+    : E extends { body: object }
+      ? { body: Wire<E, "body"> }
+      : unknown) & {
     query?: Wire<E, "query">;
   };
 

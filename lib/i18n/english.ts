@@ -16,4 +16,21 @@ import { unitTexts } from "../units/texts";
 import { commonTexts } from "./texts";
 
 /** One namespace for each area. */
-export const english = { common: commonTexts, calls: callTexts, sites: siteTexts, units: unitTexts, qrCodes: qrCodeTexts, people: peopleTexts, recipients: recipientTexts, gates: gateTexts, permissions: permissionTexts, invitations: invitationTexts, stays: stayTexts, alerts: alertTexts, subscriptions: subscriptionTexts, accounts: accountTexts, home: homeTexts, settings: settingTexts,  };
+export const english = {
+  common: commonTexts,
+  calls: callTexts,
+  sites: siteTexts,
+  units: unitTexts,
+  qrCodes: qrCodeTexts,
+  people: peopleTexts,
+  recipients: recipientTexts,
+  gates: gateTexts,
+  permissions: permissionTexts,
+  invitations: invitationTexts,
+  stays: stayTexts,
+  alerts: alertTexts,
+  subscriptions: subscriptionTexts,
+  accounts: accountTexts,
+  home: homeTexts,
+  settings: settingTexts,
+};

@@ -33,7 +33,13 @@ export const commonTexts = {
     hint: "This will load when you are back online.",
   },
   discard: { title: "Discard your changes?", action: "Discard", cancel: "Keep editing" },
-  link: { copy: "Copy link", copied: "Link copied", notCopied: "It could not be copied. Select it and copy it by hand.", share: "Share", code: "Or type this code in the app" },
+  link: {
+    copy: "Copy link",
+    copied: "Link copied",
+    notCopied: "It could not be copied. Select it and copy it by hand.",
+    share: "Share",
+    code: "Or type this code in the app",
+  },
   upgrade: {
     title: "Upgrade to use this",
     manager: "{{reason}}. Visitors' calls still ring.",

@@ -41,7 +41,8 @@ export const socketReady = (page) =>
   );
 
 /** Loads a screen by its path, as a reload or a bookmark does. */
-export const goTo = (page, path) => Promise.all([socketReady(page), page.goto(new URL(`/app/${path}`, page.url()).href)]);
+export const goTo = (page, path) =>
+  Promise.all([socketReady(page), page.goto(new URL(`/app/${path}`, page.url()).href)]);
 
 export const openTab = (page, name) => page.getByRole("tab", { name }).click();
 
