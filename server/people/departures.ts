@@ -2,7 +2,10 @@ import { and, eq, gt, inArray, ne, not, or, sql } from "drizzle-orm";
 import { can } from "@shared/access/authority";
 import type { SiteType, UnitKind } from "@shared/sites/types";
 import { standingIn } from "../access";
+import { revokeInvitationsMadeBy, revokeInvitationsOfUnit } from "../invitations";
 import { Refusal } from "../platform/errors";
+import { revokeUnitCodes } from "../qr-codes";
+import { qrCodes } from "../qr-codes/tables";
 import { dropRecipient } from "../recipients";
 import { recipientOrders } from "../recipients/tables";
 import { sites } from "../sites/tables";
@@ -11,7 +14,7 @@ import { units } from "../units/tables";
 import type { MembershipRow } from "./arrivals";
 import { unitSummary } from "./claims";
 import type { SiteChange } from "./site-change";
-import { claims, memberships } from "./tables";
+import { claims, managersOf, memberships } from "./tables";
 
 /** A home's managers count as its residents, and a service unit has staff, so neither is ever left vacant. */
 export const emptiesWithItsResidents = (siteType: SiteType, unitKind: UnitKind) =>
@@ -24,7 +27,7 @@ export const listedUnitsOf = ({ db, site }: SiteChange, userId: string) =>
     .innerJoin(units, eq(units.id, recipientOrders.unitId))
     .where(and(eq(recipientOrders.userId, userId), eq(units.siteId, site.id)));
 
-/** Takes away what rested on a place that the person has lost: rows on lists, unclaimed invites, invitations. */
+/** Takes away what rested on a place that the person has lost: rows on lists, and unclaimed invites. */
 export async function dropWhatLapsed(change: SiteChange, userId: string) {
   const { db, site } = change;
   change.userIds.add(userId);
@@ -50,6 +53,7 @@ async function clearIfVacant(change: SiteChange, unitId: string) {
   const isMember = and(eq(memberships.unitId, unitId), eq(memberships.active, true));
   if ((await db.$count(memberships, and(isMember, eq(memberships.role, "resident")))) > 0) return;
 
+  change.revokedLinkIds.push(...(await revokeInvitationsOfUnit(db, unitId)), ...(await revokeUnitCodes(db, unitId)));
   const removed = await db.delete(memberships).where(isMember).returning();
   await db.delete(recipientOrders).where(eq(recipientOrders.unitId, unitId));
   await db.delete(claims).where(and(eq(claims.unitId, unitId), eq(claims.role, "recipient")));
@@ -67,12 +71,13 @@ export async function settleDeparture(change: SiteChange, { userId, unitId, role
 }
 
 export async function endMembership(change: SiteChange, membership: MembershipRow) {
+  change.revokedLinkIds.push(...(await revokeInvitationsMadeBy(change.db, [membership.id])));
   await change.db.delete(memberships).where(eq(memberships.id, membership.id));
   await settleDeparture(change, membership);
 }
 
 export async function hasOtherManager({ db, site }: SiteChange, userId: string) {
-  const others = and(eq(memberships.siteId, site.id), eq(memberships.role, "manager"), ne(memberships.userId, userId));
+  const others = and(managersOf(site.id), ne(memberships.userId, userId));
   return (await db.$count(memberships, others)) > 0;
 }
 
@@ -100,8 +105,11 @@ export const lastManagerRefusal = ({ site }: SiteChange) =>
 
 async function takeSiteAlong(change: SiteChange) {
   const { db, site } = change;
-  const everyone = await db.delete(memberships).where(eq(memberships.siteId, site.id)).returning();
+  const everyone = await db.select().from(memberships).where(eq(memberships.siteId, site.id));
   for (const { userId } of everyone) change.userIds.add(userId);
+  const codes = await db.select({ id: qrCodes.id }).from(qrCodes).where(eq(qrCodes.siteId, site.id));
+  const membershipIds = everyone.flatMap(({ id, role }) => (role === "guest" ? [] : id));
+  change.revokedLinkIds.push(...codes.map(({ id }) => id), ...(await revokeInvitationsMadeBy(db, membershipIds)));
   await db.delete(sites).where(eq(sites.id, site.id));
 }
 

@@ -1,5 +1,5 @@
-import { sql } from "drizzle-orm";
-import { boolean, index, integer, pgTable, text, unique, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { eq, sql } from "drizzle-orm";
+import { boolean, index, integer, pgTable, text, unique, uniqueIndex, uuid, type PgColumn } from "drizzle-orm/pg-core";
 import { roles } from "@shared/sites/types";
 import { users } from "../accounts/tables";
 import { idColumn, instantColumn } from "../platform/database/columns";
@@ -38,6 +38,9 @@ export const memberships = pgTable(
     index().on(table.unitId),
   ],
 );
+
+export const managersOf = (siteId: string | PgColumn) =>
+  sql`(${eq(memberships.siteId, siteId)} and ${memberships.role} = 'manager')`;
 
 /** An offer of a place. Claiming it deletes it. */
 export const claims = pgTable(

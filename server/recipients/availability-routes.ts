@@ -3,7 +3,7 @@ import { recipientsApi, type Availability } from "@shared/recipients/api";
 import { isQuietAt } from "@shared/recipients/quiet-hours";
 import { announceChange, authorize } from "../access";
 import { reviewLiveCalls } from "../calls";
-import { memberships } from "../people/tables";
+import { managersOf, memberships } from "../people/tables";
 import type { Db } from "../platform/database/types";
 import { route } from "../platform/http/route";
 import type { Platform } from "../platform/platform";
@@ -17,8 +17,6 @@ const unitIdsOf = (db: Db, userId: string, siteId: string) =>
     .from(recipientOrders)
     .innerJoin(units, eq(units.id, recipientOrders.unitId))
     .where(and(eq(recipientOrders.userId, userId), eq(units.siteId, siteId)));
-
-const managersOf = (siteId: string) => and(eq(memberships.siteId, siteId), eq(memberships.role, "manager"));
 
 async function loadStandIn(db: Db, userId: string, siteId: string) {
   const [senior] = await db

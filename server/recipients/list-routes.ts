@@ -3,7 +3,7 @@ import { limits } from "@shared/limits";
 import { recipientsApi } from "@shared/recipients/api";
 import { authorizeInUnit, demand } from "../access";
 import { changeUnit, endMembership, issueClaims, loadUnitInvites, mailClaims, type UnitChange } from "../people";
-import { memberships } from "../people/tables";
+import { managersOf, memberships } from "../people/tables";
 import { onlyRow } from "../platform/database/rows";
 import { found, Refusal } from "../platform/errors";
 import { route } from "../platform/http/route";
@@ -85,11 +85,10 @@ export function listRoutes(platform: Platform) {
           await db.update(recipientOrders).set(body).where(rowOf(unitId, userId));
         } else if (source === "standIn" && !body.quietHours) {
           demand(standing, "site.manage");
-          const asManager = and(eq(memberships.userId, userId), eq(memberships.role, "manager"));
           await db
             .update(memberships)
             .set({ standsIn: body.available })
-            .where(and(eq(memberships.siteId, unit.siteId), asManager));
+            .where(and(managersOf(unit.siteId), eq(memberships.userId, userId)));
         } else {
           throw new Refusal("conflict", "Only the unit's own recipients have that setting");
         }

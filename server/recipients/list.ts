@@ -3,7 +3,7 @@ import type { DecodedStanding } from "@shared/access/standing";
 import type { Recipient } from "@shared/recipients/api";
 import { users } from "../accounts/tables";
 import { emptiesWithItsResidents, loadUnitInvites } from "../people";
-import { memberships } from "../people/tables";
+import { managersOf, memberships } from "../people/tables";
 import { wholeList } from "../platform/database/paging";
 import type { Db } from "../platform/database/types";
 import type { Platform } from "../platform/platform";
@@ -21,12 +21,7 @@ export async function loadCircle(db: Db, { unit, standing }: UnitView) {
     .select({ membership: memberships, displayName: users.displayName })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(
-      or(
-        and(eq(memberships.unitId, unit.id), eq(memberships.active, true)),
-        and(eq(memberships.siteId, unit.siteId), eq(memberships.role, "manager")),
-      ),
-    );
+    .where(or(and(eq(memberships.unitId, unit.id), eq(memberships.active, true)), managersOf(unit.siteId)));
   const members = rows.map(({ membership }) => membership).filter(({ unitId }) => unitId === unit.id);
   const residents = members.filter(({ role }) => role === "resident");
   const isAsking = (membershipId: string) => standing.places.some((place) => place.membershipId === membershipId);

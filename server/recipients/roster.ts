@@ -1,7 +1,7 @@
 import { and, eq, gt, lte, sql } from "drizzle-orm";
 import { isQuietAt, type QuietPeriod } from "@shared/recipients/quiet-hours";
 import { users } from "../accounts/tables";
-import { memberships } from "../people/tables";
+import { managersOf, memberships } from "../people/tables";
 import type { Db } from "../platform/database/types";
 import { sites } from "../sites/tables";
 import { reservations } from "../stays/tables";
@@ -19,8 +19,6 @@ export interface RosterEntry {
   inQuietHours: boolean;
 }
 
-const isManagerOfSite = and(eq(memberships.siteId, sites.id), sql`${memberships.role} = 'manager'`);
-
 /** Everyone who might ring for the unit of the outer query: the guest, its own rows, the longest-serving manager. */
 const candidates = (now: Date) => sql`lateral (
   select ${memberships.userId}, 'guest' as source, 0 as rank, true as available, '[]'::jsonb as quiet_hours
@@ -32,7 +30,7 @@ const candidates = (now: Date) => sql`lateral (
     from ${recipientOrders} where ${eq(recipientOrders.unitId, units.id)}
   union all
   (select ${memberships.userId}, 'standIn', null, ${sites.standInsRing} and ${memberships.standsIn}, '[]'::jsonb
-    from ${memberships} where ${isManagerOfSite} order by ${memberships.seniority} limit 1)
+    from ${memberships} where ${managersOf(sites.id)} order by ${memberships.seniority} limit 1)
 ) as candidate`;
 
 /** Who rings for a unit at this moment, in order. Every ring waits for this, so it is one query. */

@@ -1,0 +1,66 @@
+import { and, eq, not, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { z } from "zod";
+import { id } from "@shared/api/fields";
+import { searchKeyOf } from "@shared/units/labels";
+import { users } from "../accounts/tables";
+import { newestFirst, PAGE_QUERY_LIMIT, pageOf, readCursor } from "../platform/database/paging";
+import type { Db } from "../platform/database/types";
+import { units } from "../units/tables";
+import { unitSummary } from "./claims";
+import { managersOf, memberships } from "./tables";
+
+const unitAndMembership = z.tuple([z.string().regex(/^[^\0\p{Cs}]*$/u), id]);
+
+const selectPeople = (db: Db, which: SQL | undefined) =>
+  db
+    .select({
+      id: memberships.id,
+      userId: users.id,
+      displayName: users.displayName,
+      email: users.email,
+      role: memberships.role,
+      unit: unitSummary,
+      since: memberships.since,
+      sortKey: units.sortKey,
+    })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .leftJoin(units, eq(units.id, memberships.unitId))
+    .where(which);
+
+const plain = (text: SQLWrapper | string) =>
+  sql`lower(regexp_replace(normalize(${text}::text, NFKD), '[\\u0300-\\u036f]', '', 'g'))`;
+
+const matching = (search: string) =>
+  or(
+    sql`strpos(${units.searchKey}, ${searchKeyOf(search)}) > 0`,
+    sql`strpos(${users.email}, ${search.toLowerCase()}) > 0`,
+    sql`strpos(${plain(users.displayName)}, ${plain(search)}) > 0`,
+  );
+
+/** The first page starts with the managers. Members follow in the order of the units' index, so no page sorts all. */
+export async function loadPeople(db: Db, siteId: string, { q, cursor }: { q?: string; cursor?: string }) {
+  const wanted = and(eq(memberships.active, true), q ? matching(q) : undefined);
+  const key = cursor ? readCursor(unitAndMembership, cursor) : undefined;
+  const after =
+    key && sql`${units.sortKey} >= ${key[0]} and (${units.sortKey}, ${memberships.id}) > (${key[0]}, ${key[1]})`;
+
+  const members = await selectPeople(db, and(eq(units.siteId, siteId), wanted, after))
+    .orderBy(units.sortKey, memberships.id)
+    .limit(PAGE_QUERY_LIMIT);
+  const page = pageOf(members, (member) => [member.sortKey, member.id]);
+  if (key) return page;
+
+  const managers = await selectPeople(db, and(managersOf(siteId), wanted)).orderBy(memberships.seniority);
+  return { ...page, items: [...managers, ...page.items] };
+}
+
+export const requestsIn = (siteId: string) => and(eq(memberships.siteId, siteId), not(memberships.active));
+
+export async function loadRequests(db: Db, siteId: string, cursor: string | undefined) {
+  const { where, orderBy } = newestFirst(memberships.since, memberships.id, cursor);
+  const rows = await selectPeople(db, and(requestsIn(siteId), where))
+    .orderBy(...orderBy)
+    .limit(PAGE_QUERY_LIMIT);
+  return { ...pageOf(rows, (row) => [row.since, row.id]), total: await db.$count(memberships, requestsIn(siteId)) };
+}
