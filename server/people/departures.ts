@@ -108,9 +108,10 @@ async function takeSiteAlong(change: SiteChange) {
   const everyone = await db.select().from(memberships).where(eq(memberships.siteId, site.id));
   for (const { userId } of everyone) change.userIds.add(userId);
   const codes = await db.select({ id: qrCodes.id }).from(qrCodes).where(eq(qrCodes.siteId, site.id));
-  const membershipIds = everyone.flatMap(({ id, role }) => (role === "guest" ? [] : id));
+  const membershipIds = everyone.flatMap(({ id, role, active }) => (active && role !== "guest" ? id : []));
   change.revokedLinkIds.push(...codes.map(({ id }) => id), ...(await revokeInvitationsMadeBy(db, membershipIds)));
   await db.delete(sites).where(eq(sites.id, site.id));
+  change.siteDeleted = true;
 }
 
 /** Ends every place that the person holds in the site. False when they hold none. */

@@ -4,6 +4,7 @@ import type { DecodedStanding } from "@shared/access/standing";
 import type { Topic } from "@shared/socket/events";
 import { announceChange, authorizeInUnit } from "../access";
 import { reviewLiveCalls } from "../calls";
+import { disconnectOrphanedDevices } from "../gates";
 import type { Db } from "../platform/database/types";
 import { found } from "../platform/errors";
 import type { Platform } from "../platform/platform";
@@ -22,6 +23,7 @@ export interface SiteChange extends Pick<Platform, "db" | "clock" | "publicUrl">
   /** Users whose standing changed. */
   userIds: Set<string>;
   revokedLinkIds: string[];
+  siteDeleted?: true;
 }
 
 const STANDING_TOPICS: Topic[] = ["me", "units", "access-points", "permissions", "invitations", "qr-codes", "stays"];
@@ -33,7 +35,9 @@ export async function beginSiteChange({ clock, publicUrl }: Platform, tx: Db, si
   return { db: tx, clock, publicUrl, site: found(site, "site"), ...notes };
 }
 
-export function publishSiteChange(platform: Platform, { site, unitIds, userIds, revokedLinkIds }: SiteChange) {
+export function publishSiteChange(platform: Platform, change: SiteChange) {
+  const { site, unitIds, userIds, revokedLinkIds, siteDeleted } = change;
+  if (siteDeleted) disconnectOrphanedDevices(platform);
   dismissLinks(platform, revokedLinkIds);
   reviewLiveCalls(platform, site.id);
   const audience = { siteId: site.id, unitIds: [...unitIds], userIds: [...userIds] };
