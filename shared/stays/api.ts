@@ -5,6 +5,8 @@ import { stayStates } from "./state";
 
 export const CHECK_OUT_TOO_EARLY = "Check-out must be after check-in";
 
+const stayPeriod = z.object({ checkIn: z.date(), checkOut: z.date() });
+
 const stayFields = z.object({
   roomUnitId: id,
   guestEmail: email,
@@ -29,6 +31,8 @@ const reservationSchema = z.object({
 });
 
 const claim = z.object({ claimCode: z.string(), claimUrl: z.string() });
+
+const editedSchema = reservationSchema.extend(claim.partial().shape);
 
 export const roomFilters = ["occupied", "arriving", "leaving", "free"] as const;
 
@@ -60,7 +64,11 @@ export const staysApi = {
     summary: "Book a stay; the guest takes it up with the claim code",
     body: stayFields
       .extend({ accessPointIds: stayFields.shape.accessPointIds.default([]) })
-      .refine(({ checkIn, checkOut }) => checkOut > checkIn, { path: ["checkOut"], error: CHECK_OUT_TOO_EARLY }),
+      .refine(({ checkIn, checkOut }) => checkOut > checkIn, {
+        path: ["checkOut"],
+        error: CHECK_OUT_TOO_EARLY,
+        when: ({ value }) => stayPeriod.safeParse(value).success,
+      }),
     response: reservationSchema.extend(claim.shape),
     status: 201,
   }),
@@ -77,7 +85,7 @@ export const staysApi = {
     path: "/reservations/:id",
     summary: "Extend, shorten or move a stay; another guest gets a new claim code, and the old guest loses the stay",
     body: stayFields.partial(),
-    response: reservationSchema.extend(claim.partial().shape),
+    response: editedSchema,
   }),
   cancel: endpoint({
     method: "POST",
@@ -95,8 +103,7 @@ export const staysApi = {
     method: "POST",
     path: "/reservations/:id/claim",
     summary: "Make a new claim code; the earlier code, and whoever used it, loses the stay",
-    response: claim,
-    status: 201,
+    response: editedSchema,
   }),
   rooms: endpoint({
     method: "GET",
