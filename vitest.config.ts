@@ -1,13 +1,31 @@
+import { availableParallelism } from "node:os";
 import { fileURLToPath } from "node:url";
-import { defineConfig } from "vitest/config";
+import { defineConfig, type TestUserConfig } from "vitest/config";
 
 const root = fileURLToPath(new URL(".", import.meta.url));
+
+const project = (name: string, folder: string, options: TestUserConfig = {}) => ({
+  extends: true as const,
+  test: { name, include: [`tests/${folder}/**/*.test.ts`], ...options },
+});
 
 export default defineConfig({
   resolve: { alias: { "@shared": `${root}shared`, "@": root } },
   test: {
     testTimeout: 60_000,
     hookTimeout: 120_000,
-    include: ["tests/{rules,server,browser,operations}/**/*.test.ts"],
+    expect: { poll: { timeout: 30_000 } },
+    // Vitest would leave a core idle, which on two cores is half of them.
+    maxWorkers: Math.min(availableParallelism(), 8),
+    projects: [
+      project("rules", "rules"),
+      project("server", "server"),
+      project("postgres", "server", {
+        env: { TEST_DATABASE: "postgres" },
+        globalSetup: "tests/support/postgres-for-all.ts",
+      }),
+      project("operations", "operations"),
+      project("browser", "browser"),
+    ],
   },
 });

@@ -1,35 +1,38 @@
-import { once } from "node:events";
-import { createServer, type Server } from "node:http";
-import type { AddressInfo } from "node:net";
 import { HOUR } from "@shared/durations";
 import { authenticate } from "./accounts";
 import { createDoorkeeper } from "./doorkeeper";
 import { featureFactories } from "./features";
-import { OperatorError } from "./platform/errors";
 import type { Feature, UpgradeHandler } from "./platform/feature";
 import { createHttpApp } from "./platform/http/app";
+import { createFloodGuard, type FloodGuard } from "./platform/http/flood";
+import { openListener } from "./platform/http/listener";
 import { openPlatform, type PlatformParts } from "./platform/platform";
-import type { Settings } from "./platform/settings";
+import { publicUrlOf, type Settings } from "./platform/settings";
 import { createSocketHub } from "./platform/sockets/hub";
 
-async function listen(http: Server, { port, host }: Settings) {
-  try {
-    await once(http.listen(port, host), "listening");
-    return (http.address() as AddressInfo).port;
-  } catch (error) {
-    const { code } = error as NodeJS.ErrnoException;
-    const cause = code === "EADDRINUSE" ? "the port is in use" : code;
-    throw new OperatorError(`Cannot listen on ${host}:${port}: ${cause}. Set PORT or HOST to another`);
-  }
+const routeUpgrades =
+  (handlers: Map<string, UpgradeHandler>, guard: FloodGuard): UpgradeHandler =>
+  (request, stream, head) => {
+    const handler = handlers.get(request.url?.split("?")[0] ?? "");
+    const refuse = (status: string) => stream.end(`HTTP/1.1 ${status}\r\n\r\n`, () => stream.destroy());
+    // Node leaves an upgraded connection with no listener for errors, and one that nobody hears ends the process.
+    stream.on("error", destroy);
+    if (!handler) return refuse("404 Not Found");
+    guard(request).then(
+      () => handler(request, stream, head),
+      () => refuse("429 Too Many Requests"),
+    );
+  };
+
+function destroy(this: { destroy(): void }) {
+  this.destroy();
 }
 
 export async function startServer(settings: Settings, parts?: PlatformParts) {
-  // Listening comes first, since links are made from the port; until the features are up, connections are turned away.
-  const http = createServer().on("connection", turnAway);
-  const port = await listen(http, settings);
-  const platform = await openPlatform(settings, settings.publicUrl ?? `http://localhost:${port}`, parts).catch(
-    (error: unknown) => {
-      http.close();
+  const listener = await openListener(settings);
+  const platform = await openPlatform(settings, publicUrlOf(settings, listener.port), parts).catch(
+    async (error: unknown) => {
+      await listener.drain();
       throw error;
     },
   );
@@ -41,35 +44,23 @@ export async function startServer(settings: Settings, parts?: PlatformParts) {
     ["/ws", hub.upgrade],
     ...features.flatMap((feature) => Object.entries(feature.upgrades ?? {})),
   ]);
-
-  http
-    .off("connection", turnAway)
-    .on(
-      "request",
-      createHttpApp(platform, features, (token) => authenticate(platform, token)),
-    )
-    .on("upgrade", (request, stream, head) => {
-      const upgrade = upgrades.get(request.url?.split("?")[0] ?? "");
-      if (upgrade) upgrade(request, stream, head);
-      else stream.destroy();
-    });
+  const guard = createFloodGuard(settings);
+  listener.serve(
+    createHttpApp(platform, features, (token) => authenticate(platform, token), guard),
+    routeUpgrades(upgrades, guard),
+  );
 
   platform.tasks.every(HOUR, async () => {
-    for (const feature of features) await feature.prune?.();
+    for (const feature of features) await platform.tasks.run(() => feature.prune?.());
   });
 
+  /** Connected calls go on: their sound does not pass through here, and their sockets dial again. */
   async function stop() {
-    const closed = new Promise((resolve) => http.close(resolve));
-    for (const feature of features) await feature.stop?.();
+    await listener.drain();
+    for (const feature of features) await platform.tasks.run(() => feature.stop?.());
     await hub.close();
-    http.closeAllConnections();
-    await closed;
     await platform.close();
   }
 
-  return { port, platform, stop };
-}
-
-function turnAway(connection: { destroy(): void }) {
-  connection.destroy();
+  return { port: listener.port, platform, stop };
 }

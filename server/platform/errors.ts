@@ -17,6 +17,14 @@ export class Refusal extends Error {
 /** Something the operator must put right. The command line prints its message as one line. */
 export class OperatorError extends Error {}
 
+/** Why a library or the system failed, in one line and without a query's parameters. */
+export function reasonOf(error: unknown): string {
+  // A host with several addresses fails once for each, under an error that has no message of its own.
+  if (error instanceof AggregateError) return reasonOf(error.errors[0]);
+  if (error instanceof Error && error.cause) return reasonOf(error.cause);
+  return (error instanceof Error ? error.message : String(error)).replace(/\s+/g, " ");
+}
+
 export const fieldRefusal = (field: string, message: string, code: ErrorCode = "invalid") =>
   new Refusal(code, message, { [field]: message });
 
@@ -39,6 +47,7 @@ export function checked<Schema extends z.ZodType>(schema: Schema, input: unknown
 
 export function problemOf(error: unknown, log: Log): Problem {
   if (error instanceof Refusal) return { code: error.code, message: error.message, fields: error.fields };
-  log.error({ err: error }, "request failed");
-  return problemOfDatabaseError(error) ?? { code: "internal", message: "Something went wrong on the server" };
+  const problem = problemOfDatabaseError(error);
+  log[problem ? "warn" : "error"]({ err: error }, "request failed");
+  return problem ?? { code: "internal", message: "Something went wrong on the server" };
 }

@@ -1,4 +1,5 @@
-import { RateLimiterMemory } from "rate-limiter-flexible";
+import type { Redis } from "ioredis";
+import { RateLimiterMemory, RateLimiterRedis } from "rate-limiter-flexible";
 import { Refusal } from "./errors";
 import type { Settings } from "./settings";
 
@@ -17,11 +18,16 @@ export interface Limiter {
   giveBack(key: string): Promise<void>;
 }
 
+/** With Redis the counts are those of all servers; while it is away, each server counts for itself. */
 export const createLimiters =
-  ({ rateLimitFactor }: Settings) =>
+  ({ rateLimitFactor }: Settings, redis?: Redis) =>
   ({ name, times, seconds, message }: RateLimit): Limiter => {
     const points = Math.ceil(times * rateLimitFactor);
-    const counter = new RateLimiterMemory({ keyPrefix: name, points, duration: seconds });
+    const options = { keyPrefix: `intercom:${name}`, points, duration: seconds };
+    const ownCounter = new RateLimiterMemory(options);
+    const counter = redis
+      ? new RateLimiterRedis({ ...options, storeClient: redis, insuranceLimiter: ownCounter })
+      : ownCounter;
     return {
       async take(key) {
         const { consumedPoints } = await counter.penalty(key);

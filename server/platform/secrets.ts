@@ -1,16 +1,17 @@
-import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from "node:fs";
+import { existsSync, readFileSync } from "node:fs";
 import { join } from "node:path";
+import { writePrivateFile } from "./data-folder";
 import type { Settings } from "./settings";
 import { newToken } from "./tokens";
 
-/** JWT_SECRET, or else the one made at first start, which only its owner can read. */
-export function loadSigningSecret({ jwtSecret, dataDir }: Settings): string {
-  if (jwtSecret) return jwtSecret;
-  const file = join(dataDir, "jwt-secret");
-  if (!existsSync(file)) {
-    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    writeFileSync(`${file}.new`, newToken() + newToken(), { mode: 0o600, flush: true });
-    renameSync(`${file}.new`, file);
-  }
-  return readFileSync(file, "utf8");
+function storedSecret(dataDir: string, name: string) {
+  const file = join(dataDir, name);
+  if (!existsSync(file)) writePrivateFile(dataDir, name, newToken() + newToken());
+  return readFileSync(file, "utf8").trim();
 }
+
+/** Each secret as it is set, or else the one made at first start. The gateway's is its own: another party holds it. */
+export const loadSecrets = ({ dataDir, jwtSecret, pushGatewayUrl, pushGatewaySecret }: Settings) => ({
+  signingSecret: jwtSecret ?? storedSecret(dataDir, "jwt-secret"),
+  gatewaySecret: pushGatewaySecret ?? (pushGatewayUrl ? storedSecret(dataDir, "push-gateway-secret") : ""),
+});

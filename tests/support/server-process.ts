@@ -2,6 +2,7 @@ import { tmpdir } from "node:os";
 import { fileURLToPath } from "node:url";
 import { launch, removeFolder, temporaryFolder } from "./processes";
 import { anonymous, register } from "./rest-client";
+import { seedDataFolder } from "./test-database";
 import { connect } from "./test-socket";
 
 const BUILT_CLI = [process.execPath, fileURLToPath(new URL("../../dist/cli.js", import.meta.url))];
@@ -20,6 +21,7 @@ export const runCli = (args, env?) => launchCli(args, env).exited;
 export async function startServerProcess({ env = {}, command = BUILT_CLI } = {}) {
   const ownFolder = env.DATA_DIR ? undefined : temporaryFolder();
   const settings = { PORT: "0", DATA_DIR: ownFolder, RATE_LIMIT_FACTOR: "1000", ...env };
+  if (ownFolder && !env.DATABASE_URL) await seedDataFolder(ownFolder);
   let child;
 
   /** On the same port and data as before. */

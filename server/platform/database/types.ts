@@ -8,5 +8,7 @@ export type Db = PgDatabase<PgQueryResultHKT>;
 
 export interface Database {
   db: Db;
+  /** Only the embedded one: copies its files as they stand between two transactions. */
+  copyTo?(folder: string): Promise<void>;
   close(): Promise<void>;
 }

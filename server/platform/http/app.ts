@@ -6,6 +6,7 @@ import type { Feature } from "../feature";
 import type { Log } from "../log";
 import type { Platform } from "../platform";
 import { answerFailures } from "./failures";
+import type { FloodGuard } from "./flood";
 import { createRestRouter, type Authenticate } from "./rest";
 import { createWebAppRouter } from "./web-app";
 
@@ -41,10 +42,11 @@ const requestLog =
     next();
   };
 
-export function createHttpApp(platform: Platform, features: Feature[], authenticate: Authenticate) {
+export function createHttpApp(platform: Platform, features: Feature[], authenticate: Authenticate, guard: FloodGuard) {
   const routes = features.flatMap((feature) => feature.routes ?? []);
   return express()
     .use(requestLog(platform.log), securityHeaders(platform.publicUrl), compression())
+    .use((request, _response, next) => guard(request).then(next))
     .use(createRestRouter(platform, routes, authenticate))
     .use(...features.flatMap((feature) => feature.pages ?? []), createWebAppRouter())
     .use(() => {

@@ -31,6 +31,7 @@ export class ClientSocket extends WebSocket {
   address = "";
   identity: Identity | undefined;
   awaitsPong = false;
+  framesSincePing = 0;
   /** The frames that are waiting or being handled, and the end of the last of them. */
   backlog = 0;
   lastTurn: Promise<void> | undefined;
@@ -44,8 +45,12 @@ export class ClientSocket extends WebSocket {
   }
 
   tellJson(json: string) {
+    this.dropIfNotReading();
+    if (this.readyState === WebSocket.OPEN) this.send(json);
+  }
+
+  dropIfNotReading() {
     if (this.bufferedAmount > MAX_UNREAD_BYTES) this.terminate();
-    else if (this.readyState === WebSocket.OPEN) this.send(json);
   }
 
   dismiss(problem: Problem) {

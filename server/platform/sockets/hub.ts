@@ -12,6 +12,7 @@ import { createFrameReceiver, type Doorkeeper } from "./frames";
 const AUTH_DEADLINE_MS = 5 * SECOND;
 const PING_INTERVAL_MS = 15 * SECOND;
 const MAX_BACKLOG = 200;
+const MAX_FRAMES_BETWEEN_PINGS = 3000;
 const SERVICE_RESTART = 1012;
 
 const ignore = () => {};
@@ -21,6 +22,7 @@ export function createSocketHub(platform: Platform, features: Feature[], doorkee
   const { settings, serverId, tasks, networkTasks, sockets, bus, log } = platform;
   const server = new WebSocketServer({ noServer: true, maxPayload: limits.socketFrameBytes, WebSocket: ClientSocket });
   const receive = createFrameReceiver(platform, features, doorkeeper);
+  const frameLimit = Math.ceil(MAX_FRAMES_BETWEEN_PINGS * settings.rateLimitFactor);
   let opened = 0;
 
   /** One socket's events are handled one at a time, in the order they came. */
@@ -41,8 +43,19 @@ export function createSocketHub(platform: Platform, features: Feature[], doorkee
   function onMessage(this: WebSocket, data: RawData) {
     const socket = this as ClientSocket;
     if (socket.readyState !== socket.OPEN) return;
-    if (socket.backlog < MAX_BACKLOG) inTurn(socket, () => receive(socket, data));
-    else socket.dismiss({ code: "rate_limited", message: `At most ${MAX_BACKLOG} frames may wait on one socket` });
+    socket.framesSincePing += 1;
+    if (socket.framesSincePing > frameLimit) {
+      socket.dismiss({ code: "rate_limited", message: `A socket may send at most ${frameLimit} frames in 15 seconds` });
+    } else if (socket.backlog >= MAX_BACKLOG) {
+      socket.dismiss({ code: "rate_limited", message: `At most ${MAX_BACKLOG} frames may wait on one socket` });
+    } else {
+      inTurn(socket, () => receive(socket, data));
+    }
+  }
+
+  // Each ping is answered by a pong, and those pile up like any other frame.
+  function onPing(this: WebSocket) {
+    (this as ClientSocket).dropIfNotReading();
   }
 
   function onPong(this: WebSocket) {
@@ -62,7 +75,7 @@ export function createSocketHub(platform: Platform, features: Feature[], doorkee
     server.handleUpgrade(request, stream, head, (socket) => {
       socket.id = `${serverId}:${(opened += 1)}`;
       socket.address = clientAddress(request, settings.trustProxy);
-      socket.on("message", onMessage).on("pong", onPong).on("close", onClose).on("error", ignore);
+      socket.on("message", onMessage).on("ping", onPing).on("pong", onPong).on("close", onClose).on("error", ignore);
       networkTasks.after(AUTH_DEADLINE_MS, () => {
         if (socket.identity || socket.backlog > 0) return;
         socket.dismiss({ code: "unauthenticated", message: "Send auth within 5 seconds of connecting" });
@@ -74,6 +87,7 @@ export function createSocketHub(platform: Platform, features: Feature[], doorkee
       if (socket.awaitsPong) socket.terminate();
       else socket.ping();
       socket.awaitsPong = true;
+      socket.framesSincePing = 0;
     }
   });
 
