@@ -1,4 +1,5 @@
 // Release 1.6 brings its own types, but crashes Node 20 as it loads.
 declare module "fs-native-extensions" {
   export function tryLock(fd: number): boolean;
+  export function waitForLock(fd: number): Promise<void>;
 }
