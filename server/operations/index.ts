@@ -1,17 +1,22 @@
-import { sql } from "drizzle-orm";
-import { operationsApi } from "@shared/operations/api";
-import { Refusal } from "../platform/errors";
+import { Router } from "express";
 import type { FeatureFactory } from "../platform/feature";
-import { route } from "../platform/http/route";
+import { healthRoute } from "./health";
+import { metricsPage } from "./metrics";
+import { openApiDocument } from "./openapi";
+import { referencePage } from "./reference-page";
 
-export const operationsFeature: FeatureFactory = ({ db, log }) => ({
-  routes: [
-    route(operationsApi.health, async () => {
-      await db.execute(sql`select 1`).catch((error: unknown) => {
-        log.warn({ err: error }, "health check failed");
-        throw new Refusal("unavailable", "The server cannot reach its database");
-      });
-      return { status: "ok" as const };
-    }),
-  ],
-});
+export { obey, snapshotFolderOf, type Order } from "./orders";
+
+export const operationsFeature: FeatureFactory = (platform) => {
+  let document: string | undefined;
+  let page: string | undefined;
+  return {
+    routes: [healthRoute(platform)],
+    pages: Router()
+      .get("/openapi.json", (_request, response) => {
+        response.type("json").send((document ??= JSON.stringify(openApiDocument(platform.publicUrl))));
+      })
+      .get("/api", (_request, response) => response.send((page ??= referencePage())))
+      .use(metricsPage(platform)),
+  };
+};

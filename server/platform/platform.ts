@@ -52,7 +52,7 @@ export async function openPlatform(settings: Settings, publicUrl: string, parts:
   }
 
   try {
-    const { db, copyTo } = parts.database ?? (await openOwnDatabase());
+    const { db, copyTo, diskIsFull = () => false } = parts.database ?? (await openOwnDatabase());
     const { signingSecret, gatewaySecret } = loadSecrets(settings);
     const { redisUrl } = settings;
     const redis = redisUrl ? { sender: await openRedis(redisUrl), receiver: await openRedis(redisUrl) } : undefined;
@@ -70,6 +70,7 @@ export async function openPlatform(settings: Settings, publicUrl: string, parts:
       log,
       db,
       copyDatabaseTo: copyTo,
+      diskIsFull,
       tasks,
       networkTasks,
       bus,

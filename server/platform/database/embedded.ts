@@ -21,6 +21,16 @@ async function createFolder(folder: string) {
 
 export const embeddedFolderOf = (dataDir: string) => join(dataDir, "database");
 
+async function copyWholly(folder: string, target: string) {
+  try {
+    await cp(folder, target, { recursive: true });
+  } catch (error) {
+    // Half a copy may have filled the disk, which the database is about to write to again.
+    rmSync(target, { recursive: true, force: true });
+    throw error;
+  }
+}
+
 async function start(dataDir: string, log: Log) {
   if (freeBytes(dataDir) < RESERVE_BYTES) throw new Error("the disk is full. Free some space, and start again");
   const folder = embeddedFolderOf(dataDir);
@@ -37,14 +47,15 @@ export async function openEmbeddedDatabase(dataDir: string, log: Log): Promise<D
     unlock();
     throw new OperatorError(`Cannot open the database in DATA_DIR (${dataDir}): ${reasonOf(error)}`);
   });
-  const stopUpkeep = startUpkeep(db, dataDir, log);
+  const upkeep = startUpkeep(db, dataDir, log);
 
   return {
     db,
+    diskIsFull: upkeep.diskIsFull,
     // There is one connection, so nothing writes while this transaction holds it.
-    copyTo: (target) => client.transaction(() => cp(embeddedFolderOf(dataDir), target, { recursive: true })),
+    copyTo: (target) => client.transaction(() => copyWholly(embeddedFolderOf(dataDir), target)),
     async close() {
-      await stopUpkeep();
+      await upkeep.stop();
       await client.close();
       unlock();
     },

@@ -10,5 +10,7 @@ export interface Database {
   db: Db;
   /** Only the embedded one: copies its files as they stand between two transactions. */
   copyTo?(folder: string): Promise<void>;
+  /** Only the embedded one: whether it refuses writes for want of room. */
+  diskIsFull?(): boolean;
   close(): Promise<void>;
 }

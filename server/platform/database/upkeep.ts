@@ -27,7 +27,7 @@ export async function tidy(db: Db) {
   await db.execute(sql`checkpoint`);
 }
 
-/** Does for the embedded database what a PostgreSQL server's background processes do. Gives the function that stops. */
+/** Does for the embedded database what a PostgreSQL server's background processes do. */
 export function startUpkeep(db: Db, dataDir: string, log: Log) {
   const tasks = createTasks(systemClock, log);
   let diskIsFull = false;
@@ -41,5 +41,5 @@ export function startUpkeep(db: Db, dataDir: string, log: Log) {
   });
   tasks.every(MINUTE, () => diskIsFull || tidy(db));
 
-  return tasks.stop;
+  return { diskIsFull: () => diskIsFull, stop: tasks.stop };
 }
