@@ -46,7 +46,9 @@ const parts = {
     inputs: ["app", "assets", "components", "constants", "hooks", "lib", "public"],
     output: "dist/app",
     make(output) {
-      run(at("node_modules/.bin/expo"), ["export", "--platform", "web", "--output-dir", output], quietExpo);
+      // The web build talks to whichever server serves it.
+      const env = { ...quietExpo, EXPO_PUBLIC_SERVER_URL: undefined };
+      run(at("node_modules/.bin/expo"), ["export", "--platform", "web", "--output-dir", output], env);
       precompress(output);
     },
   },

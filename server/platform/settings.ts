@@ -21,13 +21,12 @@ const origin = address("https", "http").pipe(
     .transform((url) => new URL(url).origin),
 );
 
-const iceUrls = z
-  .string()
-  .transform((list) => list.split(/[\s,]+/).filter(Boolean))
-  .refine(
-    (urls) => urls.every((url) => /^(turn|stun)s?:[^/]+$/.test(url)) && urls.some((url) => url.startsWith("turn")),
-    "must be a list of addresses such as turn:door.example.com:3478",
-  );
+const list = z.string().transform((items) => items.split(/[\s,]+/).filter(Boolean));
+
+const iceUrls = list.refine(
+  (urls) => urls.every((url) => /^(turn|stun)s?:[^/]+$/.test(url)) && urls.some((url) => url.startsWith("turn")),
+  "must be a list of addresses such as turn:door.example.com:3478",
+);
 
 const environmentSchema = z.object({
   PORT: wholeNumber(0, 65535).default(8080),
@@ -48,6 +47,7 @@ const environmentSchema = z.object({
   RING_SECONDS: number(0.1, 300).default(25),
   RATE_LIMIT_FACTOR: number(0.001, 1e9).default(1),
   TRUST_PROXY: wholeNumber(0, 10).default(0),
+  CORS_ORIGINS: list.pipe(z.array(origin)).default([]),
   METRICS_TOKEN: secret.optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(", ")}`).default("info"),
 });
@@ -67,7 +67,7 @@ export function readSettings(environment: Record<string, string | undefined>) {
   const given = Object.entries(environment).filter(([, value]) => value?.trim());
   const result = environmentSchema.safeParse(Object.fromEntries(given));
   if (!result.success) {
-    throw new OperatorError(result.error.issues.map(({ path, message }) => `${path.join()} ${message}`).join("; "));
+    throw new OperatorError(result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join("; "));
   }
   const env = result.data;
   const unmetNeed = unmetNeedOf(env);
@@ -91,6 +91,7 @@ export function readSettings(environment: Record<string, string | undefined>) {
     ringMs: env.RING_SECONDS * 1000,
     rateLimitFactor: env.RATE_LIMIT_FACTOR,
     trustProxy: env.TRUST_PROXY,
+    corsOrigins: env.CORS_ORIGINS,
     metricsToken: env.METRICS_TOKEN,
     logLevel: env.LOG_LEVEL,
   };

@@ -1,4 +1,5 @@
 import compression from "compression";
+import cors from "cors";
 import express, { type RequestHandler } from "express";
 import helmet from "helmet";
 import { Refusal } from "../errors";
@@ -43,9 +44,11 @@ const requestLog =
   };
 
 export function createHttpApp(platform: Platform, features: Feature[], authenticate: Authenticate, guard: FloodGuard) {
+  const { corsOrigins } = platform.settings;
   const routes = features.flatMap((feature) => feature.routes ?? []);
   return express()
     .use(requestLog(platform.log), securityHeaders(platform.publicUrl), compression())
+    .use(cors({ origin: corsOrigins.length > 0 && corsOrigins }))
     .use((request, _response, next) => guard(request).then(next))
     .use(createRestRouter(platform, routes, authenticate))
     .use(...features.flatMap((feature) => feature.pages ?? []), createWebAppRouter())

@@ -15,6 +15,7 @@ export interface Client {
   readonly id: string;
   readonly address: string;
   readonly identity: Identity;
+  readonly readyState: number;
   tell(event: ServerEvent): void;
 }
 
