@@ -1,0 +1,37 @@
+import type { Platform } from "../platform/platform";
+import type { Client } from "../platform/sockets/client";
+import { deviceOf, userIdOf } from "./callers";
+import { REVIEW, type Engine } from "./engine";
+import { hasLostAccess } from "./entitlement";
+import { iceSettingsFor } from "./ice";
+import { endsOf, type Call } from "./routing/call";
+import type { CallEvent } from "./routing/route";
+import { stateForRecipients } from "./routing/views";
+
+/** The event, unless a party has lost the right to the call, which then ends. */
+export const unlessRevoked =
+  (platform: Platform, event: CallEvent) =>
+  async (call: Call): Promise<CallEvent> =>
+    (await hasLostAccess(platform, call)) ? { type: "refuse", reason: "accessEnded" } : event;
+
+/** A device that connects during its owner's turn joins the ring; one whose owner is talking learns of the call. */
+export async function tellPresentCall(platform: Platform, engine: Engine, client: Client) {
+  const userId = userIdOf(client);
+  const found = userId && (await engine.store.loadFor(userId));
+  const call = found && found.turn?.userId === userId ? await engine.advance(found.id, REVIEW) : found;
+  if (!call || call.state !== "answered" || call.answeredBy !== userId) return;
+
+  const [leg] = call.legs;
+  if (!leg || leg.socketId === client.id) return;
+  const missedReload = leg.formerIds.length > 0 && leg.sessionId === deviceOf(client).sessionId;
+  const ice = missedReload && iceSettingsFor(platform.settings, call);
+  client.tell({ ...stateForRecipients(call), legId: leg.id, ...ice });
+}
+
+/** A sign-out and a revoked link both show as a socket that closes. */
+export async function leaveCalls(platform: Platform, engine: Engine, { id }: Client) {
+  for (const call of engine.switchboard.ownCalls()) {
+    if (!endsOf(call).some(({ socketId }) => socketId === id)) continue;
+    await engine.advance(call.id, unlessRevoked(platform, { type: "sockets", gone: [id], back: [] }));
+  }
+}

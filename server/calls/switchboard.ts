@@ -1,0 +1,81 @@
+import { SECOND } from "@shared/durations";
+import type { FrameOf } from "@shared/socket/frames";
+import { channel } from "../platform/bus/bus";
+import type { Platform } from "../platform/platform";
+import type { Client } from "../platform/sockets/client";
+import { iceSettingsFor } from "./ice";
+import { endsOf, isOver, type Call } from "./routing/call";
+import { eventsFor } from "./routing/views";
+import { pathOf } from "./signals";
+import { serversOf } from "./store";
+
+const callChanged = channel<Call>("calls.changed");
+
+/** Long enough for an older version, sent by another server, to arrive and be known as old. */
+const REMEMBERED_MS = 10 * SECOND;
+const MAX_HELD_SIGNALS = 100;
+
+interface Entry {
+  call: Call;
+  toldAt: number;
+  /** What devices that may not connect before Answer have sent all the same. */
+  held: FrameOf<"call.signal">[];
+}
+
+/** The version of each call that this server's sockets were last told. It also steers signals, with no database. */
+export function createSwitchboard({ bus, serverId, sockets, settings, clock }: Platform) {
+  const entries = new Map<string, Entry>();
+
+  function tellSocket(client: Client, told: Call | undefined, call: Call) {
+    const telling = { now: clock.now().getTime(), ice: iceSettingsFor(settings, call) };
+    for (const event of eventsFor(client.id, told, call, telling)) client.tell(event);
+  }
+
+  /** Brings this server's sockets up to the given version, unless they have heard a later one. */
+  function tellOwnSockets(call: Call) {
+    const { call: told, held = [] } = entries.get(call.id) ?? {};
+    if (told && told.version >= call.version) return;
+    const waiting = held.filter(({ legId }) => call.legs.some(({ id }) => id === legId));
+    entries.set(call.id, { call, toldAt: clock.now().getTime(), held: call.turn ? waiting : [] });
+
+    const ends = [...(told?.legs ?? []), ...endsOf(call)];
+    for (const socketId of new Set(ends.map((end) => end.socketId))) {
+      const client = sockets.local.get(socketId);
+      if (client) tellSocket(client, told, call);
+    }
+    if (!call.turn) for (const signal of waiting) sockets.tellSocket(call.callerEnd.socketId, signal);
+  }
+
+  bus.subscribe(callChanged, tellOwnSockets);
+
+  const concernsUs = (call: Call) => !isOver(call) && serversOf(call).includes(serverId);
+
+  return {
+    tellOwnSockets,
+    /** Devices' servers come before the caller's, so that a ring is never overtaken by the caller's offer. */
+    publish(before: Call, call: Call) {
+      for (const server of serversOf(call, before)) if (server !== serverId) bus.publish(callChanged, call, server);
+      tellOwnSockets(call);
+    },
+    /** Tells a socket the whole of a call again. */
+    retell: (client: Client, call: Call) => tellSocket(client, undefined, entries.get(call.id)?.call ?? call),
+
+    relay(client: Client, signal: FrameOf<"call.signal">) {
+      const entry = entries.get(signal.callId);
+      const path = pathOf(entry?.call, client.id, signal);
+      if (path?.afterAnswer === false) sockets.tellSocket(path.socketId, signal);
+      else if (path && entry && entry.held.length < MAX_HELD_SIGNALS) entry.held.push(signal);
+    },
+
+    /** The calls under way in which this server's sockets take part. */
+    ownCalls: () => [...entries.values()].map(({ call }) => call).filter(concernsUs),
+    known: (callId: string) => entries.get(callId)?.call,
+    forgetOld() {
+      const before = clock.now().getTime() - REMEMBERED_MS;
+      for (const [id, { call, toldAt }] of entries) if (toldAt <= before && !concernsUs(call)) entries.delete(id);
+    },
+    size: () => entries.size,
+  };
+}
+
+export type Switchboard = ReturnType<typeof createSwitchboard>;
