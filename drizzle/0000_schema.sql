@@ -46,6 +46,71 @@ CREATE TABLE "alerts" (
 	"sent_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "blocked_callers" (
+	"unit_id" uuid NOT NULL,
+	"block_key" text NOT NULL,
+	"until" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocked_callers_unit_id_block_key_pk" PRIMARY KEY("unit_id","block_key")
+);
+--> statement-breakpoint
+CREATE TABLE "busy_lines" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"call_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "calls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"site_id" uuid NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"request_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"from" text NOT NULL,
+	"caller_unit_id" uuid,
+	"caller_place" text NOT NULL,
+	"claimed_name" text,
+	"media" text NOT NULL,
+	"state" text NOT NULL,
+	"answered_by" uuid,
+	"timeline" jsonb NOT NULL,
+	"end_reason" text,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"answered_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	CONSTRAINT "calls_request_unique" UNIQUE("request_id","owner_id")
+);
+--> statement-breakpoint
+CREATE TABLE "live_calls" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"site_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"call" jsonb NOT NULL,
+	"deadline" timestamp (3) with time zone NOT NULL,
+	"holds_for" uuid[],
+	"server_ids" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "presences" (
+	"socket_id" text PRIMARY KEY NOT NULL,
+	"server_id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"is_local" boolean NOT NULL,
+	"arrival" bigserial NOT NULL,
+	"closed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "servers" (
+	"id" text PRIMARY KEY NOT NULL,
+	"beat_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "unseen_missed_calls" (
+	"user_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"call_id" uuid NOT NULL,
+	CONSTRAINT "unseen_missed_calls_user_id_site_id_call_id_pk" PRIMARY KEY("user_id","site_id","call_id")
+);
+--> statement-breakpoint
 CREATE TABLE "access_events" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"site_id" uuid NOT NULL,
@@ -207,6 +272,13 @@ ALTER TABLE "alert_receipts" ADD CONSTRAINT "alert_receipts_user_id_users_id_fk"
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocked_callers" ADD CONSTRAINT "blocked_callers_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "busy_lines" ADD CONSTRAINT "busy_lines_call_id_live_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."live_calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presences" ADD CONSTRAINT "presences_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unseen_missed_calls" ADD CONSTRAINT "unseen_missed_calls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unseen_missed_calls" ADD CONSTRAINT "unseen_missed_calls_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_events" ADD CONSTRAINT "access_events_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_points" ADD CONSTRAINT "access_points_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -239,6 +311,19 @@ CREATE INDEX "alerts_site_id_index" ON "alerts" USING btree ("site_id");--> stat
 CREATE INDEX "alerts_sender_id_index" ON "alerts" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "alerts_unit_id_index" ON "alerts" USING btree ("unit_id");--> statement-breakpoint
 CREATE INDEX "alerts_sent_at_index" ON "alerts" USING btree ("sent_at");--> statement-breakpoint
+CREATE INDEX "busy_lines_call_id_index" ON "busy_lines" USING btree ("call_id");--> statement-breakpoint
+CREATE INDEX "calls_site_id_started_at_id_index" ON "calls" USING btree ("site_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "calls_unanswered_index" ON "calls" USING btree ("site_id","started_at","id") WHERE state in ('missed', 'declined');--> statement-breakpoint
+CREATE INDEX "calls_answered_index" ON "calls" USING btree ("site_id","started_at","id") WHERE state in ('answered', 'ended');--> statement-breakpoint
+CREATE INDEX "calls_unit_id_started_at_id_index" ON "calls" USING btree ("unit_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "calls_owner_id_site_id_started_at_id_index" ON "calls" USING btree ("owner_id","site_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "calls_started_at_index" ON "calls" USING btree ("started_at");--> statement-breakpoint
+CREATE INDEX "live_calls_site_id_index" ON "live_calls" USING btree ("site_id");--> statement-breakpoint
+CREATE INDEX "live_calls_holding_index" ON "live_calls" USING btree ("id") WHERE holds_for is not null;--> statement-breakpoint
+CREATE INDEX "presences_user_id_index" ON "presences" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "presences_session_id_index" ON "presences" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "presences_closed_at_index" ON "presences" USING btree ("closed_at") WHERE closed_at is not null;--> statement-breakpoint
+CREATE INDEX "unseen_missed_calls_call_id_index" ON "unseen_missed_calls" USING btree ("call_id");--> statement-breakpoint
 CREATE INDEX "access_events_site_id_at_id_index" ON "access_events" USING btree ("site_id","at","id");--> statement-breakpoint
 CREATE INDEX "access_events_at_index" ON "access_events" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "access_points_site_id_index" ON "access_points" USING btree ("site_id");--> statement-breakpoint
