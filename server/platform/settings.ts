@@ -1,6 +1,7 @@
+import { readFileSync } from "node:fs";
 import { resolve } from "node:path";
 import { z } from "zod";
-import { OperatorError } from "./errors";
+import { OperatorError, reasonOf } from "./errors";
 
 const LOG_LEVELS = ["debug", "info", "warn", "error", "silent"] as const;
 
@@ -63,8 +64,21 @@ function unmetNeedOf(env: z.output<typeof environmentSchema>) {
   return undefined;
 }
 
-export function readSettings(environment: Record<string, string | undefined>) {
-  const given = Object.entries(environment).filter(([, value]) => value?.trim());
+type Environment = Record<string, string | undefined>;
+
+/** An empty setting counts as unset. NAME_FILE may hold the value, which is how containers are given secrets. */
+function valueOf(environment: Environment, name: string) {
+  const { [name]: value, [`${name}_FILE`]: file } = environment;
+  if (value?.trim()) return value;
+  try {
+    return file ? readFileSync(file, "utf8").trim() : undefined;
+  } catch (error) {
+    throw new OperatorError(`${name}_FILE cannot be read: ${reasonOf(error)}`);
+  }
+}
+
+export function readSettings(environment: Environment) {
+  const given = Object.keys(environmentSchema.shape).map((name) => [name, valueOf(environment, name)]);
   const result = environmentSchema.safeParse(Object.fromEntries(given));
   if (!result.success) {
     throw new OperatorError(result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join("; "));
