@@ -113,7 +113,13 @@ describe("an invitation's window, around clock changes", () => {
   });
 
   it("finds an opening that is years away", () => {
-    const window = { startDate: "2031-07-01", endDate: "2031-08-01", weekdays: [1], timeFrom: "09:00", timeTo: "17:00" };
+    const window = {
+      startDate: "2031-07-01",
+      endDate: "2031-08-01",
+      weekdays: [1],
+      timeFrom: "09:00",
+      timeTo: "17:00",
+    };
     expect(nextOpening(window, "Europe/Lisbon", new Date("2027-01-06"))).toEqual(new Date("2031-07-07T08:00Z"));
   });
 });

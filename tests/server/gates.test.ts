@@ -12,7 +12,8 @@ import { sharedServer, startTestServer } from "../support/test-server";
 const networkClock = manualClock();
 const server = sharedServer({ networkClock });
 
-const statusBecomes = (points, status) => vi.waitFor(async () => expect((await points())[0].status).toBe(status), 10_000);
+const statusBecomes = (points, status) =>
+  vi.waitFor(async () => expect((await points())[0].status).toBe(status), 10_000);
 const resultsIn = async (log) => (await log()).map(({ result }) => result).sort();
 
 /** A bare socket, for what the simulator is too well behaved to do. */

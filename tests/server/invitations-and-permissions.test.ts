@@ -63,7 +63,10 @@ describe("permissions", () => {
     const foreign = await addPoint(manager, await createSite(manager));
     await grant(manager, membership, point);
     const alertsAtAPoint = [{ feature: "alerts", accessPointId: point.id }];
-    for (const permissions of [...[foreign, "manage", "openAccess", "fly"].map((bad) => permissionsFor(bad)), alertsAtAPoint]) {
+    for (const permissions of [
+      ...[foreign, "manage", "openAccess", "fly"].map((bad) => permissionsFor(bad)),
+      alertsAtAPoint,
+    ]) {
       const reply = await manager.request("PUT", `/memberships/${membership.id}/permissions`, { permissions });
       expect([reply.status, Object.keys(reply.body.error.fields)]).toEqual([400, ["permissions"]]);
     }
@@ -106,7 +109,8 @@ describe("permissions", () => {
 describe("making an invitation", () => {
   it("names the field that is wrong, and stores nothing", async () => {
     const { manager, resident, membership, site, unit, point } = await gatedSite(server);
-    const create = (changes?) => resident.request("POST", `/units/${unit.id}/invitations`, invitationTo(point, changes));
+    const create = (changes?) =>
+      resident.request("POST", `/units/${unit.id}/invitations`, invitationTo(point, changes));
     await grant(manager, membership, point);
     expect((await create()).status).toBe(403);
 
@@ -142,7 +146,8 @@ describe("making an invitation", () => {
 
     expect(invitation).toMatchObject({ state: "active", url: expect.stringMatching(/\/i\/[\w-]{32}$/) });
     expect(await listedTo(resident)).toEqual([invitation]);
-    for (const other of [manager, partner]) expect(await listedTo(other)).toEqual([{ ...invitation, token: null, url: null }]);
+    for (const other of [manager, partner])
+      expect(await listedTo(other)).toEqual([{ ...invitation, token: null, url: null }]);
     for (const other of [cleaner, neighbour]) expect(await listedTo(other)).toEqual([]);
   });
 });
@@ -218,7 +223,10 @@ describe("an invitation's link", () => {
     for (const kept of [point, "invitations"]) {
       await grant(manager, membership, kept);
       expect((await open()).status).toBe(403);
-      expect((await read()).body).toMatchObject({ accessPoints: [], invitation: { opensNow: false, opensNextAt: null } });
+      expect((await read()).body).toMatchObject({
+        accessPoints: [],
+        invitation: { opensNow: false, opensNextAt: null },
+      });
     }
     await grant(manager, membership, point, "invitations");
     const page = await server.visit(invitation.token);
@@ -230,7 +238,10 @@ describe("an invitation's link", () => {
 
   it("opens nothing once the subscription has expired, and can still be revoked", async () => {
     const { manager, resident, site, point, invitation, device, open, log } = await invited();
-    await setSubscription(server.platform(), site.id, { plan: "basic", renewsAt: new Date(server.clock.now() - 7 * DAY) });
+    await setSubscription(server.platform(), site.id, {
+      plan: "basic",
+      renewsAt: new Date(server.clock.now() - 7 * DAY),
+    });
     expect((await open()).status).toBe(402);
     expect(await press(await resident.connect(), point)).toBe("upgrade_required");
     expect((await manager.request("POST", `/access-points/${point.id}/test`)).status).toBe(402);
