@@ -1,5 +1,10 @@
 import type { Screens } from "../navigation/types";
+import { InvitationEditor } from "./invitation-editor";
+import { Invitations } from "./invitations";
 
 export type InvitationRoutes = { Invitations: undefined; InvitationEditor: undefined };
 
-export const invitationScreens: Screens<InvitationRoutes> = {};
+export const invitationScreens: Screens<InvitationRoutes> = {
+  Invitations: { path: "invitations", component: Invitations },
+  InvitationEditor: { path: "invitations/new", component: InvitationEditor },
+};

@@ -1,1 +1,73 @@
-export const GateButtons = () => null;
+import { clsx } from "clsx";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { Icon, QueryState, Section, Spinner, Text, UpgradePrompt, type IconName, type TextTone } from "@/components/ui";
+import { useGates, type Gate } from "@/lib/gates/use-gates";
+import { useStanding } from "@/lib/session/me";
+import type { ColorToken } from "@/constants/theme";
+
+const failed = { icon: "error-outline", ground: "bg-danger/10", ink: "danger-text", tone: "danger" } as const;
+const unavailable = { icon: "cloud-off", ground: "bg-border/60", ink: "muted", tone: "muted" } as const;
+const ready = { icon: "lock-outline", ground: "bg-primary-solid", ink: "on-solid", tone: "muted" } as const;
+
+const looks: Record<Gate["state"], { icon: IconName; ground: string; ink: ColorToken; tone: TextTone }> = {
+  idle: ready,
+  opening: ready,
+  ok: { icon: "lock-open", ground: "bg-success/10", ink: "success-text", tone: "success" },
+  fail: failed,
+  timeout: failed,
+  offline: unavailable,
+  disconnected: unavailable,
+};
+
+function GateButton({ gate: { name, state, words, disabled, open } }: { gate: Gate }) {
+  const { t } = useTranslation("gates");
+  const { icon, ground, ink, tone } = looks[state];
+  return (
+    <Pressable
+      role="button"
+      aria-label={t("open", { name })}
+      aria-busy={state === "opening"}
+      accessibilityHint={words}
+      disabled={disabled}
+      onPress={open}
+      className="min-w-[140px] flex-1 gap-3 rounded-2xl border border-border bg-surface p-4 active:opacity-60"
+    >
+      <View className={clsx("h-11 w-11 items-center justify-center rounded-full", ground)}>
+        {state === "opening" ? <Spinner color={ink} /> : <Icon name={icon} color={ink} />}
+      </View>
+      <View>
+        <Text variant="strong" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="detail" tone={tone} aria-live="polite">
+          {words}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+export function GateButtons() {
+  const { t } = useTranslation("gates");
+  const { site, accessPointIds } = useStanding();
+  const { gates, refusal, query } = useGates(site.id);
+  if (accessPointIds.length === 0 || (query.data && !refusal && gates.length === 0)) return null;
+  return (
+    <Section label={t("home")}>
+      {refusal ? (
+        <UpgradePrompt compact refusal={refusal} />
+      ) : (
+        <QueryState query={query}>
+          {() => (
+            <View className="flex-row flex-wrap gap-3">
+              {gates.map((gate) => (
+                <GateButton key={gate.id} gate={gate} />
+              ))}
+            </View>
+          )}
+        </QueryState>
+      )}
+    </Section>
+  );
+}
