@@ -52,7 +52,11 @@ export function AccessPoints() {
                 {t("points.testHint")}
               </Text>
               <Card>
-                <CardRow icon="key" title={t("points.permissions")} onPress={() => navigation.navigate("Permissions")} />
+                <CardRow
+                  icon="key"
+                  title={t("points.permissions")}
+                  onPress={() => navigation.navigate("Permissions")}
+                />
                 <CardRow icon="history" title={t("log.title")} onPress={() => navigation.navigate("AccessLog")} />
               </Card>
             </>

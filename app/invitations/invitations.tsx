@@ -22,7 +22,9 @@ export function Invitations() {
     <Page
       title={t("title")}
       scroll={false}
-      footer={!refusal && <Button icon="add" label={t("create")} onPress={() => navigation.navigate("InvitationEditor")} />}
+      footer={
+        !refusal && <Button icon="add" label={t("create")} onPress={() => navigation.navigate("InvitationEditor")} />
+      }
     >
       {refusal?.code === "upgrade_required" && (
         <View className="p-4">
@@ -33,7 +35,13 @@ export function Invitations() {
         list={list}
         keyOf={({ id }) => id}
         renderItem={(invitation) => <InvitationRow invitation={invitation} onPress={() => setOpenId(invitation.id)} />}
-        empty={<EmptyState icon="add-link" title={t("empty")} hint={t(refusal?.code === "forbidden" ? "notPermitted" : "emptyHint")} />}
+        empty={
+          <EmptyState
+            icon="add-link"
+            title={t("empty")}
+            hint={t(refusal?.code === "forbidden" ? "notPermitted" : "emptyHint")}
+          />
+        }
       />
       {opened && <InvitationSheet invitation={opened} onClose={() => setOpenId(undefined)} />}
     </Page>

@@ -17,7 +17,11 @@ function Matrix({ points, ofResidents }: { points: AccessPoint[]; ofResidents: P
   const { site } = useStanding();
   const [search, setSearch] = useState("");
   const q = useDebounced(search.trim()) || undefined;
-  const people = usePagedList("permissions", permissionsApi.matrix, { params: { id: site.id }, query: { q }, transient: !!q });
+  const people = usePagedList("permissions", permissionsApi.matrix, {
+    params: { id: site.id },
+    query: { q },
+    transient: !!q,
+  });
 
   function rowOf({ membershipId, displayName, role, unitLabel, permissions }: PermissionHolder) {
     const roleName = t(`common:roles.${role === "recipient" && site.type === "hotel" ? "staff" : role}`);
@@ -46,7 +50,13 @@ function Matrix({ points, ofResidents }: { points: AccessPoint[]; ofResidents: P
         empty={<EmptyState icon="search-off" title={t("common:noMatches")} />}
         header={
           showsResidents ? (
-            <PermissionRow holder={{ residentsOf: site.id }} name={t("residents")} detail={t("residentsHint")} saved={ofResidents} points={points} />
+            <PermissionRow
+              holder={{ residentsOf: site.id }}
+              name={t("residents")}
+              detail={t("residentsHint")}
+              saved={ofResidents}
+              points={points}
+            />
           ) : undefined
         }
       />

@@ -23,7 +23,9 @@ export function AccessPointRow({ point, onPress }: { point: AccessPoint; onPress
       showToast(t("points.tested", { name, result: t(`opening.${result}`) }), result === "ok" ? "success" : "danger"),
   });
   const last =
-    lastResult && lastAt ? t(`points.last.${lastResult}`, { when: formatDateTime(lastAt, timezone) }) : t("points.last.none");
+    lastResult && lastAt
+      ? t(`points.last.${lastResult}`, { when: formatDateTime(lastAt, timezone) })
+      : t("points.last.none");
 
   return (
     <CardRow

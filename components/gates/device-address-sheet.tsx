@@ -17,7 +17,12 @@ export function DeviceAddressSheet({ name, deviceUrl, onClose }: DeviceAddress &
           {deviceUrl}
         </Text>
       </Card>
-      <Button worksOffline icon="content-copy" label={t("address.copy")} onPress={() => copyText(deviceUrl, t("address.copied"))} />
+      <Button
+        worksOffline
+        icon="content-copy"
+        label={t("address.copy")}
+        onPress={() => copyText(deviceUrl, t("address.copied"))}
+      />
       <Button worksOffline variant="secondary" label={t("common:done")} onPress={onClose} />
     </Sheet>
   );

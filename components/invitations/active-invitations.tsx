@@ -33,7 +33,14 @@ export function ActiveInvitations() {
       label={t(active.length > 0 ? "active" : "title")}
       action={
         active.length > 0 && (
-          <Button compact worksOffline variant="plain" label={t("seeAll")} spokenLabel={t("seeAllSpoken")} onPress={() => navigation.navigate("Invitations")} />
+          <Button
+            compact
+            worksOffline
+            variant="plain"
+            label={t("seeAll")}
+            spokenLabel={t("seeAllSpoken")}
+            onPress={() => navigation.navigate("Invitations")}
+          />
         )
       }
     >
@@ -41,7 +48,9 @@ export function ActiveInvitations() {
         {active.slice(0, SHOWN_ON_HOME).map((invitation) => (
           <InvitationRow inCard key={invitation.id} invitation={invitation} onPress={() => setOpenId(invitation.id)} />
         ))}
-        {mayInvite && <CardRow icon="add-link" title={t("create")} onPress={() => navigation.navigate("InvitationEditor")} />}
+        {mayInvite && (
+          <CardRow icon="add-link" title={t("create")} onPress={() => navigation.navigate("InvitationEditor")} />
+        )}
       </Card>
       {opened && <InvitationSheet invitation={opened} onClose={() => setOpenId(undefined)} />}
     </Section>

@@ -22,10 +22,19 @@ export function InvitationDetails({ invitation }: { invitation: Invitation }) {
       <Card>
         <CardRow icon="schedule" title={dates} detail={times} />
         {points.length > 0 && <CardRow icon="sensor-door" title={points.map(({ name }) => name).join(", ")} />}
-        <CardRow icon="person-outline" title={t(`kinds.${kind}`)} detail={t("madeBy", { unit: unitLabel, name: createdByName })} />
+        <CardRow
+          icon="person-outline"
+          title={t(`kinds.${kind}`)}
+          detail={t("madeBy", { unit: unitLabel, name: createdByName })}
+        />
       </Card>
       {!!link && (
-        <Button variant="secondary" icon="open-in-new" label={t("openLink")} onPress={() => Linking.openURL(link).catch(showFailure)} />
+        <Button
+          variant="secondary"
+          icon="open-in-new"
+          label={t("openLink")}
+          onPress={() => Linking.openURL(link).catch(showFailure)}
+        />
       )}
       {state === "active" && !url && <Text variant="detail">{t("onlyCreator", { name: createdByName })}</Text>}
     </>

@@ -18,14 +18,20 @@ export function InvitationSheet({ invitation, onClose }: { invitation: Invitatio
   });
 
   async function askToRevoke() {
-    const question = { title: t("revokeTitle", { name: guestName }), message: t("revokeMessage"), action: t("revokeAction") };
+    const question = {
+      title: t("revokeTitle", { name: guestName }),
+      message: t("revokeMessage"),
+      action: t("revokeAction"),
+    };
     if (await confirm({ ...question, destructive: true })) revoke.mutate({ params: { id } });
   }
 
   return (
     <Sheet title={guestName} onClose={onClose}>
       <InvitationDetails invitation={invitation} />
-      {state === "active" && <Button variant="danger" label={t("revoke")} busy={revoke.isPending} onPress={askToRevoke} />}
+      {state === "active" && (
+        <Button variant="danger" label={t("revoke")} busy={revoke.isPending} onPress={askToRevoke} />
+      )}
     </Sheet>
   );
 }

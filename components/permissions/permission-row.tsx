@@ -22,7 +22,11 @@ function Toggle({ label, holderName, granted, implied, onPress }: ToggleProps) {
   const online = useOnline();
   // A grant of their own stays a switch, so that it can be taken away even while their role covers it.
   const locked = implied && !granted;
-  const ground = granted ? "border-primary-solid bg-primary-solid" : locked ? "border-primary/10 bg-primary/10" : "border-muted/40 bg-surface";
+  const ground = granted
+    ? "border-primary-solid bg-primary-solid"
+    : locked
+      ? "border-primary/10 bg-primary/10"
+      : "border-muted/40 bg-surface";
   const icon = granted ? "check" : locked ? "done-all" : "add";
   return (
     <Pressable
@@ -36,7 +40,12 @@ function Toggle({ label, holderName, granted, implied, onPress }: ToggleProps) {
     >
       <View className={clsx("flex-row items-center gap-1 rounded-full border py-2 pl-2.5 pr-3.5", ground)}>
         <Icon name={icon} size={16} color={granted ? "on-solid" : locked ? "primary-text" : "muted"} />
-        <Text variant="detail" tone={granted ? "on-solid" : locked ? "primary" : "foreground"} numberOfLines={1} className="shrink font-semibold">
+        <Text
+          variant="detail"
+          tone={granted ? "on-solid" : locked ? "primary" : "foreground"}
+          numberOfLines={1}
+          className="shrink font-semibold"
+        >
           {label}
         </Text>
       </View>

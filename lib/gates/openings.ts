@@ -32,7 +32,9 @@ const stateOf = (accessPointId: string) => useOpenings.getState()[accessPointId]
 function conclude(accessPointId: string, state: GateResult, words: string = i18n.t(`gates:opening.${state}`)) {
   const before = stateOf(accessPointId);
   if (!before || before === state) return;
-  show(accessPointId, { state, words }, SHOWN_FOR_MS[state], () => useOpenings.setState({ [accessPointId]: undefined }));
+  show(accessPointId, { state, words }, SHOWN_FOR_MS[state], () =>
+    useOpenings.setState({ [accessPointId]: undefined }),
+  );
   AccessibilityInfo.announceForAccessibility(words);
   const { Success, Error } = Haptics.NotificationFeedbackType;
   void Haptics.notificationAsync(state === "ok" ? Success : Error);

@@ -9,6 +9,8 @@ export const invitationTexts = {
   notPermitted: "Ask a manager to let you make invitations.",
   noPoints: "You have no gate to share",
   noPointsHint: "An invitation opens gates that you may open yourself. A manager adds and grants them.",
+  noUnits: "Add a unit first",
+  noUnitsHint: "An invitation belongs to a unit, which its link can call.",
   name: "Guest's name",
   kind: "Kind",
   kinds: { visitor: "Visitor", employee: "Employee" },

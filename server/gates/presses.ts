@@ -1,4 +1,6 @@
+import { WebSocket } from "ws";
 import { refusalOf } from "@shared/access/authority";
+import type { Problem } from "@shared/api/errors";
 import { gatesApi } from "@shared/gates/api";
 import { loadPlaces, standingsOf } from "../access";
 import { tellCallerGateOpened } from "../calls";
@@ -6,10 +8,15 @@ import { Refusal } from "../platform/errors";
 import type { Feature } from "../platform/feature";
 import { route } from "../platform/http/route";
 import type { Platform } from "../platform/platform";
+import type { Client } from "../platform/sockets/client";
 import { openerOf } from "./opener";
 import { loadPoint } from "./points";
 
 const actionOf = { app: "gate.open", test: "gates.manage" } as const;
+
+/** The app closes a socket that has gone quiet, so a press that TCP held back arrives together with that close. */
+const refusalIfGone = ({ readyState }: Client): Problem | undefined =>
+  readyState === WebSocket.OPEN ? undefined : { code: "conflict", message: "This press arrived too late" };
 
 /** Opening by someone who is signed in: a press on the socket, or a manager's test. */
 export function memberPresses(platform: Platform) {
@@ -23,7 +30,7 @@ export function memberPresses(platform: Platform) {
   });
 
   /** Resolves once the press is allowed and under way; its result comes later. */
-  async function start(userId: string, accessPointId: string, means: keyof typeof actionOf) {
+  async function start(userId: string, accessPointId: string, means: keyof typeof actionOf, client?: Client) {
     const press = opener.press(accessPointId);
     await limiter.take(userId);
     const point = await loadPoint(db, accessPointId);
@@ -32,7 +39,7 @@ export function memberPresses(platform: Platform) {
     const [standing] = await standingsOf(db, now, places);
     const presser = { means, userId, actor: standing?.places[0]?.membershipId ?? places[0]?.id };
 
-    const problem = refusalOf(standing, actionOf[means], { accessPointId });
+    const problem = refusalOf(standing, actionOf[means], { accessPointId }) ?? (client && refusalIfGone(client));
     if (problem) throw await press.refuse(point, presser, problem);
     return { siteId: point.siteId, outcome: press.open(point, presser) };
   }
@@ -41,7 +48,7 @@ export function memberPresses(platform: Platform) {
     async "gate.open"(client, { accessPointId }) {
       if (client.identity.kind !== "user") throw new Refusal("forbidden", "Sign in to open an access point");
       const { userId } = client.identity;
-      const { siteId, outcome } = await start(userId, accessPointId, "app");
+      const { siteId, outcome } = await start(userId, accessPointId, "app", client);
       void tasks.run(async () => {
         const result = await outcome;
         client.tell({ type: "gate.result", accessPointId, result });

@@ -27,7 +27,7 @@ export const permissionsApi = {
   matrix: endpoint({
     method: "GET",
     path: "/sites/:id/permissions",
-    summary: "The site's people by name, each with their own permissions; `q` searches names, emails and units",
+    summary: "The site's people, each with their own permissions; `q` searches names, emails and units",
     query: pageQuery.extend({ q: optionalLine(100).optional() }),
     response: listOf(holderSchema),
   }),

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { WebSocket } from "ws";
@@ -122,6 +123,32 @@ describe("opening", () => {
     expect((await server.request("POST", `/visit/${token}/open`, { accessPointId: point.id })).status).toBe(403);
     expect(await log()).toMatchObject([{ actor: membership.id, result: "refused" }]);
     expect(device.commands).toBe(0);
+  });
+
+  it("refuses a press that arrives together with its socket's close, as one held up on the way does", async () => {
+    const { manager, point, log } = await gatedSite(server);
+    const device = await plugIn(server, point);
+    const socket = await manager.connect();
+    socket.send({ type: "gate.open", accessPointId: point.id });
+    await socket.close();
+    await server.settled();
+    expect(await resultsIn(log)).toEqual(["refused"]);
+    expect(device.commands).toBe(0);
+  });
+
+  it("tells the caller when the person who answered opens a gate", async () => {
+    const { manager, site, unit, resident, membership, point } = await gatedSite(server);
+    await Promise.all([plugIn(server, point), grant(manager, membership, point)]);
+    const { token } = await manager.post(`/sites/${site.id}/qr-codes`, { unitId: unit.id });
+    const [phone, visitor] = [await resident.connect(), await server.visit(token)];
+    visitor.send({ type: "call.start", unitId: unit.id, requestId: randomUUID() });
+    const { callId } = await phone.next("call.ring");
+    phone.send({ type: "call.answer", callId });
+    await visitor.next("call.state", { state: "answered" });
+    expect(await press(phone, point)).toBe("ok");
+    await visitor.next("call.gateOpened", { callId });
+    phone.send({ type: "call.end", callId });
+    await visitor.next("call.state", { state: "ended" });
   });
 
   it("fails at once for a point that is not online, queues nothing, and reports a device's error", async () => {
