@@ -1,1 +1,8 @@
-export const SignInNotice = () => null;
+import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+import { Banner } from "@/components/ui";
+
+export function SignInNotice() {
+  const { t } = useTranslation("ringing");
+  return Platform.OS === "ios" ? <Banner icon="phone-iphone" message={t("iphone.atSignIn")} /> : null;
+}

@@ -8,6 +8,7 @@ import { peopleTexts } from "../people/texts";
 import { permissionTexts } from "../permissions/texts";
 import { qrCodeTexts } from "../qr-codes/texts";
 import { recipientTexts } from "../recipients/texts";
+import { ringingTexts } from "../ringing/texts";
 import { settingTexts } from "../settings/texts";
 import { siteTexts } from "../sites/texts";
 import { stayTexts } from "../stays/texts";
@@ -19,6 +20,7 @@ import { commonTexts } from "./texts";
 export const english = {
   common: commonTexts,
   calls: callTexts,
+  ringing: ringingTexts,
   sites: siteTexts,
   units: unitTexts,
   qrCodes: qrCodeTexts,

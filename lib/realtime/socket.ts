@@ -29,6 +29,9 @@ export function useServerEvent<Type extends ServerEvent["type"]>(type: Type, han
 /** Whether the frame left. Nothing is queued. */
 export const sendFrame = (frame: ClientFrame) => useSocket.getState().socket?.send(frame) ?? false;
 
+/** Skips the back-off, or tests a socket that looks open. */
+export const reconnectNow = () => useSocket.getState().socket?.reconnectNow();
+
 /** Connects as the person who is signed in, and gives the function that disconnects. */
 export function openSocket() {
   let presented: Session | undefined;

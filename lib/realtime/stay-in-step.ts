@@ -4,9 +4,7 @@ import { useConnectivity } from "../network/online";
 import { watchNetwork } from "../network/watch-network";
 import { refreshEverything, refreshTopics } from "../queries/client";
 import { restoreSession, useSession } from "../session/store";
-import { onServerEvent, openSocket, useSocket } from "./socket";
-
-const reconnectNow = () => useSocket.getState().socket?.reconnectNow();
+import { onServerEvent, openSocket, reconnectNow } from "./socket";
 
 /** Ties the session, the network, the socket and the cache together, for as long as the app runs. */
 export function stayInStep() {

@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { CallView } from "@shared/calls/call-view";
+import { IconButton, Text } from "@/components/ui";
+import type { ActiveCall } from "@/lib/calls/active-call";
+import { CallNotices } from "./call-notices";
+import { KeepAwake } from "./keep-awake";
+import { StatusLine } from "./status-line";
+import { TalkControls } from "./talk-controls";
+
+/** A call folded into a corner of a wide screen, so that a front desk can look up a stay while it talks. */
+export function CallBar({ call, view, onExpand }: { call: ActiveCall; view: CallView; onExpand(): void }) {
+  const { t } = useTranslation("calls");
+  return (
+    <View
+      role="region"
+      aria-label={call.party.name}
+      className="absolute bottom-24 right-6 w-80 gap-3 rounded-[20px] border border-call-text/20 bg-call-ground p-4"
+    >
+      <KeepAwake />
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text variant="heading" tone="call" numberOfLines={1}>
+            {call.party.name}
+          </Text>
+          <StatusLine view={view} />
+        </View>
+        <IconButton worksOffline icon="open-in-full" color="call-text" label={t("maximise")} onPress={onExpand} />
+      </View>
+      <CallNotices call={call} view={view} />
+      <TalkControls line={call.line} view={view} />
+    </View>
+  );
+}

@@ -1,0 +1,98 @@
+import { clsx } from "clsx";
+import * as Haptics from "expo-haptics";
+import { useTranslation } from "react-i18next";
+import { Platform, Pressable, View } from "react-native";
+import { Icon, Spinner, Text, type IconName } from "@/components/ui";
+import { useWideLayout } from "@/hooks/use-wide-layout";
+import { hasShortcuts, useShortcut } from "@/lib/calls/device/shortcuts";
+
+interface Control {
+  label: string;
+  /** A fuller name for screen readers. */
+  spokenLabel?: string;
+  onPress(): void;
+  /** Makes it a switch. */
+  on?: boolean;
+  /** The letter that presses it, with Alt. */
+  shortcut?: string;
+  disabled?: boolean;
+}
+
+function useControl({ label, spokenLabel = label, onPress, on, shortcut, disabled }: Control) {
+  const { t } = useTranslation("calls");
+  const showsKeys = useWideLayout() && hasShortcuts;
+  function press() {
+    onPress();
+    if (Platform.OS !== "web") void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+  }
+  useShortcut(disabled ? undefined : shortcut, press);
+  const role = on === undefined ? ("button" as const) : ("switch" as const);
+  return {
+    pressable: { role, "aria-label": spokenLabel, "aria-checked": on, disabled, onPress: press },
+    keys: showsKeys && shortcut && (
+      <Text variant="label" tone="call-muted">
+        {t("shortcut", { key: shortcut })}
+      </Text>
+    ),
+  };
+}
+
+const grounds = { answer: "bg-call-answer", end: "bg-danger-solid" };
+
+/** With a `kind` it is one of the large ones: Answer, Decline or End. */
+export function RoundButton({ icon, kind, ...control }: Control & { icon: IconName; kind?: keyof typeof grounds }) {
+  const { pressable, keys } = useControl(control);
+  const ground = kind ? grounds[kind] : control.on ? "bg-call-text" : "bg-call-text/20";
+  return (
+    <Pressable {...pressable} className="min-w-[72px] shrink items-center gap-1.5 rounded-2xl active:opacity-60">
+      <View className="h-[72px] justify-center">
+        <View
+          className={clsx(
+            "items-center justify-center rounded-full",
+            kind ? "h-[72px] w-[72px]" : "h-[60px] w-[60px]",
+            ground,
+          )}
+        >
+          <Icon name={icon} size={kind ? 32 : 26} color={control.on ? "call-ground" : "call-text"} />
+        </View>
+      </View>
+      <Text variant="detail" tone="call" maxFontSizeMultiplier={1.4} className="text-center font-semibold">
+        {control.label}
+      </Text>
+      {keys}
+    </Pressable>
+  );
+}
+
+const pills = { filled: "bg-call-text/20", primary: "bg-primary-solid", plain: "" };
+
+interface PillProps extends Control {
+  icon?: IconName;
+  look?: keyof typeof pills;
+  busy?: boolean;
+}
+
+export function PillButton({ icon, look = "filled", busy, ...control }: PillProps) {
+  const { pressable, keys } = useControl(control);
+  return (
+    <Pressable
+      {...pressable}
+      className={clsx(
+        "min-h-11 max-w-full flex-row items-center justify-center gap-2 self-center rounded-full px-5 py-2 active:opacity-60",
+        pills[look],
+        control.disabled && !busy && "opacity-50",
+      )}
+    >
+      {busy ? <Spinner color="call-text" /> : icon && <Icon name={icon} size={20} color="call-text" />}
+      <Text
+        variant={look === "plain" ? "detail" : "strong"}
+        tone={look === "plain" ? "call-muted" : "call"}
+        numberOfLines={2}
+        className="shrink"
+      >
+        {control.label}
+      </Text>
+      {keys}
+    </Pressable>
+  );
+}

@@ -1,0 +1,58 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { CallView } from "@shared/calls/call-view";
+import { SECOND } from "@shared/durations";
+import type { Media } from "@shared/sites/types";
+import { Text } from "@/components/ui";
+import { endingText, statusText, timerText } from "@/lib/calls/words";
+import { useUserId } from "@/lib/session/store";
+
+function useNow() {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), SECOND);
+    return () => clearInterval(timer);
+  }, []);
+  return now;
+}
+
+const Clock = ({ children }: { children: string }) => (
+  <Text role="timer" tone="call-muted" className="tabular-nums">
+    {children}
+  </Text>
+);
+
+const Elapsed = ({ since }: { since: number }) => <Clock>{timerText(useNow() - since)}</Clock>;
+
+export function RingStatus({ media, endsAt }: { media: Media; endsAt: number }) {
+  const { t } = useTranslation("calls");
+  const secondsLeft = Math.max(Math.round((endsAt - useNow()) / SECOND), 0);
+  return (
+    <View className="flex-row flex-wrap gap-x-2">
+      <Text role="alert" variant="strong" tone="call">
+        {t(`incoming.${media}`)}
+      </Text>
+      <Clock>{t("secondsLeft", { count: secondsLeft })}</Clock>
+    </View>
+  );
+}
+
+export function StatusLine({ view }: { view: CallView }) {
+  const userId = useUserId();
+  const ended = view.phase === "ended";
+  return (
+    <View className="flex-row flex-wrap gap-x-2">
+      <Text
+        role="status"
+        aria-live="polite"
+        variant={ended ? "heading" : "strong"}
+        tone="call"
+        className="shrink text-center"
+      >
+        {ended ? endingText(view, userId) : statusText(view)}
+      </Text>
+      {!ended && view.connectedAt !== undefined && <Elapsed since={view.connectedAt} />}
+    </View>
+  );
+}

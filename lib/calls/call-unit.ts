@@ -1,0 +1,44 @@
+import { randomUUID } from "expo-crypto";
+import { isManager, refusalOf } from "@shared/access/authority";
+import type { Standing } from "@shared/access/standing";
+import type { Problem } from "@shared/api/errors";
+import { placeCall } from "@shared/calls/outgoing-call";
+import { mediaFor } from "@shared/sites/types";
+import { confirm } from "../feedback/confirm";
+import { i18n, translateMessage } from "../i18n";
+import { navigationRef } from "../navigation";
+import { useSocket } from "../realtime/socket";
+import { useRingPreferences } from "../ringing/preferences";
+import { isInCall, type Dialled } from "./active-call";
+import { rtc } from "./device/rtc";
+import { presentCall } from "./present-call";
+
+async function offerUpgrade(standing: Standing, { message }: Problem) {
+  const wantsPlans = await confirm({
+    title: i18n.t("upgrade.title"),
+    message: i18n.t(isManager(standing) ? "upgrade.manager" : "upgrade.member", { reason: translateMessage(message) }),
+    action: i18n.t("upgrade.action"),
+  });
+  if (wantsPlans) navigationRef.navigate("Subscription");
+}
+
+/** Calls a unit of a site. The call screen takes it from there, the server's refusals included. */
+export function callUnit(standing: Standing, unit: Dialled["unit"]) {
+  const { socket } = useSocket.getState();
+  if (!socket || isInCall()) return;
+  // Anyone who may call at all may call a service unit, so this asks about the plan alone.
+  const refusal = refusalOf(standing, "call.place", { unit: { id: unit.id, kind: "serviceUnit" } });
+  if (refusal?.code === "upgrade_required") return void offerUpgrade(standing, refusal);
+
+  const { site } = standing;
+  const requestId = randomUUID();
+  const { cameraOn } = useRingPreferences.getState();
+  presentCall({
+    direction: "outgoing",
+    key: requestId,
+    siteId: site.id,
+    party: { name: unit.label, place: site.name },
+    dialled: { standing, unit },
+    line: placeCall({ socket, rtc }, { unitId: unit.id, requestId, media: mediaFor(site.type), cameraOn }),
+  });
+}

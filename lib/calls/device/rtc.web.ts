@@ -1,0 +1,1 @@
+export { browserRtc as rtc } from "@shared/calls/browser-rtc";

@@ -1,0 +1,20 @@
+import { useEffect, useEffectEvent } from "react";
+
+export const hasShortcuts = true;
+
+/** Never a bare letter: a call may ring in the middle of someone's typing. */
+export function useShortcut(letter: string | undefined, act: () => void) {
+  const actNow = useEffectEvent(act);
+  useEffect(() => {
+    if (!letter) return;
+    function onKey(event: KeyboardEvent) {
+      // On a Mac, Alt turns a letter into another character, and only the key's place is left to go by.
+      const pressed = /^[a-z]$/i.test(event.key) ? event.key.toUpperCase() : event.code.replace("Key", "");
+      if (pressed !== letter || !event.altKey || event.ctrlKey || event.metaKey || event.repeat) return;
+      event.preventDefault();
+      actNow();
+    }
+    document.addEventListener("keydown", onKey, { capture: true });
+    return () => document.removeEventListener("keydown", onKey, { capture: true });
+  }, [letter]);
+}

@@ -1,0 +1,52 @@
+import { listenForCalls, type IncomingCall } from "@shared/calls/incoming-call";
+import { i18n } from "../i18n";
+import { listenForPushes } from "../push/listen";
+import { useSocket } from "../realtime/socket";
+import { useRingPreferences } from "../ringing/preferences";
+import { ringDevice } from "../ringing/ring-device";
+import { stayReachable } from "../ringing/stay-reachable";
+import { stopTestRing } from "../ringing/test-ring";
+import { closeCallScreen, useCallStore } from "./active-call";
+import { rtc } from "./device/rtc";
+import { presentCall } from "./present-call";
+import { callerLine } from "./words";
+
+function ringFor(line: IncomingCall) {
+  const { callId, legId, caller, site, unit, remainingMs } = line.ring;
+  const place = i18n.t("calls:place", { unit: unit.label, site: site.name });
+  const turnEndsAt = Date.now() + remainingMs;
+
+  stopTestRing();
+  // The server has one call at a time for a person, so whatever was here before is over.
+  useCallStore.getState().call?.line.hangUp();
+  const party = { name: caller.label, claimedName: caller.claimedName, place };
+  const silence = ringDevice({
+    kind: "call.ring",
+    id: callId,
+    title: i18n.t("calls:ringNotice", { caller: callerLine(caller) }),
+    body: place,
+    expiresAt: new Date(turnEndsAt).toISOString(),
+  });
+  // Subscribed first, so that the ringtone has let go of the speaker before the call takes it.
+  const unsubscribe = line.view.subscribe(({ phase }) => {
+    if (phase === "ringing") return;
+    unsubscribe();
+    silence();
+  });
+  presentCall({ direction: "incoming", key: legId, siteId: site.id, party, turnEndsAt, line });
+}
+
+/** Rings for whoever is signed in, in all their sites. It stands outside React, which Android unmounts off screen. */
+export function takeCalls() {
+  useSocket.subscribe(({ socket }) => {
+    if (socket)
+      return void listenForCalls(
+        { socket, rtc },
+        { cameraOn: () => useRingPreferences.getState().cameraOn, onCall: ringFor },
+      );
+    closeCallScreen();
+    stopTestRing();
+  });
+  listenForPushes();
+  stayReachable();
+}

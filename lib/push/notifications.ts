@@ -1,0 +1,84 @@
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+import type { PushMessage } from "@shared/push/message";
+import { i18n } from "../i18n";
+import type { NotificationPermission } from "../ringing/obstacles";
+import { messageOf } from "./notification-content";
+
+export interface NotificationCentre {
+  permission(): Promise<NotificationPermission>;
+  ask(): Promise<NotificationPermission>;
+  /** Replaces whatever is showing for the same call or alert. */
+  show(message: PushMessage): Promise<void>;
+  clearRing(callId: string): Promise<void>;
+  clearAll(): Promise<void>;
+}
+
+// A push gateway names these too.
+const RING_CHANNEL = "calls";
+const NOTICE_CHANNEL = "notices";
+const RING_SOUND = "ring.wav";
+
+// On screen, the app shows rings, missed calls and alerts by itself.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: false,
+    shouldShowList: false,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Android needs its channels before it will ask, and before the first push. */
+async function createChannels() {
+  if (Platform.OS !== "android") return;
+  await Notifications.setNotificationChannelAsync(RING_CHANNEL, {
+    name: i18n.t("ringing:channels.rings"),
+    importance: Notifications.AndroidImportance.MAX,
+    sound: RING_SOUND,
+    audioAttributes: { usage: Notifications.AndroidAudioUsage.NOTIFICATION_RINGTONE },
+    enableVibrate: true,
+  });
+  await Notifications.setNotificationChannelAsync(NOTICE_CHANNEL, {
+    name: i18n.t("ringing:channels.notices"),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+const permissionOf = ({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus) =>
+  granted ? "granted" : canAskAgain ? "askable" : "refused";
+
+export const notifications: NotificationCentre = {
+  permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+
+  async ask() {
+    await createChannels();
+    return permissionOf(await Notifications.requestPermissionsAsync());
+  },
+
+  async show(message) {
+    const rings = message.kind === "call.ring";
+    await Notifications.scheduleNotificationAsync({
+      identifier: message.id,
+      content: {
+        title: message.title,
+        body: message.body,
+        data: message,
+        sound: rings ? RING_SOUND : true,
+        interruptionLevel: rings ? "timeSensitive" : "active",
+      },
+      trigger: Platform.OS === "android" ? { channelId: rings ? RING_CHANNEL : NOTICE_CHANNEL } : null,
+    });
+  },
+
+  async clearRing(callId) {
+    for (const notification of await Notifications.getPresentedNotificationsAsync()) {
+      const message = messageOf(notification);
+      if (message?.id === callId && message.kind === "call.ring") {
+        await Notifications.dismissNotificationAsync(notification.request.identifier);
+      }
+    }
+  },
+
+  clearAll: () => Notifications.dismissAllNotificationsAsync(),
+};

@@ -1,0 +1,4 @@
+import { AppState } from "react-native";
+
+/** Whether the person can see the app. When not, it takes a notification to reach them. */
+export const isInView = () => AppState.currentState === "active";

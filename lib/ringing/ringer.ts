@@ -1,0 +1,7 @@
+export interface Ringer {
+  start(): void;
+  stop(): void;
+}
+
+/** Milliseconds of rest and of buzzing, in turn. */
+export const VIBRATION_PATTERN = [0, 600, 300, 600, 1500];

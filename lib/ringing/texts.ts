@@ -1,0 +1,62 @@
+export const ringingTexts = {
+  title: "Ringing on this device",
+  channels: { rings: "Incoming calls", notices: "Missed calls and alerts", ready: "Stay ready" },
+  service: { ready: "Ready for calls", talking: "Call in progress" },
+  ready: "This device rings when it is your turn",
+  warnings: {
+    offline: {
+      title: "This device can't ring",
+      hint: "It has no connection to the server.",
+      action: "Reconnect now",
+    },
+    notificationsAskable: {
+      title: "Calls will be missed",
+      hint: "Without notifications, a call can't reach you while the app is out of sight.",
+      action: "Allow notifications",
+    },
+    notificationsRefused: {
+      title: "Calls will be missed",
+      hint: "Notifications are turned off for this app.",
+      action: "Open settings",
+    },
+    notificationsRefusedInBrowser: {
+      title: "Calls will be missed",
+      hint: "Notifications are blocked. Allow them in the site settings, beside the address bar.",
+      action: "Check again",
+    },
+    soundBlocked: {
+      title: "This tab can't ring aloud yet",
+      hint: "The browser keeps it silent until you click or tap in it.",
+      action: "Turn on sound",
+    },
+    notStayingReady: {
+      title: "Rings only while the app is open",
+      hint: "Stay ready lets this phone ring in your pocket too.",
+      action: "Turn on Stay ready",
+    },
+  },
+  iphone: {
+    title: "Keep the app open to hear calls",
+    hint: "This server has no push gateway, so an iPhone rings only while the app is on screen. Otherwise the call goes to the next recipient.",
+    atSignIn: "An iPhone rings only while this app is open, unless your server has a push gateway.",
+  },
+  browser: "A browser rings for as long as this tab stays open, behind other windows too.",
+  test: {
+    section: "Try it",
+    now: "Test the ring",
+    nowHint: "Nobody else is rung",
+    later: "Test in {{count}} seconds",
+    laterHint: "Lock the screen or switch away, and listen",
+    waiting: "Ringing in {{count}} seconds",
+    caller: "Test call",
+    place: "This device",
+    passed: "This device rings",
+    late: "The test could not ring while the app was out of sight.",
+  },
+  options: "Options",
+  stayReady: { title: "Stay ready", hint: "Ring with the app off screen. Uses more battery." },
+  battery: { title: "Lift battery limits", hint: "Android may cut the connection while the phone lies still" },
+  keepAwake: { title: "Keep the screen awake", hint: "For a tablet on the wall, or a front desk" },
+  cameraOn: { title: "Start calls with my camera on", hint: "You can also switch it while a call rings" },
+  keys: "In a call, Alt+A answers, Alt+X declines or ends, and Alt+M mutes.",
+} as const;
