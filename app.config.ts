@@ -1,5 +1,6 @@
 import { existsSync } from "node:fs";
 import type { ExpoConfig } from "expo/config";
+import { palette } from "./theme.config.cjs";
 
 const applicationId = process.env.APP_ID ?? "org.example.intercom";
 const googleFiles = { ios: "./GoogleService-Info.plist", android: "./google-services.json" };
@@ -24,6 +25,7 @@ const config: ExpoConfig = {
   slug: "residential-intercom",
   version: "1.0.0",
   scheme: "intercom",
+  icon: "./assets/images/icon.png",
   userInterfaceStyle: "automatic",
   ios: {
     bundleIdentifier: applicationId,
@@ -37,11 +39,12 @@ const config: ExpoConfig = {
   },
   android: {
     package: applicationId,
+    adaptiveIcon: { foregroundImage: "./assets/images/adaptive-icon.png", monochromeImage: "./assets/images/adaptive-icon.png", backgroundColor: palette.primary.light },
     permissions: ["BLUETOOTH_CONNECT", "POST_NOTIFICATIONS", "VIBRATE"],
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW", "android.permission.SCHEDULE_EXACT_ALARM"],
     ...(withFirebase && { googleServicesFile: googleFiles.android }),
   },
-  web: { output: "single" },
+  web: { output: "single", favicon: "./assets/images/mark.png" },
   experiments: { baseUrl: "/app" },
   extra: { crashReports: withFirebase },
   plugins: [
@@ -49,7 +52,7 @@ const config: ExpoConfig = {
     ["expo-camera", { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-audio", { microphonePermission, enableBackgroundPlayback: false }],
-    ["expo-notifications", { sounds: ["./assets/sounds/ring.wav"] }],
+    ["expo-notifications", { icon: "./assets/images/notification-icon.png", sounds: ["./assets/sounds/ring.wav"] }],
     ["react-native-notify-kit", { android: { foregroundService } }],
     ...(withFirebase ? firebasePlugins : []),
   ],

@@ -5,3 +5,8 @@ declare module "*.wav" {
   const asset: number | string;
   export default asset;
 }
+
+declare module "*.png" {
+  const image: number;
+  export default image;
+}

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { ReadinessBanner } from "@/components/calls/readiness-banner";
 import { RecentCalls } from "@/components/calls/recent-calls";
 import { GateButtons } from "@/components/gates/gate-buttons";
+import { SiteSwitcher } from "@/components/home/site-switcher";
 import { ActiveInvitations } from "@/components/invitations/active-invitations";
 import { WaitingNotice } from "@/components/people/waiting-notice";
 import { MyAvailability } from "@/components/recipients/my-availability";
@@ -10,25 +10,22 @@ import { StayCard } from "@/components/stays/stay-card";
 import { SubscriptionBanner } from "@/components/subscriptions/subscription-banner";
 import { Page } from "@/components/ui";
 import { useActiveStanding } from "@/lib/session/me";
+import { Welcome } from "./welcome";
 
 export function Home() {
-  const { t } = useTranslation();
-  const standing = useActiveStanding();
+  const site = useActiveStanding()?.site;
+  if (!site) return <Welcome />;
   return (
-    <Page title={standing?.site.name ?? t("appName")}>
+    <Page key={site.id} title={site.name} heading={<SiteSwitcher />}>
+      <ReadinessBanner />
       <WaitingNotice />
       <StayCard />
-      {standing && (
-        <>
-          <ReadinessBanner />
-          <SubscriptionBanner />
-          <GateButtons />
-          <SetupChecklist />
-          <MyAvailability />
-          <RecentCalls />
-          <ActiveInvitations />
-        </>
-      )}
+      <GateButtons />
+      <SetupChecklist />
+      <SubscriptionBanner />
+      <MyAvailability />
+      <RecentCalls />
+      <ActiveInvitations />
     </Page>
   );
 }

@@ -4,7 +4,7 @@ import { Button, EmptyState } from "@/components/ui";
 import { reportError } from "@/lib/crash-reports";
 import { i18n } from "@/lib/i18n";
 
-export class ErrorBoundary extends Component<{ children: ReactNode; onRecover?(): void }> {
+export class ErrorBoundary extends Component<{ children: ReactNode }> {
   state = { failed: false };
 
   static getDerivedStateFromError = () => ({ failed: true });
@@ -13,10 +13,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode; onRecover?()
     reportError(error);
   }
 
-  recover = () => {
-    this.props.onRecover?.();
-    this.setState({ failed: false });
-  };
+  recover = () => this.setState({ failed: false });
 
   render() {
     if (!this.state.failed) return this.props.children;

@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 import { holdClaim } from "@/lib/accounts/held-claim";
 import { serverUrl } from "@/lib/session/server-address";
 import { currentSession } from "@/lib/session/store";
-import { signedOutScreens } from "../accounts/signed-out-screens";
+import { signedOutScreens } from "../accounts/screens";
 import { signedInScreens, type Routes } from "./routes";
 import { tabs } from "./tabs";
 
@@ -33,9 +33,9 @@ function stateOf(address: string) {
   }
   if (currentSession()) return getStateFromPath<Routes>(path, signedIn);
 
-  const code = /^\/c\/([\w-]+)/.exec(path)?.[1];
+  const code = /^\/(?:c\/|register\?claim=)([\w-]+)/.exec(path)?.[1];
   if (code) holdClaim(code);
-  return getStateFromPath<Routes>(code ? "/register" : path, signedOut);
+  return getStateFromPath<Routes>(code ? `/register?claim=${code}` : path, signedOut);
 }
 
 export const linking: LinkingOptions<Routes> = {

@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
-import { signedOutScreens } from "../accounts/signed-out-screens";
+import { signedOutScreens } from "../accounts/screens";
 import { signedInScreens, type Routes } from "./routes";
 import { SiteScope } from "./site-scope";
 import { Tabs } from "./tabs";
@@ -18,11 +18,13 @@ const routesOf = (screens: Record<string, Screen<never>>, scoped: boolean) =>
     />
   ));
 
-export function RootStack({ signedIn }: { signedIn: boolean }) {
+export function RootStack({ userId }: { userId: string | undefined }) {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {signedIn && <Stack.Screen name="Tabs" component={Tabs} />}
-      {signedIn ? routesOf(signedInScreens, true) : routesOf(signedOutScreens, false)}
+<Stack.Group navigationKey={userId ?? "signed-out"}>
+      {userId ? <Stack.Screen name="Tabs" component={Tabs} /> : null}
+      {userId ? routesOf(signedInScreens, true) : routesOf(signedOutScreens, false)}
+</Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -40,7 +40,7 @@ function Routes() {
     >
       <View aria-hidden={covered} className="flex-1">
         <ErrorBoundary>
-          <RootStack signedIn={!!userId} />
+          <RootStack userId={userId} />
         </ErrorBoundary>
       </View>
       <ErrorBoundary>{userId && <CallOverlay key={userId} />}</ErrorBoundary>

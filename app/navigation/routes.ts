@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
-import { accountScreens, type AccountRoutes } from "../accounts/screens";
-import type { SignedOutRoutes } from "../accounts/signed-out-screens";
+import type { TabName } from "@/lib/home/tabs";
+import { accountScreens, type AccountRoutes, type SignedOutRoutes } from "../accounts/screens";
 import { alertScreens, type AlertRoutes } from "../alerts/screens";
 import { callScreens, type CallRoutes } from "../calls/screens";
 import { gateScreens, type GateRoutes } from "../gates/screens";
@@ -13,7 +13,6 @@ import { siteScreens, type SiteRoutes } from "../sites/screens";
 import { stayScreens, type StayRoutes } from "../stays/screens";
 import { subscriptionScreens, type SubscriptionRoutes } from "../subscriptions/screens";
 import { unitScreens, type UnitRoutes } from "../units/screens";
-import type { TabName } from "@/lib/home/tabs";
 
 export type TabRoutes = Record<TabName, undefined>;
 

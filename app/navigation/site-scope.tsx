@@ -2,11 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, EmptyState, Page, QueryFallback } from "@/components/ui";
+import { askToSignOut } from "@/lib/accounts/sign-out";
 import { StandingContext, useActiveStanding, useMeQuery } from "@/lib/session/me";
 
 /** Shows a screen once the account has loaded, and starts it afresh in each site. */
 export function SiteScope({ siteless, children }: { siteless?: boolean; children: ReactNode }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(["common", "accounts"]);
   const navigation = useNavigation();
   const me = useMeQuery();
   const standing = useActiveStanding();
@@ -29,7 +30,10 @@ export function SiteScope({ siteless, children }: { siteless?: boolean; children
           />
         </EmptyState>
       ) : (
-        <QueryFallback query={me} />
+        <>
+<QueryFallback query={me} />
+{(me.isError || me.isPaused) && <Button worksOffline variant="plain" label={t("accounts:signOut.action")} onPress={askToSignOut} />}
+</>
       )}
     </Page>
   );

@@ -1,1 +1,65 @@
-export const accountTexts = {} as const;
+export const accountTexts = {
+  email: "Email",
+  password: "Password",
+  name: "Your name",
+  newPassword: "New password",
+  passwordHint: "At least 8 characters",
+  signIn: {
+    title: "Sign in",
+    pitch: "Your door, on your phone",
+    forgot: "Forgot your password?",
+    register: "Create an account",
+  },
+  register: {
+    title: "Create an account",
+    nameHint: "The people you share a site with see it",
+    action: "Create account",
+    signIn: "I already have an account",
+  },
+  invited: "You have been invited. Create an account or sign in, and your place is waiting.",
+  forgot: {
+    title: "Forgot your password?",
+    hint: "Enter your account's email, and we'll send a link to choose a new password.",
+    action: "Send the link",
+    sent: "Check your mail",
+    sentHint: "If {{email}} has an account, a link is on its way. It works for an hour.",
+    noMail: "This server sends no mail",
+    noMailHint: "Ask whoever runs it for a password reset link for {{email}}.",
+    back: "Back to Sign in",
+  },
+  reset: {
+    title: "Choose a new password",
+    hint: "Your other devices will be signed out.",
+    action: "Save and sign in",
+  },
+  server: {
+    title: "Server",
+    missing: "Enter your server's address first",
+    label: "Server address",
+    hint: "The start of any link or QR code of your site, such as intercom.example.com",
+    action: "Use this server",
+    notFound: "No intercom server answers at this address",
+  },
+  account: {
+    title: "Account",
+    rename: "Change name",
+    changePassword: "Change password",
+    currentPassword: "Current password",
+    passwordChanged: "Password changed. Your other devices are signed out.",
+  },
+  signOut: {
+    action: "Sign out",
+    title: "Sign out?",
+    message: "Calls will no longer ring on this device.",
+    offline:
+      "The server can't be told while you're offline, so it may still send notifications here. Changing your password stops them.",
+  },
+  delete: {
+    action: "Delete account",
+    title: "Delete your account?",
+    message:
+      "You leave every site, your invitations stop working, and a site that is yours alone is deleted. This cannot be undone.",
+    confirm: "Delete for good",
+    done: "Your account has been deleted",
+  },
+} as const;

@@ -5,10 +5,14 @@ import { createJSONStorage, persist } from "zustand/middleware";
 import { refusalOf, type Action, type Subject } from "@shared/access/authority";
 import type { Standing } from "@shared/access/standing";
 import { accountsApi } from "@shared/accounts/api";
+import { MINUTE } from "@shared/durations";
 import { useRecord } from "../queries/hooks";
 import { onSignOut } from "./store";
 
 export const useMeQuery = () => useRecord("me", accountsApi.me);
+
+/** A standing also changes with no announcement, when a stay begins or ends or a plan runs out. */
+export const useMeKeptFresh = () => useRecord("me", accountsApi.me, { refetchInterval: MINUTE }).data;
 
 /** GET /me. Undefined only until its first reply, which every screen waits for. */
 export const useMe = () => useMeQuery().data;

@@ -1,0 +1,21 @@
+import { useTranslation } from "react-i18next";
+import { SiteChoices } from "@/components/home/site-choices";
+import { WaitingNotice } from "@/components/people/waiting-notice";
+import { StayCard } from "@/components/stays/stay-card";
+import { Page, Section } from "@/components/ui";
+import { useMe } from "@/lib/session/me";
+
+/** Home for someone who holds no place: they are new, await approval, or are a guest outside their stay. */
+export function Welcome() {
+  const { t } = useTranslation("home");
+  const me = useMe();
+  return (
+    <Page title={t("welcome.title", { name: me?.user.displayName })}>
+      <WaitingNotice />
+      <StayCard />
+      <Section label={t(me?.memberships.length ? "welcome.more" : "welcome.question")}>
+        <SiteChoices />
+      </Section>
+    </Page>
+  );
+}

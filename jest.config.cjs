@@ -1,0 +1,16 @@
+function projectFor(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    roots: ["<rootDir>/tests/native"],
+    testMatch: ["**/*.test.tsx"],
+    resolver: "react-native-worklets/jest/resolver",
+    moduleNameMapper: { "^@shared/(.*)": "<rootDir>/shared/$1", "^@/(.*)": "<rootDir>/$1", ...preset.moduleNameMapper },
+    setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/tests/native/support/native-modules.ts"],
+    transformIgnorePatterns: ["/node_modules/(?!.*(react-native|expo|@react-navigation|flash-list|standard-navigation))", "/node_modules/.*/plugin/"],
+    watchPlugins: undefined,
+  };
+}
+
+module.exports = { projects: ["ios", "android"].map(projectFor), testTimeout: 60_000 };

@@ -1,0 +1,8 @@
+import { getConfig } from "expo/config";
+
+// Linked without its Google files, Firebase breaks the native build.
+const platforms = getConfig(__dirname).exp.extra.crashReports ? {} : { ios: null, android: null };
+
+export default {
+  dependencies: { "@react-native-firebase/app": { platforms }, "@react-native-firebase/crashlytics": { platforms } },
+};

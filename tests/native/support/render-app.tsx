@@ -1,0 +1,68 @@
+import { act, configure, fireEvent, render, screen } from "@testing-library/react-native";
+import { accountsApi } from "@shared/accounts/api";
+import { planFeatures } from "@shared/subscriptions/plans";
+import { Root } from "@/app/navigation/root";
+import { hideToast } from "@/lib/feedback/toast";
+import { navigationRef } from "@/lib/navigation";
+import { queryClient } from "@/lib/queries/client";
+import { stayInStep } from "@/lib/realtime/stay-in-step";
+import { setServerAddress } from "@/lib/session/server-address";
+import { beginSession, forgetSession } from "@/lib/session/store";
+import { server } from "./scripted-server";
+
+export { server };
+
+export const SERVER_URL = "http://127.0.0.1:1";
+
+export const user = { id: "user", email: "ana@example.com", displayName: "Ana", pushToken: null, createdAt: "2027-01-01T00:00:00Z" };
+
+export const signedIn = { user, accessToken: "access", refreshToken: "refresh" };
+
+export const standingOf = (role = "manager", type = "home", unit = null) => ({
+  site: { id: "site", name: `Test ${type}`, type, timezone: "Europe/Lisbon" },
+  places: [{ membershipId: "membership", role, unit, since: user.createdAt }],
+  grants: [],
+  accessPointIds: [],
+  subscription: { plan: "plus", status: "active", renewsAt: "2099-01-01T00:00:00Z", features: [...planFeatures] },
+});
+
+export const meWith = (...standings) => ({ user, memberships: [], standings, server: { pushGateway: false, mail: false, billing: "local" } });
+
+configure({ asyncUtilTimeout: 20_000 });
+// A pending clean-up timer would keep Jest from ending.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({ queries: { ...queries, gcTime: Infinity }, mutations: { ...mutations, gcTime: Infinity } });
+beforeAll(stayInStep);
+
+afterEach(async () => {
+  await act(async () => {
+    await forgetSession();
+    hideToast();
+  });
+  server.reset();
+});
+
+/** The whole app, signed in as `me` (from `meWith`), or signed out without it. */
+export async function renderApp(me?) {
+  await setServerAddress(SERVER_URL);
+  if (me) {
+    server.answer(accountsApi.me, me);
+    await beginSession(signedIn);
+  }
+  render(<Root />);
+  await (me ? screen.findByRole("tab", { name: "Home" }) : screen.findByRole("button", { name: "Sign in" }));
+}
+
+export const goTo = (route, params?) => act(async () => navigationRef.navigate(route, params));
+
+export async function press(name, role = "button") {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+}
+
+export async function fillIn(values) {
+  for (const [label, value] of Object.entries(values)) {
+    const input = await screen.findByLabelText(label);
+    await act(async () => fireEvent.changeText(input, value));
+  }
+}
