@@ -39,7 +39,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: applicationId,
-    adaptiveIcon: { foregroundImage: "./assets/images/adaptive-icon.png", monochromeImage: "./assets/images/adaptive-icon.png", backgroundColor: palette.primary.light },
+    adaptiveIcon: {
+      foregroundImage: "./assets/images/adaptive-icon.png",
+      monochromeImage: "./assets/images/adaptive-icon.png",
+      backgroundColor: palette.primary.light,
+    },
     permissions: ["BLUETOOTH_CONNECT", "POST_NOTIFICATIONS", "VIBRATE"],
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW", "android.permission.SCHEDULE_EXACT_ALARM"],
     ...(withFirebase && { googleServicesFile: googleFiles.android }),

@@ -1,15 +1,18 @@
 function projectFor(platform) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
+    displayName: platform,
     roots: ["<rootDir>/tests/native"],
     testMatch: ["**/*.test.tsx"],
     resolver: "react-native-worklets/jest/resolver",
     moduleNameMapper: { "^@shared/(.*)": "<rootDir>/shared/$1", "^@/(.*)": "<rootDir>/$1", ...preset.moduleNameMapper },
     setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/tests/native/support/native-modules.ts"],
-    transformIgnorePatterns: ["/node_modules/(?!.*(react-native|expo|@react-navigation|flash-list|standard-navigation))", "/node_modules/.*/plugin/"],
-    watchPlugins: undefined,
+    transformIgnorePatterns: [
+      "/node_modules/(?!.*(react-native|expo|@react-navigation|flash-list|standard-navigation))",
+      "/node_modules/.*/plugin/",
+    ],
   };
 }
 

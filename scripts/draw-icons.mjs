@@ -20,7 +20,7 @@ const icons = {
   mark: { size: 192, drawing: ground(24) + panel(1.05) },
 };
 
-const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? findProgram("chromium") });
+const browser = await chromium.launch({ executablePath: findProgram("chromium") });
 for (const [name, { size, drawing }] of Object.entries(icons)) {
   const page = await browser.newPage({ viewport: { width: size, height: size } });
   await page.setContent(`<body style="margin:0"><svg viewBox="0 0 100 100" display="block">${drawing}</svg></body>`);

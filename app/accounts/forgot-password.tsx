@@ -23,7 +23,11 @@ export function ForgotPassword() {
   return (
     <Entrance title={t("forgot.title")}>
       {reply ? (
-        <EmptyState icon={reply.mailed ? "mark-email-read" : "support-agent"} title={t(`forgot.${outcome}`)} hint={t(`forgot.${outcome}Hint`, { email: form.values.email })}>
+        <EmptyState
+          icon={reply.mailed ? "mark-email-read" : "support-agent"}
+          title={t(`forgot.${outcome}`)}
+          hint={t(`forgot.${outcome}Hint`, { email: form.values.email })}
+        >
           <Button worksOffline label={t("forgot.back")} onPress={navigation.goBack} />
         </EmptyState>
       ) : (

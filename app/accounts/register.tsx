@@ -26,9 +26,32 @@ export function Register() {
   return (
     <Entrance title={t("register.title")}>
       <ServerChoice />
-      <TextField label={t("name")} hint={t("register.nameHint")} {...form.field("displayName")} autoComplete="name" autoCapitalize="words" enterKeyHint="next" onSubmitEditing={() => email.current?.focus()} />
-      <TextField ref={email} kind="email" label={t("email")} {...form.field("email")} enterKeyHint="next" onSubmitEditing={() => password.current?.focus()} />
-      <TextField ref={password} kind="newPassword" label={t("password")} hint={t("passwordHint")} {...form.field("password")} enterKeyHint="go" onSubmitEditing={form.submit} />
+      <TextField
+        label={t("name")}
+        hint={t("register.nameHint")}
+        {...form.field("displayName")}
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => email.current?.focus()}
+      />
+      <TextField
+        ref={email}
+        kind="email"
+        label={t("email")}
+        {...form.field("email")}
+        enterKeyHint="next"
+        onSubmitEditing={() => password.current?.focus()}
+      />
+      <TextField
+        ref={password}
+        kind="newPassword"
+        label={t("password")}
+        hint={t("passwordHint")}
+        {...form.field("password")}
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
       <SubmitButton form={form} label={t("register.action")} disabled={noServer} />
       <Button worksOffline variant="plain" label={t("register.signIn")} onPress={navigation.goBack} />
     </Entrance>

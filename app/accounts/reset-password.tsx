@@ -24,7 +24,13 @@ export function ResetPassword({ route: { params } }: ScreenProps<"ResetPassword"
   return (
     <Entrance title={t("reset.title")}>
       <Text tone="muted">{t("reset.hint")}</Text>
-      <TextField kind="newPassword" label={t("newPassword")} hint={t("passwordHint")} {...form.field("password")} onSubmitEditing={form.submit} />
+      <TextField
+        kind="newPassword"
+        label={t("newPassword")}
+        hint={t("passwordHint")}
+        {...form.field("password")}
+        onSubmitEditing={form.submit}
+      />
       <SubmitButton form={form} label={t("reset.action")} />
     </Entrance>
   );

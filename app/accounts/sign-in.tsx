@@ -35,12 +35,35 @@ export function SignIn() {
         </View>
       </View>
       <ServerChoice />
-      <TextField kind="email" label={t("email")} {...form.field("email")} enterKeyHint="next" onSubmitEditing={() => password.current?.focus()} />
-      <TextField ref={password} kind="password" label={t("password")} {...form.field("password")} enterKeyHint="go" onSubmitEditing={form.submit} />
+      <TextField
+        kind="email"
+        label={t("email")}
+        {...form.field("email")}
+        enterKeyHint="next"
+        onSubmitEditing={() => password.current?.focus()}
+      />
+      <TextField
+        ref={password}
+        kind="password"
+        label={t("password")}
+        {...form.field("password")}
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
       <SubmitButton form={form} label={t("signIn.title")} disabled={noServer} />
       <View className="gap-1">
-        <Button worksOffline variant="secondary" label={t("signIn.register")} onPress={() => navigation.navigate("Register")} />
-        <Button variant="plain" label={t("signIn.forgot")} disabled={noServer} onPress={() => navigation.navigate("ForgotPassword")} />
+        <Button
+          worksOffline
+          variant="secondary"
+          label={t("signIn.register")}
+          onPress={() => navigation.navigate("Register")}
+        />
+        <Button
+          variant="plain"
+          label={t("signIn.forgot")}
+          disabled={noServer}
+          onPress={() => navigation.navigate("ForgotPassword")}
+        />
       </View>
       <SignInNotice />
     </Entrance>

@@ -1,6 +1,5 @@
-import { getPathFromState, getStateFromPath, type LinkingOptions } from "@react-navigation/native";
+import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import * as Linking from "expo-linking";
-import { Platform } from "react-native";
 import { holdClaim } from "@/lib/accounts/held-claim";
 import { serverUrl } from "@/lib/session/server-address";
 import { currentSession } from "@/lib/session/store";
@@ -8,12 +7,14 @@ import { signedOutScreens } from "../accounts/screens";
 import { signedInScreens, type Routes } from "./routes";
 import { tabs } from "./tabs";
 
-const WEB_BASE = "/app";
+// The server keeps the web build under this path. A link may leave it out.
+const BASE = "app";
 
 const pathsOf = (screens: Record<string, { path: string }>) =>
   Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path]));
 
 const signedIn = {
+  path: BASE,
   initialRouteName: "Tabs" as const,
   screens: {
     Tabs: { screens: pathsOf(tabs) },
@@ -22,7 +23,7 @@ const signedIn = {
   },
 };
 
-const signedOut = { initialRouteName: "SignIn" as const, screens: pathsOf(signedOutScreens) };
+const signedOut = { path: BASE, initialRouteName: "SignIn" as const, screens: pathsOf(signedOutScreens) };
 
 function stateOf(address: string) {
   const path = address.replace(/^\/?(app(\/|$))?/, "/");
@@ -31,16 +32,15 @@ function stateOf(address: string) {
     void Linking.openURL(serverUrl() + path);
     return undefined;
   }
-  if (currentSession()) return getStateFromPath<Routes>(path, signedIn);
+  if (currentSession()) return getStateFromPath<Routes>(`/${BASE}${path}`, signedIn);
 
   const code = /^\/(?:c\/|register\?claim=)([\w-]+)/.exec(path)?.[1];
   if (code) holdClaim(code);
-  return getStateFromPath<Routes>(code ? `/register?claim=${code}` : path, signedOut);
+  return getStateFromPath<Routes>(`/${BASE}${code ? `/register?claim=${code}` : path}`, signedOut);
 }
 
 export const linking: LinkingOptions<Routes> = {
   prefixes: [Linking.createURL("/"), "https://*", "http://*"],
   config: signedIn,
   getStateFromPath: stateOf,
-  getPathFromState: (state, options) => (Platform.OS === "web" ? WEB_BASE : "") + getPathFromState(state, options),
 };

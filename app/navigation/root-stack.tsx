@@ -21,10 +21,10 @@ const routesOf = (screens: Record<string, Screen<never>>, scoped: boolean) =>
 export function RootStack({ userId }: { userId: string | undefined }) {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-<Stack.Group navigationKey={userId ?? "signed-out"}>
-      {userId ? <Stack.Screen name="Tabs" component={Tabs} /> : null}
-      {userId ? routesOf(signedInScreens, true) : routesOf(signedOutScreens, false)}
-</Stack.Group>
+      <Stack.Group navigationKey={userId ?? "signed-out"}>
+        {userId ? <Stack.Screen name="Tabs" component={Tabs} /> : null}
+        {userId ? routesOf(signedInScreens, true) : routesOf(signedOutScreens, false)}
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -31,9 +31,11 @@ export function SiteScope({ siteless, children }: { siteless?: boolean; children
         </EmptyState>
       ) : (
         <>
-<QueryFallback query={me} />
-{(me.isError || me.isPaused) && <Button worksOffline variant="plain" label={t("accounts:signOut.action")} onPress={askToSignOut} />}
-</>
+          <QueryFallback query={me} />
+          {(me.isError || me.isPaused) && (
+            <Button worksOffline variant="plain" label={t("accounts:signOut.action")} onPress={askToSignOut} />
+          )}
+        </>
       )}
     </Page>
   );

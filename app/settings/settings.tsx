@@ -17,8 +17,19 @@ export function Settings() {
   return (
     <Page title={t("common:tabs.Settings")}>
       <Card>
-        <CardRow leading={<Avatar name={user.displayName} />} title={t("account")} detail={user.email} onPress={() => navigation.navigate("Account")} />
-        <CardRow icon="ring-volume" tone="success" title={t("ringing")} detail={t("ringingHint")} onPress={() => navigation.navigate("RingSettings")} />
+        <CardRow
+          leading={<Avatar name={user.displayName} />}
+          title={t("account")}
+          detail={user.email}
+          onPress={() => navigation.navigate("Account")}
+        />
+        <CardRow
+          icon="ring-volume"
+          tone="success"
+          title={t("ringing")}
+          detail={t("ringingHint")}
+          onPress={() => navigation.navigate("RingSettings")}
+        />
       </Card>
       {standing && <SiteSections />}
       <Section label={t("otherSites")}>

@@ -13,9 +13,19 @@ function OwnUnits() {
   return [...new Map(units.map((unit) => [unit.id, unit])).values()].map((unit) => (
     <Section key={unit.id} label={unit.label}>
       <Card>
-        <CardRow icon="format-list-numbered" title={t("recipients")} detail={t("recipientsHint")} onPress={() => navigate("Recipients", { unitId: unit.id })} />
+        <CardRow
+          icon="format-list-numbered"
+          title={t("recipients")}
+          detail={t("recipientsHint")}
+          onPress={() => navigate("Recipients", { unitId: unit.id })}
+        />
         {can(standing, "unit.manage", { unit }) && (
-          <CardRow icon="qr-code-2" title={t("qrCode")} detail={t("qrCodeHint")} onPress={() => navigate("QrCode", { unitId: unit.id })} />
+          <CardRow
+            icon="qr-code-2"
+            title={t("qrCode")}
+            detail={t("qrCodeHint")}
+            onPress={() => navigate("QrCode", { unitId: unit.id })}
+          />
         )}
       </Card>
     </Section>
@@ -33,7 +43,12 @@ function Management() {
         <CardRow icon="meeting-room" title={t(`units.${site.type}`)} onPress={() => navigate("UnitList")} />
         <CardRow icon="group" title={t("people")} onPress={() => navigate("People")} />
         <CardRow icon="qr-code-2" title={t("qrCode")} detail={t("qrCodeHint")} onPress={() => navigate("QrCode")} />
-        <CardRow icon="workspace-premium" tone="warning" title={t("subscription")} onPress={() => navigate("Subscription")} />
+        <CardRow
+          icon="workspace-premium"
+          tone="warning"
+          title={t("subscription")}
+          onPress={() => navigate("Subscription")}
+        />
       </Card>
     </Section>
   );
@@ -45,11 +60,37 @@ function Access({ manages }: { manages: boolean }) {
   return (
     <Section label={t("access")}>
       <Card>
-        <CardRow icon="event-available" tone="success" title={t("invitations")} detail={t("invitationsHint")} onPress={() => navigate("Invitations")} />
+        <CardRow
+          icon="event-available"
+          tone="success"
+          title={t("invitations")}
+          detail={t("invitationsHint")}
+          onPress={() => navigate("Invitations")}
+        />
         {manages && [
-          <CardRow key="points" icon="sensor-door" tone="success" title={t("accessPoints")} detail={t("accessPointsHint")} onPress={() => navigate("AccessPoints")} />,
-          <CardRow key="permissions" icon="verified-user" tone="success" title={t("permissions")} detail={t("permissionsHint")} onPress={() => navigate("Permissions")} />,
-          <CardRow key="log" icon="history" tone="success" title={t("accessLog")} onPress={() => navigate("AccessLog")} />,
+          <CardRow
+            key="points"
+            icon="sensor-door"
+            tone="success"
+            title={t("accessPoints")}
+            detail={t("accessPointsHint")}
+            onPress={() => navigate("AccessPoints")}
+          />,
+          <CardRow
+            key="permissions"
+            icon="verified-user"
+            tone="success"
+            title={t("permissions")}
+            detail={t("permissionsHint")}
+            onPress={() => navigate("Permissions")}
+          />,
+          <CardRow
+            key="log"
+            icon="history"
+            tone="success"
+            title={t("accessLog")}
+            onPress={() => navigate("AccessLog")}
+          />,
         ]}
       </Card>
     </Section>

@@ -36,7 +36,13 @@ export function PasswordSheet({ onClose }: { onClose(): void }) {
   return (
     <Sheet title={t("account.changePassword")} onClose={() => form.leave(onClose)}>
       <TextField autoFocus kind="password" label={t("account.currentPassword")} {...form.field("currentPassword")} />
-      <TextField kind="newPassword" label={t("newPassword")} hint={t("passwordHint")} {...form.field("newPassword")} onSubmitEditing={form.submit} />
+      <TextField
+        kind="newPassword"
+        label={t("newPassword")}
+        hint={t("passwordHint")}
+        {...form.field("newPassword")}
+        onSubmitEditing={form.submit}
+      />
       <SubmitButton form={form} />
     </Sheet>
   );

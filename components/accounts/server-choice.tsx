@@ -10,7 +10,14 @@ function ServerSheet({ address, onClose }: { address: string; onClose(): void })
   const form = useSchemaForm({ schema: serverChoice, defaults: { address }, save: chooseServer, onSaved: onClose });
   return (
     <Sheet title={t("server.title")} onClose={() => form.leave(onClose)}>
-      <TextField autoFocus kind="url" label={t("server.label")} hint={t("server.hint")} {...form.field("address")} onSubmitEditing={form.submit} />
+      <TextField
+        autoFocus
+        kind="url"
+        label={t("server.label")}
+        hint={t("server.hint")}
+        {...form.field("address")}
+        onSubmitEditing={form.submit}
+      />
       <SubmitButton form={form} label={t("server.action")} />
     </Sheet>
   );
@@ -25,7 +32,13 @@ export function ServerChoice() {
   return (
     <>
       <Card>
-        <CardRow icon="dns" tone={url ? "primary" : "warning"} title={t("server.title")} detail={url || t("server.missing")} onPress={() => setEditing(true)} />
+        <CardRow
+          icon="dns"
+          tone={url ? "primary" : "warning"}
+          title={t("server.title")}
+          detail={url || t("server.missing")}
+          onPress={() => setEditing(true)}
+        />
       </Card>
       {editing && <ServerSheet address={url} onClose={() => setEditing(false)} />}
     </>

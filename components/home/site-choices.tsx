@@ -15,7 +15,13 @@ export function SiteChoices({ onChoose }: { onChoose?(): void }) {
   return (
     <Card>
       <CardRow icon="vpn-key" title={t("enterCode")} detail={t("enterCodeHint")} onPress={() => open("EnterCode")} />
-      <CardRow icon="add-home" tone="success" title={t("createSite")} detail={t("createSiteHint")} onPress={() => open("CreateSite")} />
+      <CardRow
+        icon="add-home"
+        tone="success"
+        title={t("createSite")}
+        detail={t("createSiteHint")}
+        onPress={() => open("CreateSite")}
+      />
     </Card>
   );
 }

@@ -19,7 +19,12 @@ export function SiteSwitcher() {
 
   return (
     <>
-      <Pressable role="button" aria-label={t("switchSite", { name: active.site.name })} onPress={() => setOpen(true)} className="min-h-11 max-w-full justify-center self-start active:opacity-60">
+      <Pressable
+        role="button"
+        aria-label={t("switchSite", { name: active.site.name })}
+        onPress={() => setOpen(true)}
+        className="min-h-11 max-w-full justify-center self-start active:opacity-60"
+      >
         <View className="flex-row items-center gap-1">
           <Text variant="title" numberOfLines={1} className="shrink">
             {active.site.name}
@@ -48,7 +53,11 @@ export function SiteSwitcher() {
               />
             ))}
           </Card>
-          {standings.length > 1 && <Text variant="detail" className="px-1">{t("ringsForAll")}</Text>}
+          {standings.length > 1 && (
+            <Text variant="detail" className="px-1">
+              {t("ringsForAll")}
+            </Text>
+          )}
         </View>
         <SiteChoices onChoose={close} />
       </Sheet>

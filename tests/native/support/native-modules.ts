@@ -1,7 +1,9 @@
 // Stand-ins for the modules that need a phone. Where a library ships its own, that one is used.
 require("@shopify/flash-list/jestSetup");
 
-jest.mock("@react-native-async-storage/async-storage", () => require("@react-native-async-storage/async-storage/jest/async-storage-mock"));
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
 jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 jest.mock("expo-linking", () => ({ createURL: (path) => `intercom:/${path}`, openURL: jest.fn() }));

@@ -14,7 +14,13 @@ export { server };
 
 export const SERVER_URL = "http://127.0.0.1:1";
 
-export const user = { id: "user", email: "ana@example.com", displayName: "Ana", pushToken: null, createdAt: "2027-01-01T00:00:00Z" };
+export const user = {
+  id: "user",
+  email: "ana@example.com",
+  displayName: "Ana",
+  pushToken: null,
+  createdAt: "2027-01-01T00:00:00Z",
+};
 
 export const signedIn = { user, accessToken: "access", refreshToken: "refresh" };
 
@@ -26,12 +32,20 @@ export const standingOf = (role = "manager", type = "home", unit = null) => ({
   subscription: { plan: "plus", status: "active", renewsAt: "2099-01-01T00:00:00Z", features: [...planFeatures] },
 });
 
-export const meWith = (...standings) => ({ user, memberships: [], standings, server: { pushGateway: false, mail: false, billing: "local" } });
+export const meWith = (...standings) => ({
+  user,
+  memberships: [],
+  standings,
+  server: { pushGateway: false, mail: false, billing: "local" },
+});
 
 configure({ asyncUtilTimeout: 20_000 });
 // A pending clean-up timer would keep Jest from ending.
 const { queries, mutations } = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({ queries: { ...queries, gcTime: Infinity }, mutations: { ...mutations, gcTime: Infinity } });
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
 beforeAll(stayInStep);
 
 afterEach(async () => {

@@ -12,7 +12,9 @@ axios.defaults.adapter = async (config) => {
   const endpoint = [...handlers.keys()].findLast((candidate) => matches(candidate, config));
   const body = config.data && JSON.parse(config.data);
   server.requests.push({ method: config.method.toUpperCase(), url: config.baseURL + config.url, body });
-  const data = endpoint ? await handlers.get(endpoint)({ body }) : { error: { code: "not_found", message: "Not scripted" } };
+  const data = endpoint
+    ? await handlers.get(endpoint)({ body })
+    : { error: { code: "not_found", message: "Not scripted" } };
   const response = { config, data, status: errorStatuses[data?.error?.code] ?? 200 };
   if (data?.error) throw new AxiosError("Refused", undefined, config, undefined, response);
   return response;

@@ -1,0 +1,153 @@
+import { expect, test } from "vitest";
+import { createResetLink } from "@/server/accounts/passwords";
+import { HOUR } from "@shared/durations";
+import {
+  button,
+  expectAccessible,
+  field,
+  fillIn,
+  goTo,
+  openApp,
+  openTab,
+  press,
+  see,
+  shown,
+  socketReady,
+} from "../support/app-driver";
+import { sharedBrowser } from "../support/browser";
+import { PASSWORD } from "../support/rest-client";
+import { createSite, homeOf } from "../support/scenes";
+import { sharedServer } from "../support/test-server";
+
+const server = sharedServer();
+const browser = sharedBrowser();
+
+const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
+const cached = (page, text) => expect.poll(() => stored(page), { timeout: 10_000 }).toContain(text);
+const confirmWith = (page, name) => button(page.getByRole("dialog").last(), name).click();
+
+async function signIn(page, email, password = PASSWORD) {
+  await fillIn(page, { Email: email, Password: password });
+  await press(page, "Sign in");
+}
+
+async function managerInApp(path?) {
+  const { people, site } = await homeOf(server, "Ana");
+  return { ana: people[0], site, page: await openApp(await browser.newPage(), server, people[0], path) };
+}
+
+test("requests that get a 401 together share one refresh, whose lost reply signs nobody out", async () => {
+  const { page } = await managerInApp();
+  await openTab(page, "Calls");
+  await openTab(page, "Alerts");
+  await openTab(page, "Home");
+  await server.clock.advance(HOUR);
+
+  let refusals = 0;
+  let refreshes = 0;
+  page.on("response", (response) => (refusals += Number(response.status() === 401)));
+  await page.route("**/auth/refresh", async (route) => {
+    if (++refreshes > 1) return route.continue();
+    await expect.poll(() => refusals, { timeout: 10_000 }).toBeGreaterThanOrEqual(5);
+    expect(refreshes).toBe(1);
+    await route.fetch();
+    await route.abort();
+  });
+  await goTo(page, "");
+
+  await page.waitForResponse((response) => response.url().endsWith("/me") && response.ok());
+  await see(page, "Test home");
+  expect(refreshes).toBe(2);
+});
+
+test("with the server down at a cold start and a refresh, lists stay readable and nobody is signed out", async () => {
+  const { page } = await managerInApp();
+  await cached(page, "Test home");
+  await server.clock.advance(HOUR);
+  await page.clock.setSystemTime(Date.now() + HOUR);
+  // A phone holds the app's own files; here they alone still arrive.
+  await page.route(/^http:\/\/[^/]+\/(?!app\/)/, (route) => route.fulfill({ status: 502, body: "Bad gateway" }));
+  await page.reload();
+
+  await see(page, "You're offline");
+  await see(page, "Test home");
+  await expectAccessible(page);
+
+  await Promise.all([socketReady(page), page.unrouteAll()]);
+  await shown(page, "You're offline").waitFor({ state: "hidden" });
+  await see(page, "Test home");
+});
+
+test("another person on the same phone gets nothing of the first, in any tab", async () => {
+  const { page, ana } = await managerInApp("account");
+  const ben = await server.register("Ben");
+  const otherTab = await openApp(await page.context().newPage(), server);
+  await see(otherTab, "Test home");
+  await cached(page, "Test home");
+
+  await press(page, "Sign out");
+  await confirmWith(page, "Sign out");
+  await field(otherTab, "Password").waitFor();
+  await signIn(page, ben.email, "a wrong password");
+  await see(page, "The email or the password is wrong");
+  await expectAccessible(page);
+  await signIn(page, ` ${ben.email.toUpperCase()} `);
+
+  await see(page, "Welcome, Ben");
+  await see(otherTab, "Welcome, Ben");
+  await cached(page, ben.email);
+  expect(await stored(page)).not.toMatch(new RegExp(`Test home|${ana.id}`));
+});
+
+test("a password changed elsewhere leads to Sign in, and a reset link leads back in", async () => {
+  const { page, ana } = await managerInApp();
+  await ana.put("/me/password", { currentPassword: PASSWORD, newPassword: "another password" });
+  await press(page, "Forgot your password?");
+  await fillIn(page, { Email: ana.email });
+  await press(page, "Send the link");
+  await see(page, "This server sends no mail");
+
+  await page.goto(server.url + new URL(await createResetLink(server.platform(), ana.id)).pathname);
+  await fillIn(page, { "New password": "a third password" });
+  await press(page, "Save and sign in");
+  await see(page, "Test home");
+});
+
+test("the account is renamed, given a new password and deleted", async () => {
+  const { page, ana } = await managerInApp("settings");
+  await see(page, "Site settings");
+  await expectAccessible(page);
+  await page.getByRole("button", { name: "Account" }).click();
+
+  await press(page, "Change name");
+  await fillIn(page, { "Your name": "Ana Sousa" });
+  await press(page, "Close");
+  await press(page, "Keep editing");
+  await press(page, "Save");
+  await see(page, "Ana Sousa");
+
+  await press(page, "Change password");
+  await fillIn(page, { "Current password": "not this one", "New password": "another password" });
+  await press(page, "Save");
+  await see(page, "This is not your current password");
+  await expectAccessible(page);
+  await fillIn(page, { "Current password": PASSWORD });
+  await press(page, "Save");
+  await see(page, "Password changed");
+
+  await press(page, "Delete account");
+  await press(page, "Delete for good");
+  await see(page, "Your account has been deleted");
+  const login = await server.request("POST", "/auth/login", { email: ana.email, password: "another password" });
+  expect(login.status).toBe(401);
+});
+
+test("the tabs follow the site that is showing, which a reload remembers", async () => {
+  const { page, ana } = await managerInApp();
+  await createSite(ana, "hotel");
+  await press(page, "Test home, switch site");
+  await page.getByRole("radio", { name: "Test hotel" }).click();
+  await openTab(page, "Rooms");
+  await page.reload();
+  await page.getByRole("tab", { name: "Rooms", selected: true }).waitFor();
+});
