@@ -10,7 +10,7 @@ export function Welcome() {
   const { t } = useTranslation("home");
   const me = useMe();
   return (
-    <Page title={t("welcome.title", { name: me?.user.displayName.split(" ")[0] })}>
+    <Page title={t("welcome.title", { name: me?.user.displayName.split(" ")[0] ?? "" })}>
       <WaitingNotice />
       <StayCard />
       <Section label={t(me?.memberships.length ? "welcome.more" : "welcome.question")}>

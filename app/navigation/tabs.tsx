@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { IconName } from "@/components/ui";
 import { useWideLayout } from "@/hooks/use-wide-layout";
 import { tabsFor, type TabName } from "@/lib/home/tabs";
-import { useActiveStanding, useMeKeptFresh } from "@/lib/session/me";
+import { useActiveStanding, useKeepStandingCurrent, useMe } from "@/lib/session/me";
 import { alertsTab } from "../alerts/screens";
 import { callsTab } from "../calls/screens";
 import { Home } from "../home/home";
@@ -31,8 +31,9 @@ export function Tabs() {
   const { t } = useTranslation();
   const wide = useWideLayout();
   const standing = useActiveStanding();
+  useKeepStandingCurrent();
   // Which tabs exist depends on the account, and a link to one of them must find it there.
-  if (!useMeKeptFresh()) return <SiteScope>{null}</SiteScope>;
+  if (!useMe()) return <SiteScope>{null}</SiteScope>;
   return (
     <Navigator
       tabBar={(props) => <TabBar {...props} tabs={tabs} wide={wide} />}

@@ -36,7 +36,10 @@ export function Settings() {
         <SiteChoices />
       </Section>
       <Text variant="detail" className="text-center">
-        {t("version", { version: Constants.expoConfig?.version, server: serverUrl().replace(/^https?:\/\//, "") })}
+        {t("version", {
+          version: Constants.expoConfig?.version ?? "",
+          server: serverUrl().replace(/^https?:\/\//, ""),
+        })}
       </Text>
     </Page>
   );

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createContext, useContext } from "react";
+import { createContext, useContext, useEffect } from "react";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { refusalOf, type Action, type Subject } from "@shared/access/authority";
@@ -10,9 +10,6 @@ import { useRecord } from "../queries/hooks";
 import { onSignOut } from "./store";
 
 export const useMeQuery = () => useRecord("me", accountsApi.me);
-
-/** A standing also changes with no announcement, when a stay begins or ends or a plan runs out. */
-export const useMeKeptFresh = () => useRecord("me", accountsApi.me, { refetchInterval: MINUTE }).data;
 
 /** GET /me. Undefined only until its first reply, which every screen waits for. */
 export const useMe = () => useMeQuery().data;
@@ -31,6 +28,17 @@ export const useStandingIn = (siteId: string | undefined) => useMe()?.standings.
 export function useActiveStanding() {
   const first = useMe()?.standings[0];
   return useStandingIn(useChosenSite((chosen) => chosen.siteId)) ?? first;
+}
+
+/** For the tabs, which stay mounted while someone is signed in. */
+export function useKeepStandingCurrent() {
+  // A standing also changes with no announcement, when a stay begins or ends or a plan runs out.
+  const me = useRecord("me", accountsApi.me, { refetchInterval: MINUTE }).data;
+  const firstSiteId = me?.standings[0]?.site.id;
+  // Once chosen, the site that is showing stays when the person gains a place in another.
+  useEffect(() => {
+    if (firstSiteId && !useChosenSite.getState().siteId) switchSite(firstSiteId);
+  }, [firstSiteId]);
 }
 
 export const StandingContext = createContext<Standing | undefined>(undefined);

@@ -7,7 +7,7 @@ const KEY = "server-address";
 /** The web build talks to the server that served it; a phone can be pointed at any. */
 export const serverIsChangeable = Platform.OS !== "web";
 
-const builtIn = process.env.EXPO_PUBLIC_SERVER_URL ?? (serverIsChangeable ? "" : window.location.origin);
+const builtIn: string = process.env.EXPO_PUBLIC_SERVER_URL ?? (serverIsChangeable ? "" : window.location.origin);
 
 export const useServerAddress = create(() => ({ url: builtIn }));
 

@@ -6,7 +6,6 @@ import {
   expectAccessible,
   field,
   fillIn,
-  goTo,
   openApp,
   openTab,
   press,
@@ -37,10 +36,8 @@ async function managerInApp(path?) {
 }
 
 test("requests that get a 401 together share one refresh, whose lost reply signs nobody out", async () => {
-  const { page } = await managerInApp();
-  await openTab(page, "Calls");
-  await openTab(page, "Alerts");
-  await openTab(page, "Home");
+  const { page, ana } = await managerInApp();
+  await page.waitForLoadState("networkidle");
   await server.clock.advance(HOUR);
 
   let refusals = 0;
@@ -53,7 +50,8 @@ test("requests that get a 401 together share one refresh, whose lost reply signs
     await route.fetch();
     await route.abort();
   });
-  await goTo(page, "");
+  const topics = ["me", "units", "recipients", "calls", "access-points", "invitations", "alerts"];
+  server.platform().sockets.tellUsers([ana.id], { type: "changed", topics });
 
   await page.waitForResponse((response) => response.url().endsWith("/me") && response.ok());
   await see(page, "Test home");
@@ -66,7 +64,7 @@ test("with the server down at a cold start and a refresh, lists stay readable an
   await server.clock.advance(HOUR);
   await page.clock.setSystemTime(Date.now() + HOUR);
   // A phone holds the app's own files; here they alone still arrive.
-  await page.route(/^http:\/\/[^/]+\/(?!app\/)/, (route) => route.fulfill({ status: 502, body: "Bad gateway" }));
+  await page.route(/^http:\/\/[^/]+\/(?!app)/, (route) => route.fulfill({ status: 502, body: "Bad gateway" }));
   await page.reload();
 
   await see(page, "You're offline");
@@ -144,6 +142,7 @@ test("the account is renamed, given a new password and deleted", async () => {
 
 test("the tabs follow the site that is showing, which a reload remembers", async () => {
   const { page, ana } = await managerInApp();
+  await see(page, "Test home");
   await createSite(ana, "hotel");
   await press(page, "Test home, switch site");
   await page.getByRole("radio", { name: "Test hotel" }).click();

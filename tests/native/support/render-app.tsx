@@ -70,7 +70,8 @@ export async function renderApp(me?) {
 export const goTo = (route, params?) => act(async () => navigationRef.navigate(route, params));
 
 export async function press(name, role = "button") {
-  const control = await screen.findByRole(role, { name });
+  // A dialog comes last, and covers a control of the same name.
+  const control = (await screen.findAllByRole(role, { name })).at(-1);
   await act(async () => void fireEvent.press(control));
 }
 
