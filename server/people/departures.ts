@@ -1,6 +1,6 @@
 import { and, eq, gt, inArray, ne, not, or, sql } from "drizzle-orm";
 import { can } from "@shared/access/authority";
-import type { SiteType, UnitKind } from "@shared/sites/types";
+import { emptiesWithItsResidents } from "@shared/people/vacancy";
 import { standingIn } from "../access";
 import { revokeInvitationsMadeBy, revokeInvitationsOfUnit } from "../invitations";
 import { Refusal } from "../platform/errors";
@@ -15,10 +15,6 @@ import type { MembershipRow } from "./arrivals";
 import { unitSummary } from "./claims";
 import type { SiteChange } from "./site-change";
 import { claims, managersOf, memberships } from "./tables";
-
-/** A home's managers count as its residents, and a service unit has staff, so neither is ever left vacant. */
-export const emptiesWithItsResidents = (siteType: SiteType, unitKind: UnitKind) =>
-  siteType !== "home" && unitKind !== "serviceUnit";
 
 export const listedUnitsOf = ({ db, site }: SiteChange, userId: string) =>
   db

@@ -10,7 +10,7 @@ import { memberRoutes } from "./member-routes";
 
 export { mailClaims } from "./claim-mail";
 export { issueClaims, loadUnitInvites, withdrawStayClaims } from "./claims";
-export { emptiesWithItsResidents, endMembership } from "./departures";
+export { endMembership } from "./departures";
 export { loadPeople } from "./directory";
 export { changeUnit, type UnitChange } from "./site-change";
 

@@ -1,8 +1,9 @@
 import { and, eq, or } from "drizzle-orm";
 import type { DecodedStanding } from "@shared/access/standing";
+import { emptiesWithItsResidents } from "@shared/people/vacancy";
 import type { Recipient } from "@shared/recipients/api";
 import { users } from "../accounts/tables";
-import { emptiesWithItsResidents, loadUnitInvites } from "../people";
+import { loadUnitInvites } from "../people";
 import { managersOf, memberships } from "../people/tables";
 import { wholeList } from "../platform/database/paging";
 import type { Db } from "../platform/database/types";

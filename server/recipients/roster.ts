@@ -1,10 +1,10 @@
-import { and, eq, gt, lte, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { isQuietAt, type QuietPeriod } from "@shared/recipients/quiet-hours";
 import { users } from "../accounts/tables";
 import { managersOf, memberships } from "../people/tables";
 import type { Db } from "../platform/database/types";
 import { sites } from "../sites/tables";
-import { reservations } from "../stays/tables";
+import { reservations, stayInForce } from "../stays/tables";
 import { units } from "../units/tables";
 import { recipientOrders } from "./tables";
 
@@ -23,8 +23,7 @@ export interface RosterEntry {
 const candidates = (now: Date) => sql`lateral (
   select ${memberships.userId}, 'guest' as source, 0 as rank, true as available, '[]'::jsonb as quiet_hours
     from ${reservations} join ${memberships} on ${eq(memberships.id, reservations.membershipId)}
-    where ${and(eq(reservations.roomUnitId, units.id), lte(reservations.checkIn, now), gt(reservations.checkOut, now))}
-      and not ${reservations.cancelled}
+    where ${and(eq(reservations.roomUnitId, units.id), stayInForce(now))}
   union all
   select ${recipientOrders.userId}, 'own', ${recipientOrders.position}, ${recipientOrders.available}, ${recipientOrders.quietHours}
     from ${recipientOrders} where ${eq(recipientOrders.unitId, units.id)}

@@ -1,0 +1,98 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { can } from "@shared/access/authority";
+import { SECOND } from "@shared/durations";
+import type { Invite } from "@shared/people/api";
+import { recipientsApi, type RecipientList } from "@shared/recipients/api";
+import { InviteRow, PendingInviteSheet } from "@/components/people/pending-invite";
+import { InviteSheet } from "@/components/people/invite-sheet";
+import { RingOrderSection, WhoRingsFirst } from "@/components/recipients/ring-order";
+import { Avatar, Button, Card, ListRow, Page, QueryState, Section } from "@/components/ui";
+import { useRecord, useWrite } from "@/lib/queries/hooks";
+import { wordsFor } from "@/lib/recipients/wording";
+import { useStanding, useStandingIn } from "@/lib/session/me";
+import type { ScreenProps } from "../navigation/types";
+
+// Devices come and go, and quiet hours begin, with no event to announce it.
+const STATUS_INTERVAL_MS = 5 * SECOND;
+
+function Unlisted({ list: { unit, unlisted } }: { list: RecipientList }) {
+  const { t } = useTranslation(["recipients", "common"]);
+  const enlist = useWrite(recipientsApi.enlist, { refreshes: ["recipients"] });
+  return (
+    <Section label={t("unlisted")}>
+      <Card>
+        {unlisted.map(({ userId, displayName }) => (
+          <ListRow
+            inCard
+            key={userId}
+            leading={<Avatar name={displayName} />}
+            title={displayName}
+            actions={
+              <Button
+                compact
+                variant="secondary"
+                label={t("common:add")}
+                spokenLabel={t("enlist", { name: displayName })}
+                disabled={enlist.isPending}
+                onPress={() => enlist.mutate({ params: { id: unit.id, userId } })}
+              />
+            }
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+export function Recipients({ route: { params } }: ScreenProps<"Recipients">) {
+  const { t } = useTranslation("recipients");
+  const refetchInterval = useIsFocused() ? STATUS_INTERVAL_MS : undefined;
+  const query = useRecord("recipients", recipientsApi.list, { params: { id: params.unitId }, refetchInterval });
+  const unit = query.data?.unit;
+  // A link may lead to a unit of a site other than the one that is showing.
+  const showing = useStanding();
+  const standing = useStandingIn(query.data?.siteId) ?? showing;
+  const manages = !!unit && can(standing, "unit.manage", { unit });
+  const [inviting, setInviting] = useState(false);
+  const [openInvite, setOpenInvite] = useState<Invite>();
+  const mayChange = ({ role }: Invite) => (role === "recipient" ? manages : can(standing, "site.manage"));
+
+  return (
+    <Page
+      title={t("title", unit ? wordsFor(unit) : {})}
+      subtitle={unit?.label}
+      footer={manages && <Button icon="person-add-alt" label={t("invite")} onPress={() => setInviting(true)} />}
+    >
+      <QueryState query={query}>
+        {(list) => (
+          <>
+            <WhoRingsFirst list={list} />
+            <RingOrderSection list={list} standing={standing} />
+            {list.invited.length > 0 && (
+              <Section label={t("invited")}>
+                <Card>
+                  {list.invited.map((invite) => (
+                    <InviteRow
+                      inCard
+                      key={invite.id}
+                      invite={invite}
+                      site={standing.site}
+                      onPress={mayChange(invite) ? () => setOpenInvite(invite) : undefined}
+                    />
+                  ))}
+                </Card>
+              </Section>
+            )}
+            {manages && list.unlisted.length > 0 && <Unlisted list={list} />}
+          </>
+        )}
+      </QueryState>
+      {inviting && <InviteSheet standing={standing} unit={unit} onClose={() => setInviting(false)} />}
+      {openInvite && (
+        <PendingInviteSheet invite={openInvite} site={standing.site} onClose={() => setOpenInvite(undefined)} />
+      )}
+    </Page>
+  );
+}

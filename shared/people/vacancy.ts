@@ -1,0 +1,5 @@
+import type { SiteType, UnitKind } from "../sites/types";
+
+/** A home's managers count as its residents, and a service unit has staff, so neither is ever left vacant. */
+export const emptiesWithItsResidents = (siteType: SiteType, unitKind: UnitKind) =>
+  siteType !== "home" && unitKind !== "serviceUnit";
