@@ -30,7 +30,14 @@ export function People() {
         manages && <IconButton icon="person-add-alt" label={t("invite.title")} onPress={() => setInviting(true)} />
       }
     >
-      <ChoicePills filter className="px-4 py-2" label={t("show")} options={options} value={view} onChange={setView} />
+      <ChoicePills
+        filter
+        className="px-4 py-2"
+        label={t("show")}
+        options={options}
+        value={view}
+        onChange={(next) => setView(next)}
+      />
       {view === "members" && <MemberList />}
       {view === "requests" && <RequestList />}
       {view === "invites" && <InviteList onInvite={() => setInviting(true)} />}

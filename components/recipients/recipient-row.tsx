@@ -9,8 +9,8 @@ import { useUserId } from "@/lib/session/store";
 const dots: Record<Recipient["status"], string> = {
   ready: "bg-success",
   busy: "bg-danger",
-  quiet: "bg-warning",
-  off: "bg-muted",
+  quietHours: "bg-warning",
+  switchedOff: "bg-muted",
   unreachable: "bg-muted",
 };
 

@@ -15,9 +15,9 @@ export const recipientTexts = {
   status: {
     ready: "Available",
     ready_staff: "On duty",
-    off: "Switched off",
-    off_staff: "Off duty",
-    quiet: "In quiet hours",
+    switchedOff: "Switched off",
+    switchedOff_staff: "Off duty",
+    quietHours: "In quiet hours",
     busy: "In a call",
     unreachable: "No device connected",
   },

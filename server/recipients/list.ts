@@ -3,6 +3,7 @@ import type { DecodedStanding } from "@shared/access/standing";
 import { emptiesWithItsResidents } from "@shared/people/vacancy";
 import type { Recipient } from "@shared/recipients/api";
 import { users } from "../accounts/tables";
+import { loadLineStates, skipReasonOf } from "../calls";
 import { loadUnitInvites } from "../people";
 import { managersOf, memberships } from "../people/tables";
 import { wholeList } from "../platform/database/paging";
@@ -45,13 +46,17 @@ export async function loadRecipientList(platform: Platform, view: UnitView) {
   const now = clock.now();
   const roster = await loadRoster(db, unit.id, now);
   const circle = await loadCircle(db, view);
+  const lines = await loadLineStates(
+    platform,
+    roster.map(({ userId }) => userId),
+  );
 
   const items = roster.map((entry): Recipient => {
     const place = circle.placeOf(entry.userId);
     return {
       ...entry,
       role: entry.source === "guest" ? "guest" : (place?.role ?? "manager"),
-      status: !entry.available ? "off" : entry.inQuietHours ? "quiet" : "ready",
+      status: skipReasonOf(entry, lines.get(entry.userId) ?? "unreachable") ?? "ready",
       keepsPlace: !place || circle.isLastResident(entry.userId),
     };
   });

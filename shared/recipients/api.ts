@@ -19,7 +19,7 @@ const recipientSchema = z.object({
   source: z.enum(["own", "standIn", "guest"]),
   role: z.enum(roles),
   /** Whether a call would ring them at this moment, or why not. */
-  status: z.enum(["ready", "off", "quiet", "busy", "unreachable"]),
+  status: z.enum(["ready", "switchedOff", "quietHours", "busy", "unreachable"]),
   /** True when removal from the list leaves them their place in the site. */
   keepsPlace: z.boolean(),
 });

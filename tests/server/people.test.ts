@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import { afterAll, describe, expect, test } from "vitest";
+import { rowsOf } from "@/server/platform/database/rows";
 import { DAY, HOUR } from "@shared/durations";
 import { startMailbox } from "../support/mailbox";
 import { claimStatus, condominiumOf, inviteTo, listPath, namesOn, statusOf } from "../support/people-scenes";
@@ -24,10 +25,10 @@ async function bookedStay(guestEmail, nights = 1) {
 
 async function isStoredAnywhere(text) {
   const { db } = server.platform();
-  const { rows } = await db.execute(sql`select tablename from pg_tables where schemaname = 'public'`);
+  const rows = await rowsOf(db, sql`select tablename from pg_tables where schemaname = 'public'`);
   for (const { tablename } of rows) {
-    const hits = await db.execute(sql`select from ${sql.identifier(tablename)} t where strpos(t::text, ${text}) > 0`);
-    if (hits.rows.length > 0) return tablename;
+    const hits = await rowsOf(db, sql`select from ${sql.identifier(tablename)} t where strpos(t::text, ${text}) > 0`);
+    if (hits.length > 0) return tablename;
   }
   return false;
 }
