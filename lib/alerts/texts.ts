@@ -1,1 +1,24 @@
-export const alertTexts = {} as const;
+export const alertTexts = {
+  title: "Alerts",
+  compose: "New alert",
+  empty: { title: "No alerts", hint: "Alerts that are sent to you appear here." },
+  unread: "New",
+  from: "{{sender}} · {{site}} · {{time}}",
+  formerMember: "A former member",
+  fields: { scope: "Send to", unit: "Unit", room: "Room or service", title: "Title", body: "Message" },
+  scopes: { site: "Everyone in {{site}}", unit: "One unit", room: "One room or service" },
+  length: "{{used}} of {{most}}",
+  recipients: {
+    label: "Recipients",
+    everyone: "All",
+    chosen_one: "{{count}} person",
+    chosen_other: "{{count}} people",
+    hint: "With nobody ticked, it goes to all of them.",
+    none: "Nobody else is here yet",
+  },
+  send: "Send alert",
+  sent_zero: "Sent, but nobody else is there to get it yet",
+  sent_one: "Sent to {{count}} person",
+  sent_other: "Sent to {{count}} people",
+  notAllowed: { title: "You can't send alerts", hint: "Ask a manager for the alerts permission." },
+} as const;

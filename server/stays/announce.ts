@@ -15,7 +15,8 @@ export function announceStays(platform: Platform, stays: { siteId: string; guest
     reviewLiveCalls(platform, siteId);
   }
   const guestIds = stays.flatMap(({ guestUserId }) => guestUserId ?? []);
-  if (guestIds.length > 0) platform.sockets.tellUsers(guestIds, { type: "changed", topics: ["me", "stays"] });
+  if (guestIds.length > 0)
+    platform.sockets.tellUsers(guestIds, { type: "changed", topics: ["me", "stays", "access-points"] });
 }
 
 /** Access follows the clock by itself. This only brings open screens and live calls along when a stay begins or ends. */

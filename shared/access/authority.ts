@@ -76,6 +76,13 @@ const rules = {
 
 export type Action = keyof typeof rules;
 
+export function planRefusalOf({ subscription }: AnyStanding, needed: PlanFeature | "anyPlan"): Problem | undefined {
+  const { status, features } = subscription;
+  if (status === "expired") return { code: "upgrade_required", message: "This site's subscription has expired" };
+  if (needed === "anyPlan" || features.includes(needed)) return undefined;
+  return { code: "upgrade_required", message: "This site's plan does not include that" };
+}
+
 /** Why an action is refused, or undefined when it is allowed. The server enforces this; the app shows by it. */
 export function refusalOf(
   standing: AnyStanding | undefined,
@@ -87,11 +94,7 @@ export function refusalOf(
   if (!rule.allows(standing, subject)) return { code: "forbidden", message: rule.reason };
 
   const needed = typeof rule.needs === "function" ? rule.needs(standing) : rule.needs;
-  if (!needed) return undefined;
-  const { status, features } = standing.subscription;
-  if (status === "expired") return { code: "upgrade_required", message: "This site's subscription has expired" };
-  if (needed === "anyPlan" || features.includes(needed)) return undefined;
-  return { code: "upgrade_required", message: "This site's plan does not include that" };
+  return needed && planRefusalOf(standing, needed);
 }
 
 export const can = (...question: Parameters<typeof refusalOf>) => !refusalOf(...question);

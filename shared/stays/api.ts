@@ -53,6 +53,7 @@ const ownStaySchema = reservationSchema
   });
 
 export type Reservation = z.input<typeof reservationSchema>;
+export type EditedReservation = z.input<typeof editedSchema>;
 export type Room = z.input<typeof roomSchema>;
 export type RoomFilter = (typeof roomFilters)[number];
 export type OwnStay = z.input<typeof ownStaySchema>;
