@@ -104,7 +104,7 @@ test.each(readdirSync(fixtures).filter((name) => name.endsWith(".gz")))("%s open
   const database = await openTestDatabase();
   onTestFinished(database.close);
   // Another major version of PostgreSQL cannot open the folders that earlier releases made.
-  expect((await database.client.query("show server_version")).rows[0].server_version).toMatch(/^18\./);
+  expect((await database.client.query("show server_version")).rows[0].server_version).toMatch(/^19\./);
   await restoreBackup(database.db, join(fixtures, name), {});
   const server = await startTestServer({ database });
   onTestFinished(server.stop);

@@ -10,7 +10,7 @@ const SECRET = "a TURN secret that only these tests use";
 const STUN_BINDING_REQUEST = Buffer.from("000100002112a442000000000000000000000001", "hex");
 
 /** coturn prints nothing once it is ready, so it is asked until it answers. */
-async function answersStun(port, child) {
+export async function answersStun(port, child) {
   const probe = createSocket("udp4");
   const asking = setInterval(() => probe.send(STUN_BINDING_REQUEST, port, "127.0.0.1"), 25);
   const ended = child.exited.then(({ output }) => Promise.reject(new Error(`coturn ended:\n${output}`)));
