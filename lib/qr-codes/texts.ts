@@ -1,1 +1,55 @@
-export const qrCodeTexts = {} as const;
+export const qrCodeTexts = {
+  title: "QR code",
+  none: "No QR code yet",
+  about: {
+    unit: "Whoever scans it can call {{name}} from a browser. It opens no gate.",
+    home: "Whoever scans it can call you from a browser. It opens no gate.",
+    condominium: "Whoever scans it finds a unit in the directory and calls it. It opens no gate.",
+    hotel: "Whoever scans it can call your services, never a room. It opens no gate.",
+  },
+  make: "Make QR code",
+  askResident: "A resident or a manager can make one.",
+  picture: "QR code for {{name}}",
+  print: "Print sign",
+  save: "Save image",
+  shareMessage: "Call {{name}}:",
+  regenerate: "Regenerate",
+  regenerateTitle: "Replace this QR code?",
+  regenerateMessage: "Every printed or shared copy stops working at once.",
+  regenerateAction: "Replace code",
+  regenerated: "This is the new code. Print it again.",
+  unreachable: {
+    title: "Other phones cannot use this code",
+    local:
+      "It points to {{host}}, which a visitor's phone cannot reach. Have the server's PUBLIC_URL set to a public HTTPS address before you print.",
+    insecure:
+      "Browsers allow calls only over HTTPS. Have the server's PUBLIC_URL set to an HTTPS address before you print.",
+  },
+  sign: { call: "Scan to call", how: "Point your phone's camera here. No app is needed." },
+  slip: {
+    call: "Scan to answer your door",
+    how: "Or type this code in the Residential Intercom app. It works once, within 7 days. Keep it to yourself.",
+  },
+  sheets: {
+    title: "Print sheets",
+    what: "What to print",
+    codes: "QR codes",
+    codesHint: "One for each door. Codes that exist stay the same.",
+    slips: "Claim slips",
+    slipsHint: "One for each unit with no resident yet. It replaces that unit's unused slip.",
+    only: "Only names with (optional)",
+    onlyHint: "Such as a tower or a block. Leave it empty for all.",
+    prepare: "Prepare sheets",
+    preparing: "Preparing: {{count, number}} so far",
+    none: "There is nothing to print",
+    noneHint: {
+      codes: "No name matches, or nothing has been added yet.",
+      slips: "No unit without a resident matches.",
+    },
+    ready_one: "1 is ready to print",
+    ready_other: "{{count, number}} are ready to print",
+    span: "{{first}} to {{last}}, six to a page.",
+    print: "Print",
+    next: "Prepare the next ones",
+  },
+} as const;

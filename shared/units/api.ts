@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { endpoint, listOf, pageQuery } from "../api/endpoint";
+import { endpoint, listOf, pageQuery, type Wire } from "../api/endpoint";
 import { id, line, optionalLine } from "../api/fields";
 import { limits } from "../limits";
 import { issuedClaimSchema } from "../people/api";
@@ -51,6 +51,8 @@ const importPreview = importCounts.extend({
 });
 
 export type ImportPreview = z.input<typeof importPreview>;
+
+export type ImportResult = Wire<typeof unitsApi.import, "response">;
 
 export const unitsApi = {
   create: endpoint({

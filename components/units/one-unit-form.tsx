@@ -1,0 +1,44 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import type { UnitKind } from "@shared/sites/types";
+import { unitsApi } from "@shared/units/api";
+import { defaultKindIn, usualKindsIn } from "@shared/units/kinds";
+import { ChoicePills, SubmitButton, TextField } from "@/components/ui";
+import { useSchemaForm } from "@/hooks/use-schema-form";
+import { request } from "@/lib/api/request";
+import { showToast } from "@/lib/feedback/toast";
+import { useStanding } from "@/lib/session/me";
+
+/** In a home it leads on to the QR code. Elsewhere it stays, ready for the next unit. */
+export function OneUnitForm({ service }: { service: boolean }) {
+  const { t } = useTranslation(["units", "common"]);
+  const navigation = useNavigation();
+  const { id, type } = useStanding().site;
+  const form = useSchemaForm({
+    schema: unitsApi.create.body,
+    defaults: { label: "", kind: service ? "serviceUnit" : defaultKindIn(type) },
+    save: (body) => request(unitsApi.create, { params: { id }, body }),
+    refreshes: ["units", "recipients"],
+    onSaved({ label, kind }) {
+      showToast(t("add.added", { label }));
+      if (type === "home") navigation.dispatch(StackActions.replace("QrCode"));
+      else form.reset({ label: "", kind });
+    },
+  });
+  const kinds = usualKindsIn(type).map((value) => ({ value, label: t(`kinds.${value}`) }));
+
+  return (
+    <>
+      <TextField
+        autoFocus
+        label={t("label")}
+        hint={t(`labelHint.${form.values.kind ?? defaultKindIn(type)}`)}
+        submitBehavior="submit"
+        onSubmitEditing={form.submit}
+        {...form.field("label")}
+      />
+      {kinds.length > 1 && <ChoicePills<UnitKind> label={t("add.kind")} options={kinds} {...form.field("kind")} />}
+      <SubmitButton form={form} label={t("common:add")} />
+    </>
+  );
+}
