@@ -20,7 +20,7 @@ function receiveCall(platform: CallPlatform, ring: Ring, cameraOn: boolean) {
   const session = createSession(
     platform,
     { phase: "ringing", callId, media, cameraOn: cameraOn && media === "video" },
-    { legs: () => (leg ? [leg] : []), mainLeg: () => leg, onEvent },
+    { legs: () => (leg ? [leg] : []), mainLeg: () => leg, onEvent, rejoin },
   );
 
   function switchToLeg(legId: string, { iceServers, iceTransportPolicy }: Partial<IceSettings>, preview: boolean) {
@@ -39,6 +39,10 @@ function receiveCall(platform: CallPlatform, ring: Ring, cameraOn: boolean) {
   }
 
   const sendAnswer = () => socket.send({ type: "call.answer", callId });
+
+  function rejoin() {
+    if (leg) socket.send({ type: "call.resume", callId, legId: leg.id });
+  }
 
   function onRing(latest: Ring) {
     if (session.isAnswered()) return;
@@ -64,7 +68,6 @@ function receiveCall(platform: CallPlatform, ring: Ring, cameraOn: boolean) {
   }
 
   function onEvent(event: ServerEvent) {
-    if (event.type === "ready" && leg) socket.send({ type: "call.resume", callId, legId: leg.id });
     if (!("callId" in event) || event.callId !== callId) return;
     if (event.type === "call.ring") onRing(event);
     else if (event.type === "call.state") onState(event);

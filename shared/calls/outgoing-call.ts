@@ -34,7 +34,13 @@ export function placeCall(platform: CallPlatform, { media, cameraOn = true, ...r
   const session = createSession(
     platform,
     { phase: "starting", media, cameraOn: cameraOn && media === "video" },
-    { legs: () => [...legs.values()], mainLeg: answeredLeg, onEvent, onSilence: () => answeredLeg()?.restart() },
+    {
+      legs: () => [...legs.values()],
+      mainLeg: answeredLeg,
+      onEvent,
+      rejoin: start,
+      onSilence: () => answeredLeg()?.restart(),
+    },
   );
   const { view } = session;
 
@@ -88,13 +94,11 @@ export function placeCall(platform: CallPlatform, { media, cameraOn = true, ...r
   }
 
   const isOurState = (event: ServerEvent): event is EventOf<"call.state"> =>
-    event.type === "call.state" && (event.requestId === request.requestId || event.callId === view.getState().callId);
+    event.type === "call.state" && event.requestId === request.requestId;
 
   function onEvent(event: ServerEvent) {
     const { callId } = view.getState();
-    if (!placed) return;
-    if (event.type === "ready") start();
-    else if (isOurState(event)) onState(event);
+    if (isOurState(event)) onState(event);
     else if (event.type === "call.leg" && event.callId === callId) onLeg(event);
     else if (event.type === "call.signal" && event.callId === callId) legs.get(event.legId)?.receive(event);
     else if (event.type === "error" && event.requestId === request.requestId && !session.isAnswered()) {
@@ -103,7 +107,9 @@ export function placeCall(platform: CallPlatform, { media, cameraOn = true, ...r
     }
   }
 
-  const start = () => socket.send({ type: "call.start", ...request });
+  function start() {
+    return placed && socket.send({ type: "call.start", ...request });
+  }
 
   /** An answered call outlives its socket; one that is not has nothing else to go on. */
   function limitTimeOffline() {

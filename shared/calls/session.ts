@@ -15,6 +15,8 @@ interface Side {
   /** The leg whose other end is shown and heard. */
   mainLeg(): Leg | undefined;
   onEvent(event: ServerEvent): void;
+  /** Tells the server that a new socket is this side of the call. */
+  rejoin(): void;
   /** The sound has been missing for a while. */
   onSilence?(): void;
 }
@@ -117,7 +119,13 @@ export function createSession(
   /** Ends the call here at once, and tells the server as soon as it can be told. */
   function leave(ending: Ending, frame: ClientFrame) {
     if (isOver()) return;
-    if (!socket.send(frame)) linger((event) => event.type === "ready" && socket.send(frame));
+    if (!socket.send(frame)) {
+      linger((event) => {
+        if (event.type !== "ready") return false;
+        side.rejoin();
+        return socket.send(frame);
+      });
+    }
     finish(ending);
   }
 
@@ -135,7 +143,8 @@ export function createSession(
       // Whatever the other side sends shows that it is back, even if this side missed being told.
       if (isOurs && event.type === "call.signal") noteTrouble({ peer: false });
       if (isOurs && event.type === "call.gateOpened") update({ gateOpened: true });
-      side.onEvent(event);
+      if (event.type === "ready") side.rejoin();
+      else side.onEvent(event);
     }),
   );
   cleanUps.add(

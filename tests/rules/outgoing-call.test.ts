@@ -169,7 +169,7 @@ describe("once answered", () => {
     expect(view()).toMatchObject({ phase: "connected", reconnecting: true });
     call.hangUp();
     await server.admit();
-    expect(server.sent("call.end")).toHaveLength(1);
+    expect(server.frames.slice(-2).map(({ type }) => type)).toEqual(["call.start", "call.end"]);
   });
 
   test("when sound stops it looks for a new path, and carries on", async () => {
