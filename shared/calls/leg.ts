@@ -44,7 +44,7 @@ export function openLeg({ socket, rtc, callId, legId, configuration, outgoing, o
 
   async function rank(kind: TrackKind, sender: RTCRtpSender) {
     const parameters = sender.getParameters();
-    if (ranked.has(sender) || !parameters.encodings[0]) return;
+    if (!parameters.encodings[0]) return;
     ranked.add(sender);
     Object.assign(parameters.encodings[0], encodings[kind]);
     await sender.setParameters(parameters);
@@ -56,9 +56,8 @@ export function openLeg({ socket, rtc, callId, legId, configuration, outgoing, o
       inTurn(async () => {
         const sender = transceiverOf(kind)?.sender;
         const track = outgoing()[kind] ?? null;
-        if (!sender || sender.track === track) return;
-        await sender.replaceTrack(track);
-        rank(kind, sender).catch(() => {});
+        if (sender && sender.track !== track) await sender.replaceTrack(track);
+        if (sender && !ranked.has(sender)) await rank(kind, sender);
       });
     }
   }

@@ -51,7 +51,17 @@ describe("while it rings", () => {
     await timers.pass(100);
     expect(view().pictureLive).toBe(true);
     expect(connection.configuration).toMatchObject(ice);
-    expect([answers().length, connection.kinds(), rtc.requests]).toEqual([1, ["video"], []]);
+    expect([answers().length, rtc.requests]).toEqual([1, []]);
+    expect(connection.localDescription.sdp).not.toContain("m=audio");
+  });
+
+  test("an iPhone does not even read the offer for sound until Answer", async () => {
+    const { server, call, connection, answers } = await ringing({ soundOpensMicrophone: true });
+    await server.tell(offer(1, "video"), offer(2, "video", "audio"));
+    expect([answers().length, connection.kinds()]).toEqual([1, ["video"]]);
+    call.answer();
+    await server.tell();
+    expect([answers().length, connection.kinds()]).toEqual([2, ["video", "audio"]]);
   });
 
   test("a leg without a preview reveals nothing, and tries no address, before Answer", async () => {
