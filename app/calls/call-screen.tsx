@@ -3,18 +3,15 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { CallBar } from "@/components/calls/call-bar";
+import { CallControls } from "@/components/calls/call-controls";
 import { CallFrame } from "@/components/calls/call-frame";
 import { CallNotices } from "@/components/calls/call-notices";
 import { callerIcons } from "@/components/calls/caller-icons";
-import { EndedControls } from "@/components/calls/ended-controls";
-import { RingControls } from "@/components/calls/ring-controls";
 import { RingStatus, StatusLine } from "@/components/calls/status-line";
-import { TalkControls } from "@/components/calls/talk-controls";
 import { VideoView } from "@/components/calls/video-view";
 import { IconButton } from "@/components/ui";
 import { useWideLayout } from "@/hooks/use-wide-layout";
 import type { ActiveCall } from "@/lib/calls/active-call";
-import { lastingEndings } from "@/lib/calls/present-call";
 
 /** One screen from the first ring to the last word, so that the picture never restarts. */
 export function CallScreen({ call }: { call: ActiveCall }) {
@@ -22,14 +19,14 @@ export function CallScreen({ call }: { call: ActiveCall }) {
   const wide = useWideLayout();
   const [folded, setFolded] = useState(false);
   const view = useStore(call.line.view);
-  const { phase, pictureLive, remoteVideo, localVideo, ending } = view;
+  const { phase, pictureLive, remoteVideo, localVideo } = view;
   const incoming = call.direction === "incoming";
   const ringsHere = incoming && phase === "ringing";
   const canFold = wide && phase === "connected";
   const still =
     !pictureLive && phase !== "connected" && view.still ? `data:image/jpeg;base64,${view.still}` : undefined;
 
-  if (folded && canFold) return <CallBar call={call} view={view} onExpand={() => setFolded(false)} />;
+  if (folded && wide) return <CallBar call={call} view={view} onExpand={() => setFolded(false)} />;
   return (
     <CallFrame
       party={call.party}
@@ -63,9 +60,7 @@ export function CallScreen({ call }: { call: ActiveCall }) {
       }
     >
       <CallNotices call={call} view={view} />
-      {ringsHere && <RingControls line={call.line} view={view} />}
-      {!ringsHere && !ending && <TalkControls line={call.line} view={view} />}
-      {ending && lastingEndings.includes(ending) && <EndedControls call={call} />}
+      <CallControls call={call} view={view} />
     </CallFrame>
   );
 }

@@ -3,10 +3,10 @@ import { View } from "react-native";
 import type { CallView } from "@shared/calls/call-view";
 import { IconButton, Text } from "@/components/ui";
 import type { ActiveCall } from "@/lib/calls/active-call";
+import { CallControls } from "./call-controls";
 import { CallNotices } from "./call-notices";
 import { KeepAwake } from "./keep-awake";
 import { StatusLine } from "./status-line";
-import { TalkControls } from "./talk-controls";
 
 /** A call folded into a corner of a wide screen, so that a front desk can look up a stay while it talks. */
 export function CallBar({ call, view, onExpand }: { call: ActiveCall; view: CallView; onExpand(): void }) {
@@ -28,7 +28,7 @@ export function CallBar({ call, view, onExpand }: { call: ActiveCall; view: Call
         <IconButton worksOffline icon="open-in-full" color="call-text" label={t("maximise")} onPress={onExpand} />
       </View>
       <CallNotices call={call} view={view} />
-      <TalkControls line={call.line} view={view} />
+      <CallControls call={call} view={view} />
     </View>
   );
 }

@@ -30,7 +30,7 @@ function useControl({ label, spokenLabel = label, onPress, on, shortcut, disable
   return {
     pressable: { role, "aria-label": spokenLabel, "aria-checked": on, disabled, onPress: press },
     keys: showsKeys && shortcut && (
-      <Text variant="label" tone="call-muted">
+      <Text variant="label" tone="call" className="font-normal">
         {t("shortcut", { key: shortcut })}
       </Text>
     ),
@@ -64,7 +64,12 @@ export function RoundButton({ icon, kind, ...control }: Control & { icon: IconNa
   );
 }
 
-const pills = { filled: "bg-call-text/20", primary: "bg-primary-solid", plain: "" };
+const pills = {
+  filled: "border border-call-text/30 bg-call-ground/70",
+  primary: "bg-primary-solid",
+  danger: "bg-danger-solid",
+  plain: "",
+};
 
 interface PillProps extends Control {
   icon?: IconName;
@@ -80,7 +85,7 @@ export function PillButton({ icon, look = "filled", busy, ...control }: PillProp
       className={clsx(
         "min-h-11 max-w-full flex-row items-center justify-center gap-2 self-center rounded-full px-5 py-2 active:opacity-60",
         pills[look],
-        control.disabled && !busy && "opacity-50",
+        control.disabled && !busy && "opacity-60",
       )}
     >
       {busy ? <Spinner color="call-text" /> : icon && <Icon name={icon} size={20} color="call-text" />}

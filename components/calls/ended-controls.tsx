@@ -1,22 +1,51 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { closeCallScreen, type ActiveCall } from "@/lib/calls/active-call";
+import type { Ending } from "@shared/calls/call-view";
+import { unitsApi } from "@shared/units/api";
+import { closeCallScreen, type ActiveCall, type Dialled } from "@/lib/calls/active-call";
 import { callUnit } from "@/lib/calls/call-unit";
-import { RoundButton } from "./call-buttons";
+import { usePagedList } from "@/lib/queries/hooks";
+import { PillButton, RoundButton } from "./call-buttons";
 
-export function EndedControls({ call }: { call: ActiveCall }) {
+const SERVICES_OFFERED = 3;
+
+function OtherServices({ standing, unit }: Dialled) {
+  const { t } = useTranslation("calls");
+  const { items } = usePagedList("units", unitsApi.list, {
+    params: { id: standing.site.id },
+    query: { kind: "serviceUnit" },
+  });
+  const isOwn = (id: string) => standing.places.some((place) => place.unit?.id === id);
+  return items
+    .filter(({ id }) => id !== unit.id && !isOwn(id))
+    .slice(0, SERVICES_OFFERED)
+    .map((service) => (
+      <PillButton
+        key={service.id}
+        icon="room-service"
+        label={t("callNamed", { label: service.label })}
+        onPress={() => callUnit(standing, service)}
+      />
+    ));
+}
+
+export function EndedControls({ call, ending }: { call: ActiveCall; ending: Ending }) {
   const { t } = useTranslation(["calls", "common"]);
+  const dialled = call.direction === "outgoing" ? call.dialled : undefined;
   return (
-    <View className="flex-row justify-center gap-[80px]">
-      <RoundButton icon="close" label={t("common:close")} shortcut="X" onPress={closeCallScreen} />
-      {call.direction === "outgoing" && (
-        <RoundButton
-          kind="answer"
-          icon="call"
-          label={t("callAgain")}
-          onPress={() => callUnit(call.dialled.standing, call.dialled.unit)}
-        />
-      )}
-    </View>
+    <>
+      {dialled && ending === "no_answer" && <OtherServices {...dialled} />}
+      <View className="flex-row justify-center gap-[80px]">
+        <RoundButton icon="close" label={t("common:close")} shortcut="X" onPress={closeCallScreen} />
+        {dialled && (
+          <RoundButton
+            kind="answer"
+            icon="call"
+            label={t("callAgain")}
+            onPress={() => callUnit(dialled.standing, dialled.unit)}
+          />
+        )}
+      </View>
+    </>
   );
 }

@@ -18,8 +18,9 @@ export const callTexts = {
   callAgain: "Call again",
   callBack: "Call back",
   callBackTo: "Call back {{label}}",
+  callNamed: "Call {{label}}",
   openGate: "Open gate",
-  openNamed: "Open {{name}}",
+  gateState: "{{name}}: {{words}}",
   holding_one: "{{count}} caller holding",
   holding_other: "{{count}} callers holding",
   status: {

@@ -58,5 +58,5 @@ export const ringingTexts = {
   battery: { title: "Lift battery limits", hint: "Android may cut the connection while the phone lies still" },
   keepAwake: { title: "Keep the screen awake", hint: "For a tablet on the wall, or a front desk" },
   cameraOn: { title: "Start calls with my camera on", hint: "You can also switch it while a call rings" },
-  keys: "In a call, Alt+A answers, Alt+X declines or ends, and Alt+M mutes.",
+  keys: "In a call, Alt+A answers, Alt+X declines or ends, Alt+M mutes, and Alt+G opens the first gate.",
 } as const;

@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Text } from "@/components/ui";
+import { useGates } from "@/lib/gates/use-gates";
+import { PillButton } from "./call-buttons";
+
+/** The gates that the person who answered may open, in the call's site. */
+export function CallGates({ siteId }: { siteId: string }) {
+  const { t } = useTranslation(["calls", "gates"]);
+  const { gates } = useGates(siteId);
+  if (gates.length === 0) return null;
+  return (
+    <View role="group" aria-label={t("openGate")} className="flex-row flex-wrap justify-center gap-2">
+      <Text variant="overline" tone="call" className="w-full text-center">
+        {t("openGate")}
+      </Text>
+      {gates.map(({ id, name, state, words, disabled, open }, index) => (
+        <PillButton
+          key={id}
+          look={state === "fail" || state === "timeout" ? "danger" : "primary"}
+          icon={state === "ok" ? "check" : "lock-open"}
+          label={state === "idle" ? t("gates:open", { name }) : t("gateState", { name, words })}
+          shortcut={index === 0 ? "G" : undefined}
+          busy={state === "opening"}
+          disabled={disabled}
+          onPress={open}
+        />
+      ))}
+    </View>
+  );
+}
