@@ -74,7 +74,7 @@ export const notifications: NotificationCentre = {
   async clearRing(callId) {
     for (const notification of await Notifications.getPresentedNotificationsAsync()) {
       const message = messageOf(notification);
-      if (message?.id === callId && message.kind === "call.ring") {
+      if (message?.id === callId && (message.kind === "call.ring" || message.kind === "call.cancelled")) {
         await Notifications.dismissNotificationAsync(notification.request.identifier);
       }
     }

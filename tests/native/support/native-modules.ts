@@ -17,3 +17,28 @@ jest.mock("expo-secure-store", () => {
     deleteItemAsync: jest.fn(async (key) => void values.delete(key)),
   };
 });
+
+jest.mock("react-native-notify-kit", () => require("react-native-notify-kit/jest-mock"));
+jest.mock("react-native-webrtc", () => require("./fake-webrtc"));
+jest.mock("expo-notifications", () => require("./fake-notifications"));
+jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
+
+jest.mock("expo-camera", () => ({
+  Camera: {
+    getCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
+    requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  },
+}));
+
+jest.mock("expo-audio", () => {
+  const player = { play: jest.fn(), pause: jest.fn(), seekTo: jest.fn() };
+  return { createAudioPlayer: () => player };
+});
+
+jest.mock("react-native-incall-manager", () => ({
+  start: jest.fn(),
+  stop: jest.fn(),
+  startRingtone: jest.fn(),
+  stopRingtone: jest.fn(),
+  setForceSpeakerphoneOn: jest.fn(),
+}));

@@ -2,6 +2,7 @@ import { act, configure, fireEvent, render, screen } from "@testing-library/reac
 import { accountsApi } from "@shared/accounts/api";
 import { planFeatures } from "@shared/subscriptions/plans";
 import { Root } from "@/app/navigation/root";
+import { takeCalls } from "@/lib/calls/take-calls";
 import { hideToast } from "@/lib/feedback/toast";
 import { navigationRef } from "@/lib/navigation";
 import { queryClient } from "@/lib/queries/client";
@@ -46,6 +47,7 @@ queryClient.setDefaultOptions({
   queries: { ...queries, gcTime: Infinity },
   mutations: { ...mutations, gcTime: Infinity },
 });
+beforeAll(takeCalls);
 beforeAll(stayInStep);
 
 afterEach(async () => {

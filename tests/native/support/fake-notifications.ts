@@ -1,0 +1,37 @@
+// expo-notifications, with the system's tray as a map.
+
+const arrivals = new Set();
+const openings = new Set();
+
+const subscribeTo = (listeners) => (listener) => {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+};
+
+const pushed = (data) => ({ request: { identifier: data.id, content: { data }, trigger: { type: "push" } } });
+
+export const system = {
+  tray: new Map(),
+  permission: { granted: true, canAskAgain: true },
+  deliver(message) {
+    system.tray.set(message.id, pushed(message));
+    arrivals.forEach((listener) => listener(pushed(message)));
+  },
+  open: (message) => openings.forEach((listener) => listener({ notification: pushed(message) })),
+};
+
+export const AndroidImportance = {};
+export const AndroidAudioUsage = {};
+export const setNotificationHandler = () => {};
+export const setNotificationChannelAsync = async () => {};
+export const getPermissionsAsync = async () => system.permission;
+export const requestPermissionsAsync = async () => system.permission;
+export const getDevicePushTokenAsync = async () => ({ type: require("react-native").Platform.OS, data: "device" });
+export const addNotificationReceivedListener = subscribeTo(arrivals);
+export const addNotificationResponseReceivedListener = subscribeTo(openings);
+export const getLastNotificationResponse = () => null;
+export const clearLastNotificationResponse = () => {};
+export const scheduleNotificationAsync = async (request) => system.tray.set(request.identifier, { request });
+export const getPresentedNotificationsAsync = async () => [...system.tray.values()];
+export const dismissNotificationAsync = async (identifier) => system.tray.delete(identifier);
+export const dismissAllNotificationsAsync = async () => system.tray.clear();
