@@ -22,6 +22,7 @@ jest.mock("react-native-notify-kit", () => require("react-native-notify-kit/jest
 jest.mock("react-native-webrtc", () => require("./fake-webrtc"));
 jest.mock("expo-notifications", () => require("./fake-notifications"));
 jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
+jest.mock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: "DateTimePicker" }));
 
 jest.mock("expo-camera", () => ({
   Camera: {
