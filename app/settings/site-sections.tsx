@@ -1,14 +1,24 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { can, isManager } from "@shared/access/authority";
+import { recipientsApi } from "@shared/recipients/api";
+import { LeaveSiteRow } from "@/components/people/leave-site-row";
 import { Card, CardRow, Section } from "@/components/ui";
+import { isOnlyGuest } from "@/lib/home/tabs";
+import { useRecord } from "@/lib/queries/hooks";
 import { useStanding } from "@/lib/session/me";
+
+const MAX_ANSWERED = 3;
 
 function OwnUnits() {
   const { t } = useTranslation("settings");
   const { navigate } = useNavigation();
   const standing = useStanding();
-  const units = standing.places.flatMap(({ unit, role }) => (unit && role !== "guest" ? unit : []));
+  // A manager has no place in a unit, yet answers for the house or the desk.
+  const answered = useRecord("recipients", recipientsApi.availability, { params: { id: standing.site.id } }).data
+    ?.units;
+  const lived = standing.places.flatMap(({ unit, role }) => (unit && role !== "guest" ? unit : []));
+  const units = [...lived, ...(answered?.slice(0, MAX_ANSWERED) ?? [])];
 
   return [...new Map(units.map((unit) => [unit.id, unit])).values()].map((unit) => (
     <Section key={unit.id} label={unit.label}>
@@ -32,66 +42,39 @@ function OwnUnits() {
   ));
 }
 
-function Management() {
+function Site() {
   const { t } = useTranslation("settings");
   const { navigate } = useNavigation();
-  const { site } = useStanding();
+  const standing = useStanding();
+  const manages = isManager(standing);
   return (
-    <Section label={site.name}>
+    <Section label={standing.site.name}>
       <Card>
-        <CardRow icon="tune" title={t("site")} onPress={() => navigate("SiteSettings")} />
-        <CardRow icon="meeting-room" title={t(`units.${site.type}`)} onPress={() => navigate("UnitList")} />
-        <CardRow icon="group" title={t("people")} onPress={() => navigate("People")} />
-        <CardRow icon="qr-code-2" title={t("qrCode")} detail={t("qrCodeHint")} onPress={() => navigate("QrCode")} />
+        {manages && (
+          <CardRow
+            icon="tune"
+            title={t("site")}
+            detail={t(`siteHint.${standing.site.type}`)}
+            onPress={() => navigate("SiteSettings")}
+          />
+        )}
+        {manages && <CardRow icon="group" title={t("people")} onPress={() => navigate("People")} />}
+        {(manages || standing.grants.includes("invitations")) && (
+          <CardRow
+            icon="event-available"
+            tone="success"
+            title={t("invitations")}
+            detail={t("invitationsHint")}
+            onPress={() => navigate("Invitations")}
+          />
+        )}
         <CardRow
           icon="workspace-premium"
           tone="warning"
           title={t("subscription")}
           onPress={() => navigate("Subscription")}
         />
-      </Card>
-    </Section>
-  );
-}
-
-function Access({ manages }: { manages: boolean }) {
-  const { t } = useTranslation("settings");
-  const { navigate } = useNavigation();
-  return (
-    <Section label={t("access")}>
-      <Card>
-        <CardRow
-          icon="event-available"
-          tone="success"
-          title={t("invitations")}
-          detail={t("invitationsHint")}
-          onPress={() => navigate("Invitations")}
-        />
-        {manages && [
-          <CardRow
-            key="points"
-            icon="sensor-door"
-            tone="success"
-            title={t("accessPoints")}
-            detail={t("accessPointsHint")}
-            onPress={() => navigate("AccessPoints")}
-          />,
-          <CardRow
-            key="permissions"
-            icon="verified-user"
-            tone="success"
-            title={t("permissions")}
-            detail={t("permissionsHint")}
-            onPress={() => navigate("Permissions")}
-          />,
-          <CardRow
-            key="log"
-            icon="history"
-            tone="success"
-            title={t("accessLog")}
-            onPress={() => navigate("AccessLog")}
-          />,
-        ]}
+        <LeaveSiteRow />
       </Card>
     </Section>
   );
@@ -99,13 +82,11 @@ function Access({ manages }: { manages: boolean }) {
 
 /** The ways to the screens that the person's role in the active site allows. */
 export function SiteSections() {
-  const standing = useStanding();
-  const manages = isManager(standing);
+  if (isOnlyGuest(useStanding())) return null;
   return (
     <>
       <OwnUnits />
-      {manages && <Management />}
-      {(manages || standing.grants.includes("invitations")) && <Access manages={manages} />}
+      <Site />
     </>
   );
 }

@@ -22,7 +22,7 @@ const server = sharedServer();
 const browser = sharedBrowser();
 
 const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
-const cached = (page, text) => expect.poll(() => stored(page), { timeout: 10_000 }).toContain(text);
+const cached = (page, text) => expect.poll(() => stored(page)).toContain(text);
 const confirmWith = (page, name) => button(page.getByRole("dialog").last(), name).click();
 
 async function signIn(page, email, password = PASSWORD) {
@@ -45,7 +45,7 @@ test("requests that get a 401 together share one refresh, whose lost reply signs
   page.on("response", (response) => (refusals += Number(response.status() === 401)));
   await page.route("**/auth/refresh", async (route) => {
     if (++refreshes > 1) return route.continue();
-    await expect.poll(() => refusals, { timeout: 10_000 }).toBeGreaterThanOrEqual(5);
+    await expect.poll(() => refusals).toBeGreaterThanOrEqual(5);
     expect(refreshes).toBe(1);
     await route.fetch();
     await route.abort();
@@ -138,6 +138,20 @@ test("the account is renamed, given a new password and deleted", async () => {
   await see(page, "Your account has been deleted");
   const login = await server.request("POST", "/auth/login", { email: ana.email, password: "another password" });
   expect(login.status).toBe(401);
+});
+
+test("a claim link leads through registering, and a reload on the way, to the place", async () => {
+  const { people, unit } = await homeOf(server, "Ana");
+  const invite = { email: "ben@example.com", role: "recipient" };
+  const { claimUrl } = await people[0].post(`/units/${unit.id}/recipients`, invite);
+  const page = await openApp(await browser.newPage(), server, undefined, `..${new URL(claimUrl).pathname}`);
+  await page.waitForURL(/register/);
+  await page.reload();
+
+  await see(page, "You have been invited");
+  await fillIn(page, { "Your name": "Ben", Email: invite.email, Password: PASSWORD });
+  await press(page, "Create account");
+  await see(page, "Home · Call recipient, House");
 });
 
 test("the tabs follow the site that is showing, which a reload remembers", async () => {
