@@ -6,8 +6,6 @@ type Instant = string | number | Date;
 export const DATE_FORMAT = "YYYY-MM-DD";
 export const TIME_FORMAT = "HH:mm";
 
-export const deviceZone = () => moment.tz.guess();
-
 /** An instant, or the present one, on a site's wall clock. A plain date is read as that day in the zone. */
 export const inZone = (zone: string, instant: Instant = Date.now()) => moment.tz(instant, zone);
 

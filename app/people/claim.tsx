@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { peopleApi } from "@shared/people/api";
-import type { SiteType } from "@shared/sites/types";
-import { Button, EmptyState, Page, QueryState, Text, type IconName } from "@/components/ui";
+import { siteIcons } from "@/components/sites/site-icons";
+import { Button, EmptyState, Page, QueryState, Text } from "@/components/ui";
 import { failedWith } from "@/lib/api/errors";
 import { showToast } from "@/lib/feedback/toast";
 import { useClaimOffer } from "@/lib/people/code-lookup";
@@ -10,8 +10,6 @@ import { goHome } from "@/lib/people/go-home";
 import { useWrite } from "@/lib/queries/hooks";
 import { switchSite, useMe } from "@/lib/session/me";
 import type { ScreenProps } from "../navigation/types";
-
-const siteIcons: Record<SiteType, IconName> = { home: "home", condominium: "apartment", hotel: "hotel" };
 
 /** Opening the link uses nothing up: the person first sees what they are offered, and on which account. */
 export function Claim({ route: { params } }: ScreenProps<"Claim">) {

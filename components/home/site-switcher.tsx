@@ -1,13 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import type { SiteType } from "@shared/sites/types";
 import { describeStanding } from "@/lib/home/describe-standing";
 import { switchSite, useMe, useStanding } from "@/lib/session/me";
-import { Card, CheckRow, Icon, Sheet, Text, type IconName } from "../ui";
+import { siteIcons } from "../sites/site-icons";
+import { Card, CheckRow, Icon, Sheet, Text } from "../ui";
 import { SiteChoices } from "./site-choices";
-
-const icons: Record<SiteType, IconName> = { home: "home", condominium: "apartment", hotel: "hotel" };
 
 /** Home's heading: the site that is showing, and the way to the others. */
 export function SiteSwitcher() {
@@ -42,7 +40,7 @@ export function SiteSwitcher() {
               <CheckRow
                 key={standing.site.id}
                 role="radio"
-                icon={icons[standing.site.type]}
+                icon={siteIcons[standing.site.type]}
                 title={standing.site.name}
                 detail={describeStanding(standing)}
                 value={standing.site.id === active.site.id}

@@ -151,6 +151,7 @@ test("a claim link leads through registering, and a reload on the way, to the pl
   await see(page, "You have been invited");
   await fillIn(page, { "Your name": "Ben", Email: invite.email, Password: PASSWORD });
   await press(page, "Create account");
+  await press(page, "Accept");
   await see(page, "Home · Call recipient, House");
 });
 
