@@ -37,7 +37,6 @@ export function RecipientRow({ recipient, unit, primary, onPress, onMove }: Prop
     <Pressable
       testID="recipient"
       role="button"
-      aria-label={[name, primary && t("primary"), ...detail].filter(Boolean).join(", ")}
       disabled={!onPress}
       onPress={() => onPress?.()}
       accessibilityActions={onMove && moves}
