@@ -2,13 +2,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Standing } from "@shared/access/standing";
 import type { IssuedClaim, Person } from "@shared/people/api";
-import { RadioList, SelectField, Sheet, SubmitButton, TextField } from "@/components/ui";
+import { RadioList, Sheet, SubmitButton, TextField } from "@/components/ui";
+import { UnitField } from "@/components/units/unit-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { inviteForm, offerableRoles, sendInvite } from "@/lib/people/invite-form";
-import { roleName } from "@/lib/people/places";
+import { placeableKind, roleName } from "@/lib/people/places";
 import { useMe } from "@/lib/session/me";
 import { IssuedInvite } from "./issued-invite";
-import { useUnitChoices } from "./use-unit-choices";
 
 interface Props {
   standing: Standing;
@@ -22,7 +22,6 @@ export function InviteSheet({ standing, unit, onClose }: Props) {
   const { site } = standing;
   const sendsMail = useMe()?.server.mail;
   const roles = offerableRoles(standing, unit);
-  const units = useUnitChoices(site, !unit);
   const [claim, setClaim] = useState<IssuedClaim>();
   const form = useSchemaForm({
     schema: inviteForm,
@@ -31,7 +30,7 @@ export function InviteSheet({ standing, unit, onClose }: Props) {
     refreshes: ["recipients", "people"],
     onSaved: setClaim,
   });
-  const kind = unit?.kind ?? (site.type === "hotel" ? "serviceUnit" : "residence");
+  const kind = unit?.kind ?? placeableKind(site) ?? "residence";
   const roleOptions = roles.map((role) => ({
     value: role,
     label: roleName({ role, unit: { kind } }),
@@ -54,7 +53,7 @@ export function InviteSheet({ standing, unit, onClose }: Props) {
           />
           {roles.length > 1 && <RadioList label={t("role")} options={roleOptions} {...form.field("role")} />}
           {!unit && form.values.role !== "manager" && (
-            <SelectField label={t("unit")} {...units} {...form.field("unitId")} />
+            <UnitField label={t("unit")} kind={placeableKind(site)} {...form.field("unitId")} />
           )}
           <SubmitButton form={form} label={t("invite.action")} />
         </>

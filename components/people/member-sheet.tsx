@@ -1,15 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { unitRole, type Person } from "@shared/people/api";
-import { Button, Card, CardRow, ChoicePills, SelectSheet, Sheet, Text } from "@/components/ui";
+import { Button, Card, CardRow, ChoicePills, Sheet, Text } from "@/components/ui";
+import { UnitField } from "@/components/units/unit-field";
 import { formatDate } from "@/lib/dates";
-import { placeName, roleName } from "@/lib/people/places";
+import { placeableKind, placeName, roleName } from "@/lib/people/places";
 import { useMemberActions } from "@/lib/people/use-member-actions";
 import { useStanding } from "@/lib/session/me";
 import { useUserId } from "@/lib/session/store";
-import { useUnitChoices } from "./use-unit-choices";
 
 export function MemberSheet({ person, onClose }: { person: Person; onClose(): void }) {
   const { t } = useTranslation("people");
@@ -18,8 +17,6 @@ export function MemberSheet({ person, onClose }: { person: Person; onClose(): vo
   const { unit, role } = person;
   const isOther = person.userId !== useUserId();
   const actions = useMemberActions(person, onClose);
-  const [moving, setMoving] = useState(false);
-  const units = useUnitChoices(site, moving);
 
   function openList(unitId: string) {
     onClose();
@@ -34,6 +31,16 @@ export function MemberSheet({ person, onClose }: { person: Person; onClose(): vo
           {t("member.since", { place: placeName(person), date: formatDate(person.since, site.timezone) })}
         </Text>
       </View>
+      {unit && (
+        <UnitField
+          label={t("unit")}
+          hint={t("member.moveHint")}
+          kind={placeableKind(site)}
+          value={unit.id}
+          valueLabel={unit.label}
+          onChange={actions.move}
+        />
+      )}
       {unit?.kind === "residence" && (
         <ChoicePills
           label={t("role")}
@@ -51,7 +58,6 @@ export function MemberSheet({ person, onClose }: { person: Person; onClose(): vo
               onPress={() => openList(unit.id)}
             />
           )}
-          {unit && <CardRow icon="swap-horiz" title={t("member.move")} onPress={() => setMoving(true)} />}
           {role !== "manager" && isOther && (
             <CardRow icon="admin-panel-settings" title={t("member.appoint")} onPress={actions.appoint} />
           )}
@@ -59,15 +65,6 @@ export function MemberSheet({ person, onClose }: { person: Person; onClose(): vo
         </Card>
       )}
       <Button variant="danger" label={actions.endLabel} busy={actions.busy} onPress={actions.end} />
-      {moving && (
-        <SelectSheet
-          title={t("member.move")}
-          {...units}
-          value={unit?.id}
-          onChoose={(option) => actions.move(option).then(() => setMoving(false))}
-          onClose={() => setMoving(false)}
-        />
-      )}
     </Sheet>
   );
 }

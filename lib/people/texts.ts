@@ -53,8 +53,8 @@ export const peopleTexts = {
   member: {
     since: "{{place}} since {{date}}",
     openList: "Who rings for {{unit}}",
-    move: "Move to another unit",
-    moveTitle: "Move {{name}} to {{unit}}?",
+    moveHint: "Choose another to move them there",
+    moveTitle: "Move {{name}} from {{unit}}?",
     moveAction: "Move",
     ifLast: "If they are the last resident of {{unit}}, its recipients, invitations and QR code go too.",
     appoint: "Make a manager",

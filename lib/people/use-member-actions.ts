@@ -37,8 +37,8 @@ export function useMemberActions({ id, userId, displayName: name, role, unit }: 
     busy: [change, appoint, handOver, end].some(({ isPending }) => isPending),
     setRole: (next: UnitRole) => change.mutate({ params: { id }, body: { role: next } }),
 
-    async move({ value: unitId, label }: { value: string; label: string }) {
-      const title = t("member.moveTitle", { name, unit: label });
+    async move(unitId: string) {
+      const title = t("member.moveTitle", { name, unit: unit?.label ?? "" });
       if (unitId === unit?.id || !(await confirm({ title, message: ifLast, action: t("member.moveAction") }))) return;
       change.mutate({ params: { id }, body: { unitId } });
     },

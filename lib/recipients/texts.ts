@@ -61,7 +61,7 @@ export const recipientTexts = {
     silent: "You won't be rung",
     partlyOff: "You are switched off for {{units}}.",
     switchAllOn: "Switch on",
-    quiet: "It is your quiet hours for {{units}}.",
+    quiet: "Your quiet hours are on for {{units}}.",
     changeQuiet: "Change quiet hours",
     uncovered: "Nobody else is on",
     uncoveredHint: "Calls to {{units}} are missed until someone is back on.",

@@ -1,0 +1,128 @@
+import { expect, test } from "vitest";
+import { systemClock } from "@/server/platform/clock";
+import { button, expectAccessible, fillIn, goTo, openApp, press, see, shown } from "../support/app-driver";
+import { sharedBrowser } from "../support/browser";
+import { condominiumOf, listPath, namesOn } from "../support/people-scenes";
+import { PASSWORD } from "../support/rest-client";
+import { addUnit, createSite, homeOf } from "../support/scenes";
+import { sharedServer } from "../support/test-server";
+
+const server = sharedServer({ clock: systemClock });
+const browser = sharedBrowser();
+
+const open = async (person, path?) => openApp(await browser.newPage(), server, person, path);
+const recipientsOf = (unit) => `units/${unit.id}/recipients`;
+const eventually = (read) => expect.poll(read, { timeout: 20_000 });
+
+/** With a finger, as on a phone. */
+async function dragRow(page, from, to) {
+  const handle = (index) => page.getByTestId("drag-handle").nth(index);
+  await handle(from).click({ trial: true });
+  const [start, end] = [await handle(from).boundingBox(), await handle(to).boundingBox()];
+  const input = await page.context().newCDPSession(page);
+  const at = (step) => [{ x: start.x + 20, y: start.y + 30 + ((end.y - start.y) * step) / 10 }];
+  await input.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: at(0) });
+  for (let step = 1; step <= 10; step += 1) {
+    await input.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: at(step) });
+  }
+  await input.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}
+
+test("recipients are dragged into order or moved by button, and quiet hours show on the list and on Home", async () => {
+  const { unit, people } = await homeOf(server, "Ana", "Ben", "Caio");
+  const [ana] = people;
+  const page = await open(ana, recipientsOf(unit));
+  await see(page, "Ana would ring first right now");
+  await expectAccessible(page);
+
+  await dragRow(page, 2, 0);
+  await button(page, /^Caio Primary/).waitFor();
+  await eventually(() => namesOn(ana, unit)).toEqual(["Caio", "Ana", "Ben"]);
+
+  await press(page, /^Ana \(you\)/);
+  await press(page, "Move down");
+  await eventually(() => namesOn(ana, unit)).toEqual(["Caio", "Ben", "Ana"]);
+
+  await press(page, /^Quiet hours/);
+  await fillIn(page, { From: "08:00", Until: "08:00" });
+  await press(page, "Save");
+  await see(page, "The end must differ from the start");
+  await fillIn(page, { From: "00:00", Until: "00:00" });
+  await press(page, "Save");
+  await see(page, "Every day, 00:00–24:00");
+  await press(page, "Close");
+  await see(page, "Nobody would ring right now");
+  await press(page, "Back");
+  await see(page, "Your quiet hours are on for House.");
+});
+
+test("a claim link leads a newcomer through registering and onto the list, once", async () => {
+  const { unit, people } = await homeOf(server, "Ana");
+  const anas = await open(people[0], recipientsOf(unit));
+  await press(anas, "Invite someone");
+  await fillIn(anas, { Email: "ben@example.com" });
+  await press(anas, "Create invite");
+  const link = await anas.getByTestId("link").textContent();
+  await expectAccessible(anas);
+  await press(anas, "Done");
+  await see(anas, "ben@example.com");
+
+  const bens = await browser.newPage();
+  await bens.goto(link);
+  await fillIn(bens, { "Your name": "Ben", Email: "another.address@example.com", Password: PASSWORD });
+  await press(bens, "Create account");
+  await see(bens, "Ana invites you to answer calls for House.");
+  await press(bens, "Accept");
+  await see(bens, "You ring for House");
+
+  await button(anas, /^Ben /).waitFor();
+  await shown(anas, "ben@example.com").waitFor({ state: "hidden" });
+  await bens.goto(link);
+  await see(bens, "This link is no longer valid");
+});
+
+test("a join code makes a request, which a manager approves, and later moves to another unit and out", async () => {
+  const { site, marta } = await condominiumOf(server);
+  await addUnit(marta, site, "2B");
+  const sara = await server.register("Sara");
+  const saras = await open(sara, "code");
+  await fillIn(saras, { Code: "nonsense" });
+  await press(saras, "Continue");
+  await see(saras, "This code is wrong");
+  await fillIn(saras, { Code: site.joinCode.toLowerCase() });
+  await press(saras, "Continue");
+  await fillIn(saras, { "Your unit": "1a" });
+  await press(saras, "Ask to join");
+  await see(saras, "Waiting for approval");
+
+  const martas = await open(marta, "people");
+  await martas.getByRole("radio", { name: "Requests (1)" }).click();
+  await press(martas, "Select all");
+  await expectAccessible(martas);
+  await press(martas, "Approve 1");
+  await see(saras, "You ring for 1A");
+
+  await martas.getByRole("radio", { name: "Members" }).click();
+  await press(martas, /^Sara/);
+  await press(martas, "Unit: 1A");
+  await press(martas, "2B");
+  await press(martas, "Move");
+  await see(saras, "You ring for 2B");
+  await press(martas, "Move out");
+  await martas.getByRole("dialog", { name: "Move Sara out?" }).getByRole("button", { name: "Move out" }).click();
+  await shown(saras, "You ring for 2B").waitFor({ state: "hidden" });
+  expect((await sara.get("/me")).memberships).toEqual([]);
+});
+
+test("going off duty with nobody else on asks first, and Home then says so", async () => {
+  const dora = await server.register("Dora");
+  const desk = await addUnit(dora, await createSite(dora, "hotel"), "Front desk", "serviceUnit");
+  const page = await open(dora);
+  await page.getByRole("switch", { name: "On duty" }).click();
+  await see(page, "Calls to Front desk are missed");
+  await press(page, "Go off duty");
+  await see(page, "You won't be rung");
+  expect((await dora.get(listPath(desk))).items[0].available).toBe(false);
+  await goTo(page, recipientsOf(desk));
+  await see(page, "Off duty");
+});

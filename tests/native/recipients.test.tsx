@@ -1,0 +1,69 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { recipientsApi } from "@shared/recipients/api";
+import { goTo, meWith, press, renderApp, server, standingOf } from "./support/render-app";
+
+const unit = { id: "unit", label: "House", kind: "residence" };
+const names = { user: "Ana", ben: "Ben", caio: "Caio" };
+
+const listOf = (userIds) => ({
+  siteId: "site",
+  unit,
+  items: userIds.map((userId, index) => ({
+    userId,
+    displayName: names[userId],
+    position: index + 1,
+    available: true,
+    quietHours: [],
+    source: "own",
+    role: "resident",
+    status: "ready",
+    keepsPlace: false,
+  })),
+  nextCursor: null,
+  ringsFirst: userIds[0],
+  invited: [],
+  unlisted: [],
+});
+
+const row = (name) => screen.findByRole("button", { name });
+
+/** Gives a way to read the order that the server holds. */
+async function openRecipients() {
+  let order = Object.keys(names);
+  server.answer(recipientsApi.list, () => listOf(order));
+  server.answer(recipientsApi.reorder, ({ body }) => listOf((order = body.userIds)));
+  await renderApp(meWith(standingOf()));
+  await goTo("Recipients", { unitId: unit.id });
+  await row(/^Ana \(you\) Primary/);
+  return () => order;
+}
+
+test("a row is moved by dragging, and by a screen reader's actions", async () => {
+  const order = await openRecipients();
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId("drag-caio"), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { translationY: -130 },
+      { state: State.END },
+    ]),
+  );
+  await row(/^Caio Primary/);
+  await waitFor(() => expect(order()).toEqual(["caio", "user", "ben"]));
+
+  const ben = await row(/^Ben/);
+  await act(async () => fireEvent(ben, "accessibilityAction", { nativeEvent: { actionName: "moveUp" } }));
+  await waitFor(() => expect(order()).toEqual(["caio", "ben", "user"]));
+});
+
+test("an order that the server refuses is undone, with the reason", async () => {
+  await openRecipients();
+  server.answer(recipientsApi.reorder, { error: { code: "conflict", message: "The list has changed" } });
+  await press(/^Ben/);
+  await press("Make primary");
+  await screen.findByText("The list has changed");
+  await press("Close");
+  await row(/^Ana \(you\) Primary/);
+});
