@@ -75,7 +75,7 @@ function Cards({ unit }: { unit: Unit }) {
             icon="delete-outline"
             tone="danger"
             titleTone="danger"
-            title={t("unit.delete", { label })}
+            title={t("common:delete")}
             onPress={askToDelete}
           />
         </Card>

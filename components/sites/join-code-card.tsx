@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { groupedCode } from "@shared/people/codes";
 import { sitesApi, type Site } from "@shared/sites/api";
 import { Button, Card, Section, Text } from "@/components/ui";
 import { confirm } from "@/lib/feedback/confirm";
@@ -18,8 +19,8 @@ export function JoinCodeCard({ site: { id, joinCode } }: { site: Site }) {
   return (
     <Section label={t("title")}>
       <Card padded>
-        <Text selectable testID="join-code" variant="display" className="text-center tracking-[4px]">
-          {joinCode}
+        <Text selectable testID="join-code" variant="display" className="text-center tracking-[2px]">
+          {groupedCode(joinCode)}
         </Text>
         <Text variant="detail" className="text-center">
           {t("hint")}

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import type { ImportResult } from "@shared/units/api";
+import { ReachWarning } from "@/components/qr-codes/reach-warning";
 import { Banner, Button, EmptyState } from "@/components/ui";
 import { showFailure } from "@/lib/feedback/toast";
 import { printHtml } from "@/lib/qr-codes/print";
@@ -36,6 +37,7 @@ export function ImportOutcome({ result: { created, unchanged, invited } }: { res
           />
         </Banner>
       )}
+      {invited?.[0] && <ReachWarning url={invited[0].claimUrl} />}
       <EmptyState
         icon="task-alt"
         title={created > 0 ? t("result.created", { count: created }) : t("result.nothing")}

@@ -24,7 +24,6 @@ export const unitTexts = {
     pause: "Pause calls from QR codes",
     pauseHint: "Invitation links still ring",
     rename: "Rename",
-    delete: "Delete {{label}}",
     deleteTitle: "Delete {{label}}?",
     deleteMessage:
       "Its people lose their place, and its QR code, invitations and call history go with it. This cannot be undone.",

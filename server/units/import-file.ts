@@ -6,7 +6,7 @@ import { email } from "@shared/api/fields";
 import { limits } from "@shared/limits";
 import type { SiteType, UnitKind } from "@shared/sites/types";
 import { unitFields, unitKind } from "@shared/units/api";
-import { kindProblem } from "@shared/units/kinds";
+import { defaultKindIn, kindProblem } from "@shared/units/kinds";
 import { labelKeyOf } from "@shared/units/labels";
 import { Refusal } from "../platform/errors";
 import { inBatches } from "./batches";
@@ -103,6 +103,8 @@ export async function readUnitsFile(file: Buffer, siteType: SiteType) {
     if (address && !unit.emails.includes(address)) unit.emails.push(address);
     if (unit.emails.length > limits.recipientsPerUnit)
       return `A unit can have at most ${limits.recipientsPerUnit} recipients`;
+    if (address && (unit.kind ?? defaultKindIn(siteType)) === "room")
+      return "A room has no resident: book its guest a stay";
     return kind && kindProblem(siteType, kind);
   }
 

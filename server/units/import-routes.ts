@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
 import { unitsApi } from "@shared/units/api";
 import { defaultKindIn } from "@shared/units/kinds";
 import { labelKeyOf } from "@shared/units/labels";
@@ -17,6 +17,7 @@ import { demandSpaceFor, insertUnits, lockSite } from "./store";
 import { unitImports, unitIsListed, units } from "./tables";
 
 const PREVIEW_ROWS = 10;
+const LARGE_IMPORT = 1000;
 const MAILS_AT_ONCE = 10;
 
 function refuseRace(error: unknown): never {
@@ -76,7 +77,8 @@ export function importRoutes(platform: Platform) {
       const invited: Awaited<ReturnType<typeof inviteNewcomers>> = [];
       await storeStaged(platform, siteId, added, async (tx, batch, importId) => {
         await lockSite(tx, siteId);
-        await demandSpaceFor(tx, siteId, batch.length);
+        // Units may have been added since the plan. Those added after this check will count the hidden ones.
+        if (batch.at(-1) === added.at(-1)) await demandSpaceFor(tx, siteId, batch.length);
         await insertUnits(tx, { site, makerId, createdAt: clock.now(), importId }, batch).catch(refuseRace);
         invited.push(...(await inviteNewcomers({ ...platform, db: tx }, maker, batch)));
       });
@@ -85,6 +87,8 @@ export function importRoutes(platform: Platform) {
         invited.push(...(await inviteNewcomers(platform, maker, batch)));
       }
       for await (const batch of inBatches(invited, MAILS_AT_ONCE)) mailClaims(platform, batch);
+      // The planner picks the search index only once it knows how the site has grown.
+      if (added.length >= LARGE_IMPORT) await db.execute(sql`analyze ${units} (site_id, kind, search_key, sort_key)`);
       announceChange(platform, { siteId, everyone: true }, "units", "recipients", "people");
       return { ...counts, invited: invited.length > 0 ? invited : undefined };
     }),

@@ -16,7 +16,7 @@ export const units = pgTable(
     kind: text({ enum: unitKinds }).notNull(),
     /** The label without case or extra spaces. */
     labelKey: byteOrderedText().notNull(),
-    /** The label without case or accents. */
+    /** The label without case or accents. Its trigram index is in the hand-written migration. */
     searchKey: byteOrderedText().notNull(),
     /** Service units first, then labels in natural order. */
     sortKey: byteOrderedText().notNull(),
