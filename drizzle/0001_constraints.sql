@@ -10,3 +10,8 @@ ALTER TABLE "reservations" ADD CONSTRAINT "reservations_no_overlap"
 -- Checked at commit, so that a reordering may pass through a moment with two people in one position.
 ALTER TABLE "recipient_orders" ADD CONSTRAINT "recipient_orders_position_unique"
   UNIQUE ("unit_id", "position") DEFERRABLE INITIALLY DEFERRED;
+--> statement-breakpoint
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+--> statement-breakpoint
+-- Without a pending list, whose merging would stall one insert of an import, and every call with it.
+CREATE INDEX "units_search" ON "units" USING gin ("search_key" gin_trgm_ops) WITH (fastupdate = off);
