@@ -4,7 +4,7 @@ import { deviceOf, userIdOf } from "./callers";
 import { REVIEW, type Engine } from "./engine";
 import { hasLostAccess } from "./entitlement";
 import { iceSettingsFor } from "./ice";
-import { endsOf, type Call } from "./routing/call";
+import type { Call } from "./routing/call";
 import type { CallEvent } from "./routing/route";
 import { stateForRecipients } from "./routing/views";
 
@@ -30,8 +30,7 @@ export async function tellPresentCall(platform: Platform, engine: Engine, client
 
 /** A sign-out and a revoked link both show as a socket that closes. */
 export async function leaveCalls(platform: Platform, engine: Engine, { id }: Client) {
-  for (const call of engine.switchboard.ownCalls()) {
-    if (!endsOf(call).some(({ socketId }) => socketId === id)) continue;
+  for (const call of engine.switchboard.callsOf(id)) {
     await engine.advance(call.id, unlessRevoked(platform, { type: "sockets", gone: [id], back: [] }));
   }
 }

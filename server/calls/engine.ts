@@ -23,8 +23,8 @@ export const REVIEW: CallEvent = { type: "review" };
 const MAX_ATTEMPTS = 30;
 
 /**
- * A device that connects, or a recipient who is removed, between a step's reading and its commit finds no ring to join
- * or to stop. A second look this soon after each new turn catches them.
+ * What happens between a step's reading and its commit finds no turn or hold to act on: a device connects, a recipient
+ * is removed, a line comes free. A second look this soon after each new turn or hold catches it.
  */
 const SECOND_LOOK_MS = 250;
 
@@ -76,7 +76,8 @@ export function createEngine(platform: Platform) {
     if (isOver(call)) return;
     const review = () => advance(call.id, REVIEW);
     const cancels = [tasks.after(Math.max(1, deadlineOf(call) - clock.now().getTime()), review)];
-    if (call.turn && call.turn.userId !== before.turn?.userId) cancels.push(networkTasks.after(SECOND_LOOK_MS, review));
+    const begins = call.turn ? call.turn.userId !== before.turn?.userId : call.hold && !before.hold;
+    if (begins) cancels.push(networkTasks.after(SECOND_LOOK_MS, review));
     timers.set(call.id, cancels);
   }
 
@@ -96,14 +97,14 @@ export function createEngine(platform: Platform) {
         return pushToUsers(platform, effect.userIds, missedMessage(call, now));
       case "tellState":
         return sockets.tellUsers(effect.userIds, stateForRecipients(call));
-      case "block":
-        return void tasks.run(() => blockCaller(platform, call));
       case "offer":
         return effect.userIds.forEach((userId) => void tasks.run(() => offer(userId)));
     }
   }
 
-  function act(before: Call, call: Call, effects: Effect[]) {
+  async function act(before: Call, call: Call, effects: Effect[]) {
+    // Before the caller hears of the end, and can call again.
+    if (effects.some(({ type }) => type === "block")) await tasks.run(() => blockCaller(platform, call));
     setTimers(before, call);
     switchboard.publish(before, call);
     for (const effect of effects) perform(effect, call);
@@ -118,7 +119,7 @@ export function createEngine(platform: Platform) {
     if (call === before) {
       setTimers(call, call);
       switchboard.tellOwnSockets(call);
-    } else if (await store.replace(before, call)) act(before, call, effects);
+    } else if (await store.replace(before, call)) await act(before, call, effects);
     else return LOST;
     return call;
   }
@@ -137,7 +138,7 @@ export function createEngine(platform: Platform) {
   async function open(unrouted: Call, event: CallEvent, provenance: Provenance) {
     const { call, effects } = await decide(unrouted, event);
     await store.insert(call, provenance);
-    act(unrouted, call, effects);
+    await act(unrouted, call, effects);
     return call;
   }
 

@@ -1,5 +1,6 @@
 import { eq } from "drizzle-orm";
-import { refusalOf, type Action } from "@shared/access/authority";
+import { isManager, refusalOf } from "@shared/access/authority";
+import type { DecodedStanding } from "@shared/access/standing";
 import { standingIn } from "../access";
 import { confirmSession } from "../accounts";
 import { Refusal } from "../platform/errors";
@@ -20,19 +21,19 @@ export async function hasLostAccess(platform: Platform, call: Call): Promise<boo
   const [unit] = await db.select({ id: units.id, kind: units.kind }).from(units).where(eq(units.id, call.unit.id));
   if (!unit) return true;
 
-  async function isOut(userId: string, { sessionId }: End, action: Action) {
+  async function isOut(userId: string, { sessionId }: End, mayStay: (standing: DecodedStanding) => boolean) {
     if (sessionId && (await isRefused(confirmSession(db, { userId, sessionId })))) return true;
-    // A plan that lapses during a call does not cut it.
-    return refusalOf(await standingIn(platform, userId, call.site.id), action, { unit })?.code === "forbidden";
+    const standing = await standingIn(platform, userId, call.site.id);
+    return !standing || !mayStay(standing);
   }
+  // A plan that lapses during a call does not cut it.
+  const mayCall = (standing: DecodedStanding) => refusalOf(standing, "call.place", { unit })?.code !== "forbidden";
+  const mayAnswer = (standing: DecodedStanding) =>
+    isManager(standing) || standing.places.some((place) => place.unit?.id === unit.id);
 
   const { userId, linkToken } = call.origin;
-  if (linkToken && (await isRefused(openLink(platform, linkToken)))) return true;
-  if (userId && (await isOut(userId, call.callerEnd, "call.place"))) return true;
   const [leg] = call.legs;
-  if (!call.answeredBy || !leg) return false;
-  // A guest answers for their room with no right to see into the unit.
-  const standing = await standingIn(platform, call.answeredBy, call.site.id);
-  const staysThere = standing?.places.some((place) => place.role === "guest" && place.unit?.id === unit.id);
-  return isOut(call.answeredBy, leg, staysThere ? "site.view" : "unit.view");
+  if (linkToken && (await isRefused(openLink(platform, linkToken)))) return true;
+  if (userId && (await isOut(userId, call.callerEnd, mayCall))) return true;
+  return !!call.answeredBy && !!leg && isOut(call.answeredBy, leg, mayAnswer);
 }

@@ -2,6 +2,7 @@ import { Refusal } from "../platform/errors";
 import type { FrameHandlers } from "../platform/feature";
 import type { Platform } from "../platform/platform";
 import type { Client } from "../platform/sockets/client";
+import type { Admission } from "./admission";
 import { deviceOf, ownerIdOf, userIdOf } from "./callers";
 import type { Engine } from "./engine";
 import { ringOf, type Call } from "./routing/call";
@@ -16,7 +17,7 @@ function recipientIdOf(client: Client) {
   return userId;
 }
 
-export function callFrames(platform: Platform, engine: Engine): FrameHandlers {
+export function callFrames(platform: Platform, engine: Engine, admission: Admission): FrameHandlers {
   const { advance, store, switchboard } = engine;
 
   /** A device that asked for a call and was not given it is always told why. */
@@ -31,7 +32,7 @@ export function callFrames(platform: Platform, engine: Engine): FrameHandlers {
   }
 
   return {
-    "call.start": createCallStarter(platform, engine),
+    "call.start": createCallStarter(platform, engine, admission),
     "call.signal": switchboard.relay,
 
     async "call.answer"(client, { callId }) {

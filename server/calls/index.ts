@@ -1,4 +1,5 @@
 import type { FeatureFactory } from "../platform/feature";
+import { createAdmission } from "./admission";
 import { gateOpened, rosterChanged } from "./channels";
 import { leaveCalls, tellPresentCall, unlessRevoked } from "./connections";
 import { createEngine, REVIEW } from "./engine";
@@ -16,6 +17,7 @@ export { skipReasonOf } from "./routing/situation";
 export const callsFeature: FeatureFactory = async (platform) => {
   const { bus, sockets, tasks } = platform;
   const engine = createEngine(platform);
+  const admission = createAdmission(platform);
   const presence = createPresence(platform, engine.announcer);
   const retire = await watchServers(platform, engine, presence);
   const sweep = createSweep(platform, engine, presence);
@@ -38,8 +40,8 @@ export const callsFeature: FeatureFactory = async (platform) => {
 
   return {
     routes: callRoutes(platform),
-    frames: callFrames(platform, engine),
-    onAuthenticated: presence.opened,
+    frames: callFrames(platform, engine, admission),
+    onAuthenticated: (client) => Promise.all([presence.opened(client), admission.expect(client)]),
     onReady: (client) => tellPresentCall(platform, engine, client),
     async onClosed(client) {
       if (stopping) return;

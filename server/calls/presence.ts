@@ -49,8 +49,8 @@ export function createPresence({ db, clock, serverId, sockets }: Platform, annou
     await write(close.execute({ socketId: id, now: clock.now().toISOString() }), identity.userId);
   }
 
-  /** Makes the stored sockets of this server agree with the real ones. */
-  async function repair() {
+  /** Makes the stored sockets of this server agree with the real ones, and hands on each one that was missing. */
+  async function repair(onRestored: (client: Client) => Promise<void>) {
     if (!inDoubt) return;
     inDoubt = false;
     try {
@@ -64,9 +64,9 @@ export function createPresence({ db, clock, serverId, sockets }: Platform, annou
         .set({ closedAt: clock.now() })
         .where(sql`${presences.socketId} = any(${sql.param(gone)}::text[])`);
       for (const client of sockets.local.values()) {
-        if (stored.has(client.id)) continue;
+        if (client.identity.kind !== "user" || stored.has(client.id)) continue;
         await opened(client);
-        if (!sockets.local.has(client.id)) await closed(client);
+        await (sockets.local.has(client.id) ? onRestored(client) : closed(client));
       }
     } catch (error) {
       inDoubt = true;

@@ -1,6 +1,6 @@
 import type { FrameOf } from "@shared/socket/frames";
 import { Refusal } from "../platform/errors";
-import { endsOf, isOver, type Call } from "./routing/call";
+import { hasSocket, isOver, type Call } from "./routing/call";
 
 type Signal = FrameOf<"call.signal">;
 
@@ -19,7 +19,7 @@ function checkContent({ media }: Call, fromCaller: boolean, { description, still
 /** Where a signal goes: to the other end of its leg, now or after Answer. One for a leg that has closed goes nowhere. */
 export function pathOf(call: Call | undefined, senderId: string, signal: Signal) {
   if (call && isOver(call)) return undefined;
-  if (!call || !endsOf(call).some(({ socketId }) => socketId === senderId)) {
+  if (!call || !hasSocket(call, senderId)) {
     if (signal.description) throw new Refusal("not_found", "This socket has no part in that call");
     return undefined;
   }

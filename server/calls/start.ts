@@ -2,26 +2,21 @@ import { and, eq, gt } from "drizzle-orm";
 import { v7 as timeOrderedId } from "uuid";
 import { mediaFor } from "@shared/sites/types";
 import type { FrameOf } from "@shared/socket/frames";
-import { authorize } from "../access";
-import { users } from "../accounts/tables";
 import { addressKey } from "../platform/addresses";
-import { onlyRow } from "../platform/database/rows";
 import type { Db } from "../platform/database/types";
 import { found, Refusal } from "../platform/errors";
 import type { Platform } from "../platform/platform";
 import type { Client } from "../platform/sockets/client";
 import { sites } from "../sites/tables";
 import { units } from "../units/tables";
-import { linkReaches, openLink } from "../visits";
-import { capacityOf, deviceOf, labelOf, ownerIdOf } from "./callers";
+import type { Admission, Admitted } from "./admission";
+import { deviceOf, ownerIdOf } from "./callers";
 import { REVIEW, untilStored, type Engine } from "./engine";
-import { newCall } from "./routing/call";
+import { newCall, type Call } from "./routing/call";
 import type { CallEvent } from "./routing/route";
 import { stateForCaller } from "./routing/views";
 import { slot } from "./slots";
 import { blockedCallers, calls } from "./tables";
-
-type Start = FrameOf<"call.start">;
 
 /** The unit, with whether this request has a call already and whether the caller is kept out: one query for all. */
 const prepareTarget = (db: Db) =>
@@ -49,93 +44,57 @@ const prepareTarget = (db: Db) =>
 
 type Target = Awaited<ReturnType<ReturnType<typeof prepareTarget>["execute"]>>[number];
 
+function firstEvent({ blockedUntil, qrCallsPaused }: Target, { byQrCode }: Admitted): CallEvent {
+  if (blockedUntil) return { type: "refuse", reason: "blocked" };
+  return qrCallsPaused && byQrCode ? { type: "refuse", reason: "qrCallsPaused" } : REVIEW;
+}
+
+const originOf = ({ identity, address }: Client): Call["origin"] =>
+  identity.kind === "user"
+    ? { userId: identity.userId, linkToken: null, blockKey: identity.userId }
+    : { userId: null, linkToken: identity.linkToken, blockKey: addressKey(address) };
+
 /** Handles `call.start`: admits the caller and opens a call, or hands them the call that their request already has. */
-export function createCallStarter(platform: Platform, engine: Engine) {
-  const { db, clock, limiter } = platform;
+export function createCallStarter({ db, clock }: Platform, engine: Engine, admission: Admission) {
   const targetQuery = prepareTarget(db);
-  const toOneUnit = limiter({
-    name: "calls-to-unit",
-    times: 5,
-    seconds: 60,
-    message: "At most 5 calls a minute can be made to one unit. Please wait a moment",
-  });
-  const toAllUnits = limiter({
-    name: "calls",
-    times: 30,
-    seconds: 60,
-    message: "At most 30 calls a minute can be made from one address. Please wait a moment",
-  });
-
-  async function admitVisitor(linkToken: string, address: string, { unit, qrCallsPaused }: Target, frame: Start) {
-    const link = await openLink(platform, linkToken);
-    if (!linkReaches(link, unit)) throw new Refusal("forbidden", "This link cannot call that unit");
-    await toOneUnit.take(`${address} ${unit.id}`);
-    await toAllUnits.take(address);
-    const label = link.guestName ?? "Visitor";
-    return {
-      caller: { kind: "visitorWeb" as const, label, ...(frame.callerName && { claimedName: frame.callerName }) },
-      origin: { userId: null, linkToken },
-      place: { callerUnitId: null, callerPlace: label },
-      paused: qrCallsPaused && link.kind === "qrCode",
-    };
-  }
-
-  async function admitMember(userId: string, { unit }: Target) {
-    const standing = await authorize(platform, userId, "call.place", unit.siteId, { unit });
-    const { kind, ...place } = capacityOf(standing, unit.kind);
-    const { name } = onlyRow(await db.select({ name: users.displayName }).from(users).where(eq(users.id, userId)));
-    const caller = { kind, label: labelOf(kind, place.callerPlace, name) };
-    return { caller, origin: { userId, linkToken: null }, place, paused: false };
-  }
 
   async function rejoin(client: Client, callId: string, fresh = false) {
     const wasBound = engine.switchboard.known(callId)?.callerEnd.socketId === client.id;
     const call = await engine.advance(callId, { type: "callerBack", device: deviceOf(client), fresh });
     if (!call) client.tell(stateForCaller(found(await engine.store.loadRecord(callId), "call")));
-    else if (wasBound && !(fresh && call.legs.length > 0)) engine.switchboard.retell(client, call);
+    else if (wasBound) engine.switchboard.retell(client, call);
   }
 
-  function firstEvent(target: Target, paused: boolean): CallEvent {
-    if (target.blockedUntil) return { type: "refuse", reason: "blocked" };
-    return paused ? { type: "refuse", reason: "qrCallsPaused" } : REVIEW;
-  }
-
-  return async function start(client: Client, frame: Start) {
-    const { identity } = client;
-    const { unitId, requestId } = frame;
+  return async function start(client: Client, { unitId, requestId, callerName, fresh }: FrameOf<"call.start">) {
     const stopRingTimer = engine.metrics.startRingTimer();
-    const id = timeOrderedId();
-    const ownerId = ownerIdOf(client);
-    const blockKey = identity.kind === "user" ? identity.userId : addressKey(client.address);
-    const admit = (target: Target) =>
-      identity.kind === "user"
-        ? admitMember(identity.userId, target)
-        : admitVisitor(identity.linkToken, blockKey, target, frame);
+    const [id, ownerId, origin] = [timeOrderedId(), ownerIdOf(client), originOf(client)];
     // Kept across attempts, so that a lost race does not count against the caller's limits.
-    let admitted: Awaited<ReturnType<typeof admit>> | undefined;
+    let admitted: Admitted | undefined;
 
     await untilStored(async () => {
       const now = clock.now();
-      const [row] = await targetQuery.execute({ unitId, requestId, ownerId, blockKey, now: now.toISOString() });
+      const [row] = await targetQuery.execute({ ...origin, unitId, requestId, ownerId, now: now.toISOString() });
       const target = found(row, "unit");
-      if (target.earlierCallId) return rejoin(client, target.earlierCallId, frame.fresh);
+      if (target.earlierCallId) return rejoin(client, target.earlierCallId, fresh);
 
-      const { caller, origin, place, paused } = (admitted ??= await admit(target));
-      if (origin.userId && (await engine.store.loadFor(origin.userId))) {
-        throw new Refusal("conflict", "You are already in a call");
-      }
       const { site, unit } = target;
+      admitted ??= await admission.admit(client, unit, callerName);
+      const present = origin.userId && (await engine.store.loadFor(origin.userId));
+      if (present && present.origin.userId === origin.userId && present.requestId === requestId)
+        return rejoin(client, present.id, fresh);
+      if (present) throw new Refusal("conflict", "You are already in a call");
+
       const opening = {
         id,
         requestId,
         media: mediaFor(site.type),
         site: { id: site.id, name: site.name },
         unit: { id: unit.id, label: unit.label },
-        caller,
-        origin: { ...origin, blockKey },
+        caller: admitted.caller,
+        origin,
       };
       const unrouted = newCall(opening, deviceOf(client), now.getTime());
-      const call = await engine.open(unrouted, firstEvent(target, paused), { ownerId, ...place });
+      const call = await engine.open(unrouted, firstEvent(target, admitted), { ownerId, ...admitted.place });
       if (call.turn) stopRingTimer();
     });
   };

@@ -1,6 +1,7 @@
 import { SECOND } from "@shared/durations";
 import type { Platform } from "../platform/platform";
 import { serverOfSocket } from "../platform/sockets/client";
+import { tellPresentCall } from "./connections";
 import { REVIEW, type Engine } from "./engine";
 import type { Presence } from "./presence";
 import { endsOf, type Call } from "./routing/call";
@@ -55,7 +56,7 @@ export function createSweep(platform: Platform, engine: Engine, presence: Presen
   };
 
   return async function sweep() {
-    await tasks.run(presence.repair);
+    await tasks.run(() => presence.repair((client) => tellPresentCall(platform, engine, client)));
     await catchUpOwnCalls();
     await forEach(switchboard.ownCalls().filter(isMistaken), ({ id }) => engine.advance(id, socketNews));
     await forEach(await store.dueOrHolding(clock.now()), ({ id }) => engine.advance(id, REVIEW));

@@ -4,7 +4,7 @@ import { channel } from "../platform/bus/bus";
 import type { Platform } from "../platform/platform";
 import type { Client } from "../platform/sockets/client";
 import { iceSettingsFor } from "./ice";
-import { endsOf, isOver, type Call } from "./routing/call";
+import { endsOf, hasSocket, isOver, type Call } from "./routing/call";
 import { eventsFor } from "./routing/views";
 import { pathOf } from "./signals";
 import { serversOf } from "./store";
@@ -69,6 +69,8 @@ export function createSwitchboard({ bus, serverId, sockets, settings, clock }: P
 
     /** The calls under way in which this server's sockets take part. */
     ownCalls: () => [...entries.values()].map(({ call }) => call).filter(concernsUs),
+    callsOf: (socketId: string) =>
+      [...entries.values()].flatMap(({ call }) => (!isOver(call) && hasSocket(call, socketId) ? call : [])),
     known: (callId: string) => entries.get(callId)?.call,
     forgetOld() {
       const before = clock.now().getTime() - REMEMBERED_MS;

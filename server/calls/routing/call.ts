@@ -104,6 +104,9 @@ export const recipientOf = (call: Call) => call.turn?.userId ?? call.answeredBy;
 
 export const endsOf = (call: Call): End[] => [...call.legs, call.callerEnd];
 
+export const hasSocket = ({ callerEnd, legs }: Call, socketId: string) =>
+  callerEnd.socketId === socketId || legs.some((leg) => leg.socketId === socketId);
+
 /** Those whom this call makes busy. */
 export const linesOf = (call: Call) =>
   isOver(call) ? [] : [call.origin.userId, recipientOf(call)].filter((userId) => userId !== null);

@@ -18,6 +18,14 @@ export type CallEvent =
 
 type EventOf<Type> = Extract<CallEvent, { type: Type }>;
 
+/** A copy of every part that a step changes in place. */
+const draftOf = (call: Call): Call => ({
+  ...call,
+  callerEnd: { ...call.callerEnd },
+  legs: call.legs.map((leg) => ({ ...leg })),
+  timeline: call.timeline.map((step) => ({ ...step })),
+});
+
 const answeredLegOf = (call: Call, userId: string | null) =>
   call.state === "answered" && call.answeredBy === userId ? call.legs[0] : undefined;
 
@@ -96,7 +104,7 @@ function followTheClock(call: Call, situation: Situation) {
  * When nothing changes, the very same call comes back.
  */
 export function route(before: Call, event: CallEvent, situation: Situation): { call: Call; effects: Effect[] } {
-  const call = structuredClone(before);
+  const call = draftOf(before);
   if (call.state === "ringing") reviewTurn(call, situation);
   if (!isOver(call)) apply(call, event, situation);
   if (!isOver(call)) followTheClock(call, situation);

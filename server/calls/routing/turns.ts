@@ -71,6 +71,6 @@ export function reviewTurn(call: Call, situation: Situation) {
   call.recipientIds = roster.map(({ userId }) => userId);
   if (!call.turn) return;
   const ringing = roster.find(({ userId }) => userId === call.turn?.userId);
-  if (ringing?.available && ringing.reachable) matchLegsTo(call, ringing.devices, situation);
+  if (ringing?.available) matchLegsTo(call, ringing.devices, situation);
   else endTurn(call, "removed", now);
 }
