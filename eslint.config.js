@@ -37,7 +37,7 @@ const serverZones = [
 const heavyLibraries = ["zod", "moment", "moment-timezone", "i18next", "axios", "react", "react-native"];
 
 export default defineConfig(
-  globalIgnores(["dist", "data", "ios", "android", ".cache", ".expo"]),
+  globalIgnores(["dist", "data", "ios", "android", ".cache", ".expo", "*.d.cts"]),
   expo,
   {
     settings: { "import/resolver": { typescript: true } },
@@ -57,6 +57,16 @@ export default defineConfig(
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/ban-ts-comment": "error",
       "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+    },
+  },
+  {
+    // These run in Node, where nothing is bundled, and jest can mock a module only through `require`.
+    files: ["*.config.*", "{bench,scripts,server,tests}/**"],
+    languageOptions: { globals: { __dirname: "readonly" } },
+    rules: {
+      "expo/no-env-var-destructuring": "off",
+      "expo/no-dynamic-env-var": "off",
+      "@typescript-eslint/no-require-imports": "off",
     },
   },
   {

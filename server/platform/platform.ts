@@ -31,9 +31,11 @@ export async function openPlatform(settings: Settings, publicUrl: string, parts:
   const serverId = randomBytes(6).toString("hex");
   const tasks = createTasks(clock, log);
   const networkTasks = createTasks(networkClock, log);
+  const mail = createMailer(settings, publicUrl, tasks);
   const closers: (() => Promise<void>)[] = [];
 
   async function close() {
+    mail.close();
     await Promise.all([networkTasks.stop(), tasks.stop()]);
     for (const closeOne of closers.splice(0).reverse()) await closeOne();
   }
@@ -76,7 +78,7 @@ export async function openPlatform(settings: Settings, publicUrl: string, parts:
       bus,
       sockets: createSocketDirectory(bus),
       limiter: createLimiters(settings, redis?.sender),
-      mail: createMailer(settings, publicUrl, tasks),
+      mail,
       push: parts.push ?? createPushService(settings, gatewaySecret, clock, log),
       metrics: new Registry(),
       close,
