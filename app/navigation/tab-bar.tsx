@@ -23,26 +23,18 @@ const noBadge = () => 0;
 function TabButton({ name, tab: { icon, useBadge = noBadge }, selected, wide, onPress }: ButtonProps) {
   const { t } = useTranslation();
   const count = useBadge();
+  const badge = count > 99 ? "99+" : count;
   const label = t(`tabs.${name}`);
   const layout = wide ? "min-h-12 flex-row gap-3 rounded-xl px-3" : "min-h-14 flex-1 justify-center gap-0.5";
   return (
     <Pressable
       role="tab"
       aria-selected={selected}
-      aria-label={count > 0 ? t("tabWithCount", { label, count }) : label}
+      aria-label={count > 0 ? t("tabWithCount", { label, badge }) : label}
       onPress={onPress}
       className={clsx("items-center active:opacity-60", layout, wide && selected && "bg-primary/10")}
     >
-      <View>
-        <Icon name={icon} size={26} color={selected ? "primary" : "muted"} />
-        {count > 0 && (
-          <View className="absolute -top-1 left-4 h-[18px] min-w-[18px] items-center justify-center rounded-full bg-danger-solid px-1">
-            <Text allowFontScaling={false} numberOfLines={1} className="text-[10px] font-bold text-on-solid">
-              {count > 99 ? "99+" : count}
-            </Text>
-          </View>
-        )}
-      </View>
+      <Icon name={icon} size={26} color={selected ? "primary" : "muted"} />
       <Text
         maxFontSizeMultiplier={1.4}
         numberOfLines={1}
@@ -54,6 +46,18 @@ function TabButton({ name, tab: { icon, useBadge = noBadge }, selected, wide, on
       >
         {label}
       </Text>
+      {count > 0 && (
+        <View
+          className={clsx(
+            "h-[18px] min-w-[18px] items-center justify-center rounded-full bg-danger-solid px-1",
+            wide ? "ml-auto" : "absolute left-1/2 top-0.5 ml-1",
+          )}
+        >
+          <Text allowFontScaling={false} numberOfLines={1} className="text-[10px] font-bold text-on-solid">
+            {badge}
+          </Text>
+        </View>
+      )}
     </Pressable>
   );
 }

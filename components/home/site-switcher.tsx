@@ -21,7 +21,7 @@ export function SiteSwitcher() {
         role="button"
         aria-label={t("switchSite", { name: active.site.name })}
         onPress={() => setOpen(true)}
-        className="min-h-11 max-w-full justify-center self-start active:opacity-60"
+        className="min-h-11 max-w-full self-start pb-4 active:opacity-60"
       >
         <View className="flex-row items-center gap-1">
           <Text variant="title" numberOfLines={1} className="shrink">
@@ -29,10 +29,12 @@ export function SiteSwitcher() {
           </Text>
           <Icon name="expand-more" size={24} color="primary" />
         </View>
+      </Pressable>
+      <View pointerEvents="none" className="-mt-4">
         <Text variant="detail" numberOfLines={1}>
           {describeStanding(active)}
         </Text>
-      </Pressable>
+      </View>
       <Sheet title={t("sites")} visible={open} onClose={close}>
         <View role="radiogroup" aria-label={t("sites")} className="gap-2">
           <Card>

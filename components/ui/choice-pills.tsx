@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import { Pressable, View } from "react-native";
+import { Pressable, ScrollView, View } from "react-native";
 import { Field, type FieldProps } from "./field";
 import { toggled, type Option } from "./options";
 import { Text } from "./text";
@@ -32,7 +32,7 @@ function Pill({ role, label, chosen, onPress }: PillProps) {
 
 type Key = string | number;
 
-/** One of a few options. As a `filter` above a list, its label is for screen readers alone. */
+/** One of a few options. As a `filter` above a list, it is one row that scrolls, and its label is only spoken. */
 export function ChoicePills<Value extends Key>(
   props: FieldProps<Value> & { options: Option<Value>[]; filter?: boolean },
 ) {
@@ -41,7 +41,7 @@ export function ChoicePills<Value extends Key>(
     <View
       role="radiogroup"
       aria-label={frame.label}
-      className={clsx("flex-row flex-wrap gap-x-2", filter && frame.className)}
+      className={clsx("flex-row gap-x-2", filter ? frame.className : "flex-wrap")}
     >
       {options.map((option) => (
         <Pill
@@ -54,7 +54,17 @@ export function ChoicePills<Value extends Key>(
       ))}
     </View>
   );
-  return filter ? pills : <Field {...frame}>{pills}</Field>;
+  if (!filter) return <Field {...frame}>{pills}</Field>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="shrink-0 grow-0"
+    >
+      {pills}
+    </ScrollView>
+  );
 }
 
 /** Any number of a few short options, such as weekdays. */

@@ -57,7 +57,7 @@ export const commonTexts = {
     Alerts: "Alerts",
     Settings: "Settings",
   },
-  tabWithCount: "{{label}}, {{count}} new",
+  tabWithCount: "{{label}}, {{badge}} new",
   appName: "Intercom",
   siteTypes: { home: "Home", condominium: "Condominium", hotel: "Hotel" },
   roles: { manager: "Manager", resident: "Resident", recipient: "Call recipient", guest: "Guest", staff: "Staff" },

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { createResetLink } from "@/server/accounts/passwords";
-import { HOUR } from "@shared/durations";
+import { HOUR, MINUTE } from "@shared/durations";
 import {
   button,
   expectAccessible,
@@ -36,9 +36,11 @@ async function managerInApp(path?) {
 }
 
 test("requests that get a 401 together share one refresh, whose lost reply signs nobody out", async () => {
-  const { page, ana } = await managerInApp();
-  await page.waitForLoadState("networkidle");
+  const { page } = await managerInApp();
+  await cached(page, "Test home");
   await server.clock.advance(HOUR);
+  // Long enough for the stored lists to be stale, and too short for the app to doubt its token.
+  await page.clock.setSystemTime(Date.now() + 5 * MINUTE);
 
   let refusals = 0;
   let refreshes = 0;
@@ -50,8 +52,7 @@ test("requests that get a 401 together share one refresh, whose lost reply signs
     await route.fetch();
     await route.abort();
   });
-  const topics = ["me", "units", "recipients", "calls", "access-points", "invitations", "alerts"];
-  server.platform().sockets.tellUsers([ana.id], { type: "changed", topics });
+  await page.reload();
 
   await page.waitForResponse((response) => response.url().endsWith("/me") && response.ok());
   await see(page, "Test home");
