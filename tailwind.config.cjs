@@ -7,6 +7,8 @@ const variables = (scheme) => mapTokens((token) => [`--${token}`, channels(palet
 module.exports = {
   content: ["./{app,components}/**/*.{ts,tsx}"],
   presets: [require("nativewind/preset")],
+  // Each would give its class a CSS variable, and on a phone a view that gains one is mounted anew.
+  corePlugins: { backgroundOpacity: false, borderOpacity: false, textOpacity: false },
   theme: {
     colors: { transparent: "transparent", ...mapTokens((token) => [token, `rgb(var(--${token}) / <alpha-value>)`]) },
   },

@@ -13,19 +13,22 @@ import { useActiveStanding } from "@/lib/session/me";
 import { Welcome } from "./welcome";
 
 export function Home() {
-  const site = useActiveStanding()?.site;
-  if (!site) return <Welcome />;
+  const standing = useActiveStanding();
+  if (!standing) return <Welcome />;
+  const { site, subscription } = standing;
+  const planIsFine = subscription.status === "active";
   return (
     <Page key={site.id} title={site.name} heading={<SiteSwitcher />}>
       <ReadinessBanner />
+      {!planIsFine && <SubscriptionBanner />}
       <WaitingNotice />
       <StayCard />
       <GateButtons />
       <SetupChecklist />
-      <SubscriptionBanner />
       <MyAvailability />
       <RecentCalls />
       <ActiveInvitations />
+      {planIsFine && <SubscriptionBanner />}
     </Page>
   );
 }

@@ -4,7 +4,7 @@ import { Button, EmptyState } from "@/components/ui";
 import { reportError } from "@/lib/crash-reports";
 import { i18n } from "@/lib/i18n";
 
-export class ErrorBoundary extends Component<{ children: ReactNode }> {
+export class ErrorBoundary extends Component<{ children: ReactNode; onRecovered?(): void }> {
   state = { failed: false };
 
   static getDerivedStateFromError = () => ({ failed: true });
@@ -13,7 +13,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }> {
     reportError(error);
   }
 
-  recover = () => this.setState({ failed: false });
+  recover = () => this.setState({ failed: false }, this.props.onRecovered);
 
   render() {
     if (!this.state.failed) return this.props.children;

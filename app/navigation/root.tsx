@@ -39,7 +39,7 @@ function Routes() {
       documentTitle={{ formatter: () => t("appName") }}
     >
       <View aria-hidden={covered} className="flex-1">
-        <ErrorBoundary>
+        <ErrorBoundary onRecovered={() => navigationRef.reset({ routes: [{ name: userId ? "Tabs" : "SignIn" }] })}>
           <RootStack userId={userId} />
         </ErrorBoundary>
       </View>

@@ -16,7 +16,7 @@ export interface Screen<Props = object> {
 }
 
 /** An area's screens, by route name. */
-export type Screens<AreaRoutes> = { [Name in keyof AreaRoutes & keyof Routes]?: Screen<ScreenProps<Name>> };
+export type Screens<AreaRoutes> = { [Name in keyof AreaRoutes & keyof Routes]: Screen<ScreenProps<Name>> };
 
 export interface Tab {
   component: ComponentType;

@@ -1,6 +1,7 @@
 import { clsx } from "clsx";
 import { Pressable, ScrollView, View } from "react-native";
 import { Field, type FieldProps } from "./field";
+import { pressedBySpaceToo } from "./keyboard";
 import { toggled, type Option } from "./options";
 import { Text } from "./text";
 
@@ -18,7 +19,7 @@ function Pill({ role, label, chosen, onPress }: PillProps) {
       role={role}
       aria-label={label}
       aria-checked={chosen}
-      onPress={onPress}
+      {...pressedBySpaceToo(onPress)}
       className="min-h-11 max-w-full justify-center active:opacity-60"
     >
       <View className={clsx("min-w-11 items-center rounded-full border px-3.5 py-2", look)}>

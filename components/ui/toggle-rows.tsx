@@ -5,6 +5,7 @@ import { useOnline } from "@/lib/network/online";
 import { Card, IconTile } from "./card";
 import { Field, type FieldProps } from "./field";
 import { Icon, type IconName } from "./icon";
+import { pressedBySpaceToo } from "./keyboard";
 import { RowText } from "./list-row";
 import { toggled, type Option } from "./options";
 
@@ -30,7 +31,7 @@ function ToggleRow({ role, mark, ...props }: Props & { role: "switch" | "checkbo
       accessibilityHint={detail}
       aria-checked={value}
       disabled={disabled}
-      onPress={() => onChange(!value)}
+      {...pressedBySpaceToo(() => onChange(!value), disabled)}
       className={clsx("min-h-14 flex-row items-center gap-3 px-4 py-3 active:bg-border/60", disabled && "opacity-50")}
     >
       {icon && <IconTile icon={icon} />}

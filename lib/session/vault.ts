@@ -1,12 +1,15 @@
 import * as SecureStore from "expo-secure-store";
+import { serverUrl } from "./server-address";
 import type { Vault } from "./types";
 
-const KEY = "session";
+// The iOS keychain outlives a reinstall and the chosen server does not, so tokens are filed under their server.
+const key = () => `session.${serverUrl().replace(/\W/g, "_")}`;
+
 // A call can arrive while the phone is locked, when the default setting would make every read throw.
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const vault: Vault = {
-  read: () => SecureStore.getItemAsync(KEY, options),
-  write: (value) => SecureStore.setItemAsync(KEY, value, options),
-  clear: () => SecureStore.deleteItemAsync(KEY, options),
+  read: () => SecureStore.getItemAsync(key(), options),
+  write: (value) => SecureStore.setItemAsync(key(), value, options),
+  clear: () => SecureStore.deleteItemAsync(key(), options),
 };

@@ -1,11 +1,23 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { recordError, setUserId } from "@react-native-firebase/crashlytics";
+import { act, screen } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
 import * as SecureStore from "expo-secure-store";
 import { accountsApi } from "@shared/accounts/api";
 import { linking } from "@/app/navigation/linking";
 import { fillIn, goTo, meWith, press, renderApp, server, SERVER_URL, signedIn, standingOf } from "./support/render-app";
+
+jest.mock("expo-constants", () => ({
+  ...jest.requireActual("expo-constants"),
+  __esModule: true,
+  default: { expoConfig: { extra: { crashReports: true } } },
+}));
+jest.mock("@react-native-firebase/crashlytics", () => ({
+  getCrashlytics: () => "crashlytics",
+  recordError: jest.fn(),
+  setUserId: jest.fn(),
+}));
 
 const tabNames = () => screen.getAllByRole("tab").map((tab) => tab.props.accessibilityLabel);
 
@@ -29,9 +41,13 @@ test("signing in uses the server that was typed, and keeps the tokens in the sec
   await press("Sign in");
   await screen.findByText("Welcome, Ana");
   expect(server.requests.map(({ url }) => url)).toContain("https://localhost:2/auth/login");
-  expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith("session", expect.stringContaining(signedIn.refreshToken), {
-    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-  });
+  expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith(
+    expect.stringContaining("localhost_2"),
+    expect.stringContaining(signedIn.refreshToken),
+    {
+      keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    },
+  );
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain("refreshToken");
 });
 
@@ -79,8 +95,22 @@ test("with no network a write is disabled, and signing out still empties the sec
   await press("Sign out");
   await screen.findByText("Sign out?");
   await press("Sign out");
-  await waitFor(async () => expect(await SecureStore.getItemAsync("session")).toBeNull());
+  await screen.findByText("Forgot your password?");
+  expect(await SecureStore.getItemAsync(SecureStore.setItemAsync.mock.lastCall[0])).toBeNull();
   await setNetwork(true);
+});
+
+test("a screen that crashes is reported with the user's id alone, and offers the way Home", async () => {
+  const me = meWith(standingOf());
+  await renderApp({ ...me, user: { ...me.user, email: { cannot: "be drawn" } } });
+  const logged = jest.spyOn(console, "error").mockImplementation(() => {});
+  await goTo("Account");
+  await press("Back to Home");
+  logged.mockRestore();
+
+  await screen.findByText("Home · Manager");
+  expect(recordError).toHaveBeenCalledWith("crashlytics", expect.any(Error));
+  expect(setUserId).toHaveBeenLastCalledWith("crashlytics", me.user.id);
 });
 
 test("an invitation link goes to the visitor page", async () => {

@@ -10,7 +10,7 @@ const matches = ({ method, path }, config) =>
 
 axios.defaults.adapter = async (config) => {
   const endpoint = [...handlers.keys()].findLast((candidate) => matches(candidate, config));
-  const body = config.data && JSON.parse(config.data);
+  const body = config.headers["Content-Type"] === "text/csv" ? config.data : config.data && JSON.parse(config.data);
   server.requests.push({ method: config.method.toUpperCase(), url: config.baseURL + config.url, body });
   const data = endpoint
     ? await handlers.get(endpoint)({ body })
