@@ -11,7 +11,10 @@ export const texts = {
   tryAgain: "Try again",
   unreachable: "Check your connection and try again.",
 
-  deadLink: { title: "This link is no longer valid", hint: "Ask your host for a new link, or scan the present code." },
+  deadLink: {
+    title: "This link is no longer valid",
+    hint: "Ask your host for a new link, or scan the code at the entrance.",
+  },
   unavailable: "The intercom is not available",
 
   directory: {
@@ -56,6 +59,7 @@ export const texts = {
     reconnecting: "Reconnecting",
     mediaFailed: "They answered, but sound is not getting through.",
     weakLink: "Weak connection. Your picture is paused.",
+    noMicrophone: "They cannot hear you. Check the microphone, then reload this page.",
     noCamera: "No camera. They will only hear you.",
     gateOpened: "The gate was opened for you",
     playSound: "Tap to hear",

@@ -5,7 +5,8 @@ import type { Rtc } from "./rtc";
 
 /** This side's microphone and camera, as the switches of the call screen have them. */
 export function createLocalMedia(rtc: Rtc, view: StoreApi<CallView>, onTracks: () => void) {
-  const devices = createDevices(rtc);
+  // A headset is unplugged, or a phone takes the devices from a page that was left for a moment.
+  const devices = createDevices(rtc, (kind) => void (kind === "audio" ? openMicrophone() : openCamera()));
   const { tracks } = devices;
   let started = false;
   let shown: MediaStreamTrack | undefined;

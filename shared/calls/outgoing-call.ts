@@ -39,7 +39,7 @@ export function placeCall(platform: CallPlatform, { media, cameraOn = true, ...r
       mainLeg: answeredLeg,
       onEvent,
       rejoin: start,
-      onSilence: () => answeredLeg()?.restart(),
+      onSilence,
     },
   );
   const { view } = session;
@@ -49,6 +49,12 @@ export function placeCall(platform: CallPlatform, { media, cameraOn = true, ...r
     legs.delete(legId);
     session.onLegChange();
     leg?.close();
+  }
+
+  /** Before any sound has come, the other side may only be waiting at its microphone's prompt. */
+  function onSilence() {
+    if (view.getState().phase === "connected") answeredLeg()?.restart();
+    else answeredLeg()?.recover();
   }
 
   function sendStill(leg: CallerLeg) {

@@ -66,6 +66,7 @@ export function LiveCall({ call, view }: { call: VisitorCall; view: CallView }) 
         {view.gateOpened && <Note tone="success">{words.gateOpened}</Note>}
         {view.mediaFailed && <Note tone="warning">{words.mediaFailed}</Note>}
         {view.weakLink && localVideo && <Note tone="warning">{words.weakLink}</Note>}
+        {view.microphoneFault && <Note tone="warning">{words.noMicrophone}</Note>}
         {view.cameraFailed && <Note tone="warning">{words.noCamera}</Note>}
         {remoteAudio && <Sound stream={remoteAudio} />}
         <div class="controls">

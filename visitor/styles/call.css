@@ -62,6 +62,7 @@ video {
   z-index: 1;
   width: 100px;
   height: 140px;
+  border: 1px solid var(--call-muted);
   border-radius: 12px;
   transform: scaleX(-1);
 }

@@ -73,6 +73,12 @@ li button > svg,
   font-size: 1.125rem;
 }
 
+.gate:disabled {
+  border-color: var(--border);
+  color: var(--muted);
+  opacity: 1;
+}
+
 /* Under an invitation's buttons, Call must stay on the first screen. */
 .gates + .hero .avatar {
   display: none;
