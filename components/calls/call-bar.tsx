@@ -5,7 +5,6 @@ import { IconButton, Text } from "@/components/ui";
 import type { ActiveCall } from "@/lib/calls/active-call";
 import { CallControls } from "./call-controls";
 import { CallNotices } from "./call-notices";
-import { KeepAwake } from "./keep-awake";
 import { StatusLine } from "./status-line";
 
 /** A call folded into a corner of a wide screen, so that a front desk can look up a stay while it talks. */
@@ -17,7 +16,6 @@ export function CallBar({ call, view, onExpand }: { call: ActiveCall; view: Call
       aria-label={call.party.name}
       className="absolute bottom-24 right-6 w-80 gap-3 rounded-[20px] border border-call-text/20 bg-call-ground p-4"
     >
-      <KeepAwake />
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <Text variant="heading" tone="call" numberOfLines={1}>

@@ -8,7 +8,6 @@ import type { Party } from "@/lib/calls/active-call";
 import { useCoverRoutes } from "@/lib/feedback/layers";
 import { useTranslation } from "react-i18next";
 import { Fade } from "./fade";
-import { KeepAwake } from "./keep-awake";
 
 interface Props {
   party: Party;
@@ -52,7 +51,6 @@ export function CallFrame({ party, icon, status, picture, showsPicture, corner, 
       className="absolute inset-0 bg-call-ground web:outline-none"
     >
       <StatusBar style="light" />
-      <KeepAwake />
       {picture}
       {!showsPicture && (
         <View className="absolute inset-0 bg-call-ground">

@@ -31,7 +31,8 @@ export function callUnit(standing: Standing, unit: Dialled["unit"]) {
   if (refusal?.code === "upgrade_required") return void offerUpgrade(standing, refusal);
 
   const { site } = standing;
-  const requestId = randomUUID();
+  // A page that is not on HTTPS makes no UUIDs. It has no microphone either, so its call ends before it needs one.
+  const requestId = globalThis.isSecureContext === false ? "" : randomUUID();
   const { cameraOn } = useRingPreferences.getState();
   presentCall({
     direction: "outgoing",

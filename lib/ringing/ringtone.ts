@@ -17,6 +17,9 @@ export const ringtone: Ringer = {
   stop() {
     Vibration.cancel();
     player?.pause();
-    void player?.seekTo(0);
+    // A player that was sounding when the app left the screen is resumed on its return, paused or not.
+    player?.remove();
+    player?.release();
+    player = undefined;
   },
 };

@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { createAudioPlayer } from "expo-audio";
 import { Camera } from "expo-camera";
+import { activateKeepAwakeAsync } from "expo-keep-awake";
 import { AppState, PermissionsAndroid, Platform } from "react-native";
 import InCallManager from "react-native-incall-manager";
 import notifyKit, { AndroidForegroundServiceType } from "react-native-notify-kit";
@@ -104,6 +105,7 @@ test("a ring is answered, talked through and ended, and nothing opens before Ans
   await pass(65_000);
   expect(screen.getByText("Connected")).toBeTruthy();
   expect(screen.getByText(/^1:0\d$/)).toBeTruthy();
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
   await press("Mute", "switch");
   expect([...rig.openDevices][0].enabled).toBe(false);
   await press("Speaker", "switch");

@@ -21,7 +21,10 @@ jest.mock("expo-secure-store", () => {
 jest.mock("react-native-notify-kit", () => require("react-native-notify-kit/jest-mock"));
 jest.mock("react-native-webrtc", () => require("./fake-webrtc"));
 jest.mock("expo-notifications", () => require("./fake-notifications"));
-jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 jest.mock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: "DateTimePicker" }));
 
 jest.mock("expo-camera", () => ({
@@ -32,7 +35,7 @@ jest.mock("expo-camera", () => ({
 }));
 
 jest.mock("expo-audio", () => {
-  const player = { play: jest.fn(), pause: jest.fn(), seekTo: jest.fn() };
+  const player = { play: jest.fn(), pause: jest.fn(), remove() {}, release() {} };
   return { createAudioPlayer: () => player };
 });
 
