@@ -30,7 +30,7 @@ function useControl({ label, spokenLabel = label, onPress, on, shortcut, disable
   return {
     pressable: { role, "aria-label": spokenLabel, "aria-checked": on, disabled, onPress: press },
     keys: showsKeys && shortcut && (
-      <Text variant="label" tone="call" className="font-normal">
+      <Text variant="label" tone="call-muted">
         {t("shortcut", { key: shortcut })}
       </Text>
     ),
@@ -44,23 +44,25 @@ export function RoundButton({ icon, kind, ...control }: Control & { icon: IconNa
   const { pressable, keys } = useControl(control);
   const ground = kind ? grounds[kind] : control.on ? "bg-call-text" : "bg-call-text/20";
   return (
-    <Pressable {...pressable} className="min-w-[72px] shrink items-center gap-1.5 rounded-2xl active:opacity-60">
-      <View className="h-[72px] justify-center">
-        <View
-          className={clsx(
-            "items-center justify-center rounded-full",
-            kind ? "h-[72px] w-[72px]" : "h-[60px] w-[60px]",
-            ground,
-          )}
-        >
-          <Icon name={icon} size={kind ? 32 : 26} color={control.on ? "call-ground" : "call-text"} />
+    <View className="shrink items-center gap-0.5">
+      <Pressable {...pressable} className="min-w-[72px] items-center gap-1.5 rounded-2xl active:opacity-60">
+        <View className="h-[72px] justify-center">
+          <View
+            className={clsx(
+              "items-center justify-center rounded-full",
+              kind ? "h-[72px] w-[72px]" : "h-[60px] w-[60px]",
+              ground,
+            )}
+          >
+            <Icon name={icon} size={kind ? 32 : 26} color={control.on ? "call-ground" : "call-text"} />
+          </View>
         </View>
-      </View>
-      <Text variant="detail" tone="call" maxFontSizeMultiplier={1.4} className="text-center font-semibold">
-        {control.label}
-      </Text>
+        <Text variant="detail" tone="call" maxFontSizeMultiplier={1.4} className="text-center font-semibold">
+          {control.label}
+        </Text>
+      </Pressable>
       {keys}
-    </Pressable>
+    </View>
   );
 }
 
@@ -80,24 +82,26 @@ interface PillProps extends Control {
 export function PillButton({ icon, look = "filled", busy, ...control }: PillProps) {
   const { pressable, keys } = useControl(control);
   return (
-    <Pressable
-      {...pressable}
-      className={clsx(
-        "min-h-11 max-w-full flex-row items-center justify-center gap-2 self-center rounded-full px-5 py-2 active:opacity-60",
-        pills[look],
-        control.disabled && !busy && "opacity-60",
-      )}
-    >
-      {busy ? <Spinner color="call-text" /> : icon && <Icon name={icon} size={20} color="call-text" />}
-      <Text
-        variant={look === "plain" ? "detail" : "strong"}
-        tone={look === "plain" ? "call-muted" : "call"}
-        numberOfLines={2}
-        className="shrink"
+    <View className="max-w-full items-center gap-0.5">
+      <Pressable
+        {...pressable}
+        className={clsx(
+          "min-h-11 max-w-full flex-row items-center justify-center gap-2 rounded-full px-5 py-2 active:opacity-60",
+          pills[look],
+          control.disabled && !busy && "opacity-60",
+        )}
       >
-        {control.label}
-      </Text>
+        {busy ? <Spinner color="call-text" /> : icon && <Icon name={icon} size={20} color="call-text" />}
+        <Text
+          variant={look === "plain" ? "detail" : "strong"}
+          tone={look === "plain" ? "call-muted" : "call"}
+          numberOfLines={2}
+          className="shrink"
+        >
+          {control.label}
+        </Text>
+      </Pressable>
       {keys}
-    </Pressable>
+    </View>
   );
 }

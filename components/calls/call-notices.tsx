@@ -8,7 +8,7 @@ import { useCallSummary } from "@/lib/calls/history";
 import { translateMessage } from "@/lib/i18n";
 import { PillButton } from "./call-buttons";
 
-export function Notice({ icon, text, children }: { icon: IconName; text: string; children?: ReactNode }) {
+function Notice({ icon, text, children }: { icon: IconName; text: string; children?: ReactNode }) {
   return (
     <View
       role="status"

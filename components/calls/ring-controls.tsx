@@ -27,7 +27,6 @@ export function RingControls({ line, view: { media, cameraOn } }: { line: Incomi
         <PillButton
           icon={cameraOn ? "videocam" : "videocam-off"}
           label={t(cameraOn ? "myCamera.on" : "myCamera.off")}
-          spokenLabel={t("myCamera.label")}
           on={cameraOn}
           onPress={switchCamera}
         />

@@ -5,6 +5,7 @@ import type { CallView } from "@shared/calls/call-view";
 import { SECOND } from "@shared/durations";
 import type { Media } from "@shared/sites/types";
 import { Text } from "@/components/ui";
+import { useCallStore } from "@/lib/calls/active-call";
 import { endingText, statusText, timerText } from "@/lib/calls/words";
 import { useUserId } from "@/lib/session/store";
 
@@ -40,6 +41,7 @@ export function RingStatus({ media, endsAt }: { media: Media; endsAt: number }) 
 
 export function StatusLine({ view }: { view: CallView }) {
   const userId = useUserId();
+  const missed = useCallStore((store) => store.missedCallId === view.callId);
   const ended = view.phase === "ended";
   return (
     <View className="flex-row flex-wrap gap-x-2">
@@ -50,7 +52,7 @@ export function StatusLine({ view }: { view: CallView }) {
         tone="call"
         className="shrink text-center"
       >
-        {ended ? endingText(view, userId) : statusText(view)}
+        {ended ? endingText(view, userId, missed) : statusText(view)}
       </Text>
       {!ended && view.connectedAt !== undefined && <Elapsed since={view.connectedAt} />}
     </View>

@@ -26,6 +26,8 @@ interface CallStore {
   /** The call has the microphone and the speaker. */
   talking: boolean;
   speakerOn: boolean;
+  /** The call whose ring stopped here, and that went on to nobody else. */
+  missedCallId?: string;
 }
 
 export const useCallStore = create<CallStore>(() => ({ talking: false, speakerOn: false }));

@@ -1,7 +1,8 @@
 import { listenForCalls, type IncomingCall } from "@shared/calls/incoming-call";
 import { i18n } from "../i18n";
 import { listenForPushes } from "../push/listen";
-import { useSocket } from "../realtime/socket";
+import { onServerEvent, useSocket } from "../realtime/socket";
+import { onPageClosing } from "../ringing/attention";
 import { useRingPreferences } from "../ringing/preferences";
 import { ringDevice } from "../ringing/ring-device";
 import { stayReachable } from "../ringing/stay-reachable";
@@ -11,6 +12,8 @@ import { rtc } from "./device/rtc";
 import { presentCall } from "./present-call";
 import { callerLine } from "./words";
 
+const hangUpShownCall = () => useCallStore.getState().call?.line.hangUp();
+
 function ringFor(line: IncomingCall) {
   const { callId, legId, caller, site, unit, remainingMs } = line.ring;
   const place = i18n.t("calls:place", { unit: unit.label, site: site.name });
@@ -18,7 +21,7 @@ function ringFor(line: IncomingCall) {
 
   stopTestRing();
   // The server has one call at a time for a person, so whatever was here before is over.
-  useCallStore.getState().call?.line.hangUp();
+  hangUpShownCall();
   const party = { name: caller.label, claimedName: caller.claimedName, place };
   const silence = ringDevice({
     kind: "call.ring",
@@ -47,6 +50,12 @@ export function takeCalls() {
     closeCallScreen();
     stopTestRing();
   });
+  onServerEvent("call.state", ({ callId, state }) => {
+    const isShown = useCallStore.getState().call?.line.view.getState().callId === callId;
+    if (isShown && state === "missed") useCallStore.setState({ missedCallId: callId });
+  });
+  // Its connection dies with the page, and the other side would wait half a minute to find that out.
+  onPageClosing(() => useCallStore.getState().talking && hangUpShownCall());
   listenForPushes();
   stayReachable();
 }

@@ -14,7 +14,7 @@ export const callTexts = {
   mute: "Mute",
   speaker: "Speaker",
   camera: "Camera",
-  myCamera: { label: "My camera", on: "My camera on", off: "My camera off" },
+  myCamera: { on: "My camera on", off: "My camera off" },
   callAgain: "Call again",
   callBack: "Call back",
   callBackTo: "Call back {{label}}",

@@ -34,7 +34,12 @@ export function statusText({ phase, progress, reconnecting, mediaFailed }: CallV
   return t(`status.${progress ?? "calling"}`);
 }
 
-export function endingText({ ending = "ended", answeredBy, answeredByName }: CallView, userId: string | undefined) {
+export function endingText(
+  { ending = "ended", answeredBy, answeredByName }: CallView,
+  userId: string | undefined,
+  missed: boolean,
+) {
+  if (missed && (ending === "timeout" || ending === "removed")) return t("missedCall");
   if (ending !== "answered_elsewhere") return t(`endings.${ending}`);
   if (answeredBy === userId) return t("endings.answeredOnOtherDevice");
   return answeredByName ? t("endings.answeredBy", { name: answeredByName }) : t("endings.answered_elsewhere");

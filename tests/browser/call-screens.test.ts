@@ -41,9 +41,9 @@ test("a person's devices ring together, and the history tells the story", async 
   expect(await phone.title()).toContain("Call from Visitor");
   await expectAccessible(phone);
   await Promise.all([see(tablet, "Answered on your other device"), press(phone, "Answer")]);
-  await press(phone, "End call");
-  await visitor.next("call.state", { callId: answered.callId, state: "ended" });
   expect(await phone.title()).toBe("Intercom");
+  await goTo(phone, "");
+  await visitor.next("call.state", { callId: answered.callId, state: "ended" });
   expect((await mediaStats(tablet)).askedFor).toEqual([]);
 
   const { callId } = await dial(visitor, unit);

@@ -135,6 +135,14 @@ test.each([
   expect(screen.queryByText(words)).toBeNull();
 });
 
+test("the last recipient is not told that the call was passed on", async () => {
+  await renderApp(meWith(standingOf()));
+  await ring();
+  await server.emit({ type: "call.cancelled", callId, reason: "timeout" });
+  await server.emit({ type: "call.state", callId, state: "missed", media: "video" });
+  expect(screen.getByText("Missed call")).toBeTruthy();
+});
+
 test("a ring stops by itself when the server falls silent", async () => {
   await renderApp(meWith(standingOf()));
   await ring();
@@ -171,7 +179,7 @@ test("an audio call has no camera switch, and never asks for the camera", async 
 test("the camera switch is remembered, and a refused microphone can be tried again", async () => {
   await renderApp(meWith(standingOf()));
   await ring({ callId: "earlier" });
-  await press("My camera", "switch");
+  await press("My camera on", "switch");
   await press("Decline for everyone");
   expect(server.frames).toContainEqual({ type: "call.decline", callId: "earlier", forEveryone: true });
 

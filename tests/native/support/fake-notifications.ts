@@ -1,4 +1,5 @@
 // expo-notifications, with the system's tray as a map.
+import { Platform } from "react-native";
 
 const arrivals = new Set();
 const openings = new Set();
@@ -26,7 +27,7 @@ export const setNotificationHandler = () => {};
 export const setNotificationChannelAsync = async () => {};
 export const getPermissionsAsync = async () => system.permission;
 export const requestPermissionsAsync = async () => system.permission;
-export const getDevicePushTokenAsync = async () => ({ type: require("react-native").Platform.OS, data: "device" });
+export const getDevicePushTokenAsync = async () => ({ type: Platform.OS, data: "device" });
 export const addNotificationReceivedListener = subscribeTo(arrivals);
 export const addNotificationResponseReceivedListener = subscribeTo(openings);
 export const getLastNotificationResponse = () => null;
