@@ -7,6 +7,7 @@ import { Banner, Card, CardRow, Page, Section, SwitchRow, Text } from "@/compone
 import { useWideLayout } from "@/hooks/use-wide-layout";
 import { hasShortcuts } from "@/lib/calls/device/shortcuts";
 import { showToast } from "@/lib/feedback/toast";
+import { useOnline } from "@/lib/network/online";
 import { backgroundService } from "@/lib/ringing/background-service";
 import { useRingPreferences } from "@/lib/ringing/preferences";
 import { sendTestRing } from "@/lib/ringing/test-ring";
@@ -32,7 +33,8 @@ export function RingSettings() {
   const preferences = useRingPreferences();
   const batteryRestricted = useBatteryRestricted();
   const showsKeys = useWideLayout() && hasShortcuts;
-  const allIsWell = useRingWarnings().length === 0;
+  const online = useOnline();
+  const allIsWell = useRingWarnings().length === 0 && online;
   const onlyWhileOpen = Platform.OS === "ios" && !me?.server.pushGateway;
   const takesVideo = me?.standings.some(({ site }) => mediaFor(site.type) === "video");
 

@@ -87,8 +87,7 @@ export function PillButton({ icon, look = "filled", busy, ...control }: PillProp
         {...pressable}
         className={clsx(
           "min-h-11 max-w-full flex-row items-center justify-center gap-2 rounded-full px-5 py-2 active:opacity-60",
-          pills[look],
-          control.disabled && !busy && "opacity-60",
+          pills[control.disabled && !busy ? "filled" : look],
         )}
       >
         {busy ? <Spinner color="call-text" /> : icon && <Icon name={icon} size={20} color="call-text" />}

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Text } from "@/components/ui";
 import { useGates } from "@/lib/gates/use-gates";
 import { PillButton } from "./call-buttons";
@@ -10,22 +10,29 @@ export function CallGates({ siteId }: { siteId: string }) {
   const { gates } = useGates(siteId);
   if (gates.length === 0) return null;
   return (
-    <View role="group" aria-label={t("openGate")} className="flex-row flex-wrap justify-center gap-2">
-      <Text variant="overline" tone="call" className="w-full text-center">
+    <View role="group" aria-label={t("openGate")} className="gap-2">
+      <Text variant="overline" tone="call" className="text-center">
         {t("openGate")}
       </Text>
-      {gates.map(({ id, name, state, words, disabled, open }, index) => (
-        <PillButton
-          key={id}
-          look={state === "fail" || state === "timeout" ? "danger" : "primary"}
-          icon={state === "ok" ? "check" : "lock-open"}
-          label={state === "idle" ? t("gates:open", { name }) : t("gateState", { name, words })}
-          shortcut={index === 0 ? "G" : undefined}
-          busy={state === "opening"}
-          disabled={disabled}
-          onPress={open}
-        />
-      ))}
+      {/* However many there are, End stays in view. */}
+      <ScrollView
+        nestedScrollEnabled
+        className="max-h-32"
+        contentContainerClassName="flex-row flex-wrap justify-center gap-2"
+      >
+        {gates.map(({ id, name, state, words, disabled, open }, index) => (
+          <PillButton
+            key={id}
+            look={state === "fail" || state === "timeout" ? "danger" : "primary"}
+            icon={state === "ok" ? "check" : disabled ? "cloud-off" : "lock-open"}
+            label={state === "idle" ? t("gates:open", { name }) : t("gateState", { name, words })}
+            shortcut={index === 0 ? "G" : undefined}
+            busy={state === "opening"}
+            disabled={disabled}
+            onPress={open}
+          />
+        ))}
+      </ScrollView>
     </View>
   );
 }

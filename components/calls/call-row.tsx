@@ -40,6 +40,7 @@ export function CallRow({ call, inCard, onPress }: { call: Call; inCard?: boolea
         missed &&
         callBackUnit && (
           <IconButton
+            className="ml-2"
             icon="call"
             variant="secondary"
             label={t("callBackTo", callBackUnit)}

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 
-const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_MS = 500;
 
 /** Ignores touches for a moment after it appears: End and Open gate stand where Answer just stood. */
 export function DoubleTapGuard({ children }: { children: ReactNode }) {

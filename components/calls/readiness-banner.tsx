@@ -1,11 +1,28 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Button } from "@/components/ui";
+import { useOnline } from "@/lib/network/online";
+import { reconnectNow } from "@/lib/realtime/socket";
 import { useRingWarnings } from "@/lib/ringing/use-ring-warnings";
+import { DOUBLE_TAP_MS } from "./double-tap-guard";
 
 /** Says so whenever this device would not ring, before a courier finds out. */
 export function ReadinessBanner() {
   const { t } = useTranslation("ringing");
-  return useRingWarnings().map(({ cause, remedy }) => (
+  const online = useOnline();
+  const warnings = useRingWarnings();
+  const [lingering, setLingering] = useState<typeof warnings>();
+
+  /** A warning that went at once would pull a gate's button under the second half of a double tap. */
+  function apply(remedy: () => void) {
+    setLingering(warnings);
+    setTimeout(() => setLingering(undefined), DOUBLE_TAP_MS);
+    remedy();
+  }
+
+  // Every page already says that nothing rings offline, which leaves only the remedy to offer.
+  if (!online) return <Button worksOffline compact variant="secondary" label={t("reconnect")} onPress={reconnectNow} />;
+  return (lingering ?? warnings).map(({ cause, remedy }) => (
     <Banner
       key={cause}
       tone="warning"
@@ -13,7 +30,7 @@ export function ReadinessBanner() {
       title={t(`warnings.${cause}.title`)}
       message={t(`warnings.${cause}.hint`)}
     >
-      <Button worksOffline compact label={t(`warnings.${cause}.action`)} onPress={remedy} />
+      <Button worksOffline compact label={t(`warnings.${cause}.action`)} onPress={() => apply(remedy)} />
     </Banner>
   ));
 }

@@ -5,6 +5,7 @@ import type { Problem } from "@shared/api/errors";
 import { placeCall } from "@shared/calls/outgoing-call";
 import { mediaFor } from "@shared/sites/types";
 import { confirm } from "../feedback/confirm";
+import { showToast } from "../feedback/toast";
 import { i18n, translateMessage } from "../i18n";
 import { navigationRef } from "../navigation";
 import { useSocket } from "../realtime/socket";
@@ -25,7 +26,8 @@ async function offerUpgrade(standing: Standing, { message }: Problem) {
 /** Calls a unit of a site. The call screen takes it from there, the server's refusals included. */
 export function callUnit(standing: Standing, unit: Dialled["unit"]) {
   const { socket } = useSocket.getState();
-  if (!socket || isInCall()) return;
+  if (!socket) return;
+  if (isInCall()) return showToast(i18n.t("calls:alreadyInCall"), "primary");
   // Anyone who may call at all may call a service unit, so this asks about the plan alone.
   const refusal = refusalOf(standing, "call.place", { unit: { id: unit.id, kind: "serviceUnit" } });
   if (refusal?.code === "upgrade_required") return void offerUpgrade(standing, refusal);

@@ -15,6 +15,7 @@ export const callTexts = {
   speaker: "Speaker",
   camera: "Camera",
   myCamera: { on: "My camera on", off: "My camera off" },
+  alreadyInCall: "You are already in a call",
   callAgain: "Call again",
   callBack: "Call back",
   callBackTo: "Call back {{label}}",

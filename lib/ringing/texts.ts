@@ -3,12 +3,8 @@ export const ringingTexts = {
   channels: { rings: "Incoming calls", notices: "Missed calls and alerts", ready: "Stay ready" },
   service: { ready: "Ready for calls", talking: "Call in progress" },
   ready: "This device rings when it is your turn",
+  reconnect: "Reconnect now",
   warnings: {
-    offline: {
-      title: "This device can't ring",
-      hint: "It has no connection to the server.",
-      action: "Reconnect now",
-    },
     notificationsAskable: {
       title: "Calls will be missed",
       hint: "Without notifications, a call can't reach you while the app is out of sight.",

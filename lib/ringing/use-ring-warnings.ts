@@ -1,6 +1,4 @@
 import { Linking, Platform } from "react-native";
-import { useOnline } from "../network/online";
-import { reconnectNow } from "../realtime/socket";
 import { useMe } from "../session/me";
 import { backgroundService } from "./background-service";
 import { useRingObstacles } from "./obstacles";
@@ -8,7 +6,6 @@ import { useRingPreferences } from "./preferences";
 import { askForNotifications, checkNotifications } from "./stay-reachable";
 
 const remedies = {
-  offline: reconnectNow,
   // The press itself is what the browser was waiting for.
   soundBlocked: () => {},
   notificationsAskable: askForNotifications,
@@ -19,14 +16,13 @@ const remedies = {
 
 type Cause = keyof typeof remedies;
 
-/** Every reason why this device might not ring, the gravest first, each with what puts it right. */
+/** Every reason why this connected device might not ring, the gravest first, each with what puts it right. */
 export function useRingWarnings() {
   const { notifications, soundBlocked } = useRingObstacles();
   const stayReady = useRingPreferences((preferences) => preferences.stayReady);
   const pushGateway = useMe()?.server.pushGateway;
   const inBrowser = Platform.OS === "web";
   const applies: Record<Cause, boolean> = {
-    offline: !useOnline(),
     soundBlocked,
     notificationsAskable: notifications === "askable",
     notificationsRefused: notifications === "refused" && !inBrowser,
