@@ -1,6 +1,7 @@
 import type { Socket } from "node:net";
 import type { RawData, WebSocket } from "ws";
 import { z } from "zod";
+import { limits } from "@shared/limits";
 import type { GateResult } from "@shared/socket/events";
 import type { Platform } from "../platform/platform";
 
@@ -26,6 +27,8 @@ export function createDeviceLink({ clock, tasks }: Platform, socket: WebSocket, 
   let awaitsPong = false;
   let abandonPulse: (() => void) | undefined;
   socket.on("pong", () => (awaitsPong = false));
+  // Each ping is answered by a pong, which would pile up for a device that does not read.
+  socket.on("ping", () => socket.bufferedAmount > limits.socketFrameBytes && reset());
 
   /** A reset makes the kernel discard what it has not delivered; after a plain close it would go on trying. */
   function reset() {
