@@ -24,15 +24,7 @@ function GateButton({ gate: { name, state, words, disabled, open } }: { gate: Ga
   const { t } = useTranslation("gates");
   const { icon, ground, ink, tone } = looks[state];
   return (
-    <Pressable
-      role="button"
-      aria-label={t("open", { name })}
-      aria-busy={state === "opening"}
-      accessibilityHint={words}
-      disabled={disabled}
-      onPress={open}
-      className="min-w-[140px] flex-1 gap-3 rounded-2xl border border-border bg-surface p-4 active:opacity-60"
-    >
+    <View className="min-w-[140px] flex-1 gap-3 rounded-2xl border border-border bg-surface p-4">
       <View className={clsx("h-11 w-11 items-center justify-center rounded-full", ground)}>
         {state === "opening" ? <Spinner color={ink} /> : <Icon name={icon} color={ink} />}
       </View>
@@ -44,7 +36,17 @@ function GateButton({ gate: { name, state, words, disabled, open } }: { gate: Ga
           {words}
         </Text>
       </View>
-    </Pressable>
+      {/* It lies over the tile, so that its name stays the same while the words under it change. */}
+      <Pressable
+        role="button"
+        aria-label={t("open", { name })}
+        aria-busy={state === "opening"}
+        accessibilityHint={words}
+        disabled={disabled}
+        onPress={open}
+        className="absolute inset-0 rounded-2xl active:bg-primary/10"
+      />
+    </View>
   );
 }
 

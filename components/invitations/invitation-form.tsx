@@ -1,10 +1,9 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { isManager } from "@shared/access/authority";
 import { id } from "@shared/api/fields";
 import { invitationForm, invitationKinds, invitationsApi, type Invitation } from "@shared/invitations/api";
-import { unitsApi, type Unit } from "@shared/units/api";
+import type { Unit } from "@shared/units/api";
 import { AccessPointPicker } from "@/components/gates/access-point-picker";
 import {
   ChoicePills,
@@ -16,14 +15,12 @@ import {
   TextField,
   TimeField,
   TogglePills,
-  type FieldProps,
 } from "@/components/ui";
-import { useDebounced } from "@/hooks/use-debounced";
+import { UnitField } from "@/components/units/unit-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { request } from "@/lib/api/request";
 import { DATE_FORMAT, inZone, weekdayName } from "@/lib/dates";
 import { WEEKDAYS } from "@/lib/invitations/schedule";
-import { usePagedList } from "@/lib/queries/hooks";
 import { useStanding } from "@/lib/session/me";
 
 type NamedUnit = Pick<Unit, "id" | "label">;
@@ -31,17 +28,6 @@ type NamedUnit = Pick<Unit, "id" | "label">;
 const schema = invitationForm.safeExtend({ unitId: id });
 
 const optionOf = (unit: NamedUnit) => ({ value: unit.id, label: unit.label });
-
-function AnyUnitField(field: FieldProps<string>) {
-  const [search, onSearch] = useState("");
-  const q = useDebounced(search.trim()) || undefined;
-  const list = usePagedList("units", unitsApi.list, {
-    params: { id: useStanding().site.id },
-    query: { q },
-    transient: true,
-  });
-  return <SelectField {...field} options={list.items.map(optionOf)} remote={{ search, onSearch, list }} />;
-}
 
 interface Props {
   /** Those to choose from; for a manager, the first page of them. */
@@ -73,8 +59,17 @@ export function InvitationForm({ units, defaultUnitId, onSaved }: Props) {
     onSaved,
   });
 
+  // The form is taller than a phone, so a field's error may be out of sight.
+  const hasErrors = invitationForm.keyof().options.some((name) => form.field(name).error);
+  const footer = (
+    <>
+      {hasErrors && <FieldNote error={t("checkFields")} />}
+      <SubmitButton form={form} />
+    </>
+  );
+
   return (
-    <Page title={t("create")} footer={<SubmitButton form={form} />}>
+    <Page title={t("create")} footer={footer}>
       <TextField label={t("name")} autoCapitalize="words" {...form.field("guestName")} />
       <ChoicePills
         label={t("kind")}
@@ -83,7 +78,11 @@ export function InvitationForm({ units, defaultUnitId, onSaved }: Props) {
       />
       {units.length > 1 &&
         (isManager(standing) ? (
-          <AnyUnitField label={t("unit")} {...form.field("unitId")} />
+          <UnitField
+            label={t("unit")}
+            valueLabel={units.find((unit) => unit.id === defaultUnitId)?.label}
+            {...form.field("unitId")}
+          />
         ) : (
           <SelectField label={t("unit")} options={units.map(optionOf)} {...form.field("unitId")} />
         ))}

@@ -23,15 +23,23 @@ const invitationFields = {
   accessPointIds: z.array(id, noAccessPoint).min(1, noAccessPoint),
 };
 
+/** Two fields are compared once both are well formed, whatever else is wrong. */
+const onceValid =
+  (fields: Partial<Record<keyof typeof invitationFields, true>>) =>
+  ({ value }: { value: unknown }) =>
+    z.object(invitationFields).pick(fields).safeParse(value).success;
+
 export const invitationForm = z
   .object(invitationFields)
   .refine(({ startDate, endDate }) => endDate >= startDate, {
     path: ["endDate"],
     error: "The end date cannot be before the start date",
+    when: onceValid({ startDate: true, endDate: true }),
   })
   .refine(({ timeFrom, timeTo }) => timeFrom < timeTo, {
     path: ["timeTo"],
     error: "The end must be later than the start, on the same day",
+    when: onceValid({ timeFrom: true, timeTo: true }),
   });
 
 const invitationSchema = z.object({

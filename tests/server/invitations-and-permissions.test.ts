@@ -133,6 +133,8 @@ describe("making an invitation", () => {
       const { status, body } = await create(changes);
       expect([status, Object.keys(body.error.fields)]).toEqual([400, Object.keys(changes).slice(0, 1)]);
     }
+    const { body } = await create({ kind: undefined, endDate: "2019-12-31" });
+    expect(Object.keys(body.error.fields)).toEqual(["kind", "endDate"]);
     expect((await manager.get(`/sites/${site.id}/invitations`)).items).toEqual([]);
   });
 

@@ -1,9 +1,10 @@
-import { expect, it } from "vitest";
+import { expect, it, onTestFinished } from "vitest";
 import { systemClock } from "@/server/platform/clock";
 import { SECOND } from "@shared/durations";
 import { button, goTo, openApp, press, see } from "../../support/app-driver";
 import { sharedBrowser } from "../../support/browser";
-import { gatedSite, plugIn } from "../../support/gates";
+import { gatedSite, relayUrl } from "../../support/gates";
+import { launchCli } from "../../support/server-process";
 import { sharedServer } from "../../support/test-server";
 
 const server = sharedServer({ clock: systemClock });
@@ -11,7 +12,9 @@ const browser = sharedBrowser();
 
 it("5. A gate that does not reply says so after 8 s, and a timeout is logged", async () => {
   const { manager, point, log } = await gatedSite(server);
-  const device = await plugIn(server, point, "silent");
+  const device = launchCli(["gate", relayUrl(server, point), "--mode", "silent"]);
+  onTestFinished(() => device.end());
+  await device.printed(/^Connected/);
   const page = await openApp(await browser.newPage(), server, manager);
   await see(page, "Tap to open");
 
@@ -25,5 +28,5 @@ it("5. A gate that does not reply says so after 8 s, and a timeout is logged", a
   await goTo(page, "access-log");
   await see(page, "Timed out");
   expect(await log()).toMatchObject([{ accessPointId: point.id, result: "timeout" }]);
-  expect(device.commands).toBe(1);
+  expect(device.output().match(/Asked to open/g)).toHaveLength(1);
 });
