@@ -7,7 +7,7 @@ import { limits } from "@shared/limits";
 import type { SiteType, UnitKind } from "@shared/sites/types";
 import { unitFields, unitKind } from "@shared/units/api";
 import { defaultKindIn, kindProblem } from "@shared/units/kinds";
-import { labelKeyOf } from "@shared/units/labels";
+import { labelKeyOf, searchKeyOf } from "@shared/units/labels";
 import { Refusal } from "../platform/errors";
 import { inBatches } from "./batches";
 import { siteIsFull } from "./store";
@@ -45,7 +45,7 @@ function textOf(file: Buffer) {
   return iconv.decode(file, encoding).replace(/\r\n?/g, "\n").trimEnd();
 }
 
-const squeezed = (cell: string) => cell.toLowerCase().replace(/[\s_"-]/g, "");
+const squeezed = (cell: string) => searchKeyOf(cell).replace(/[\s_".:-]/g, "");
 
 /** The separator is the one that splits the header best. Papa's own guess is misled by title rows. */
 function findHeader(text: string) {
@@ -96,6 +96,7 @@ export async function readUnitsFile(file: Buffer, siteType: SiteType) {
     });
     if (!row.success) return row.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`)[0];
     const { label, kind, email: address } = row.data;
+    if (/^(grand|sub)?totals?$/.test(squeezed(label))) return "This looks like a row of totals: delete it";
     const unit = listed.get(labelKeyOf(label)) ?? { line, label, kind, emails: [] };
     listed.set(labelKeyOf(label), unit);
     unit.kind ??= kind;

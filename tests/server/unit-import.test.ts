@@ -42,6 +42,7 @@ describe("a file", () => {
     ["a room outside a hotel", "label,kind\n1A,\n1B,room", "line 3"],
     ["two kinds for one label", "label,kind\n1A,residence\n1a,service", "line 3"],
     ["a bad address", "label,email\n1A,\n\n1B,ana", "line 4"],
+    ["a row of totals", "label,area\n1A,80\nTotal,80", "line 3"],
     ["an unclosed quote", 'label,note\n1A,\n"1B,\n1C,', "line 3"],
   ])("with %s is refused by line, and nothing is stored", async (_, file, line) => {
     const { upload, labels } = await emptySite();
@@ -61,8 +62,9 @@ describe("a file", () => {
   });
 });
 
-test("a hotel gets rooms, unless the kind says otherwise", async () => {
+test("a hotel gets rooms, unless the kind says otherwise, and nobody moves into one", async () => {
   const { site, upload } = await emptySite("hotel");
+  expect((await upload("label,email\n101,ana@example.com")).status).toBe(400);
   await upload("label,kind\n101,\nSpa,Service unit");
   expect((await manager.get(`/sites/${site.id}/units`)).items).toMatchObject([
     { label: "Spa", kind: "serviceUnit", standInOnly: false },
@@ -117,7 +119,7 @@ test("requests that race for the last places leave a site at 10,000 units", asyn
 });
 
 describe("an import that stops halfway", () => {
-  /** Stores 100 units, and then waits before the second batch for as long as `halfway` takes. */
+  /** Stores 50 units, and then waits before the second batch for as long as `halfway` takes. */
   async function stage(site, halfway) {
     const items = Array.from({ length: 150 }, (_, index) => ({ label: `Flat ${index + 1}`, kind: "residence" }));
     const platform = server.platform();
@@ -136,7 +138,7 @@ describe("an import that stops halfway", () => {
   test("shows progress but no unit, keeps out a second import, and leaves nothing when it fails", async () => {
     const { site, upload, labels } = await emptySite();
     const failing = stage(site, async () => {
-      expect(await manager.get(`/sites/${site.id}/units/import`)).toEqual({ done: 100, total: 150 });
+      expect(await manager.get(`/sites/${site.id}/units/import`)).toEqual({ done: 50, total: 150 });
       expect(await labels()).toEqual([]);
       expect((await upload(flatsFile(1, "Shop"))).status).toBe(409);
       throw new Error("The disk is full");

@@ -1,0 +1,122 @@
+import { readFileSync } from "node:fs";
+import { expect, test } from "vitest";
+import { systemClock } from "@/server/platform/clock";
+import { expectAccessible, field, fillIn, openApp, openTab, press, see } from "../support/app-driver";
+import { sharedBrowser } from "../support/browser";
+import { expectPicture, expectSound, recordMedia } from "../support/media-stats";
+import { PASSWORD } from "../support/rest-client";
+import { sharedServer } from "../support/test-server";
+
+const server = sharedServer({ clock: systemClock });
+const browser = sharedBrowser();
+
+const pressRow = (page, name) => page.getByRole("button", { name }).click();
+const choose = (page, name) => page.getByRole("radio", { name, exact: true }).click();
+const paperOf = (page) => page.frameLocator("iframe[name=print]");
+
+async function device(options?) {
+  const page = await browser.newPage(options);
+  await recordMedia(page);
+  return page;
+}
+
+async function createSite(page, name, type) {
+  await pressRow(page, "Create a site");
+  await fillIn(page, { "Site name": name });
+  await choose(page, type);
+  await expectAccessible(page);
+  await press(page, "Create site");
+}
+
+async function makeSiteCode(page) {
+  await press(page, "Make QR code");
+  await see(page, "Other phones cannot use this code");
+  return page.getByTestId("link").innerText();
+}
+
+async function answer(recipient, caller) {
+  await press(recipient, "Answer");
+  await Promise.all([expectSound(recipient, caller), expectPicture(recipient, caller)]);
+  await press(recipient, "End call");
+}
+
+test("a family goes from registering to a printed sign, and answers its first visitor", async () => {
+  const ana = await openApp(await device({ timezoneId: "America/Sao_Paulo" }), server);
+  await press(ana, "Create an account");
+  await fillIn(ana, { "Your name": "Ana", Email: "ana@example.com", Password: PASSWORD });
+  await press(ana, "Create account");
+  await createSite(ana, "Ana & <b>Ben</b>", "Home");
+  await see(ana, "Home · America/Sao Paulo");
+  await expectAccessible(ana);
+
+  await pressRow(ana, "Add your first unit");
+  await fillIn(ana, { Name: "House" });
+  await press(ana, "Add");
+  const url = await makeSiteCode(ana);
+  await expectAccessible(ana);
+  await press(ana, "Print sign");
+  expect(await paperOf(ana).locator("h1").textContent()).toBe("Ana & <b>Ben</b>");
+  const [download] = await Promise.all([ana.waitForEvent("download"), press(ana, "Save image")]);
+  expect(readFileSync(await download.path()).toString("latin1", 1, 4)).toBe("PNG");
+
+  const visitor = await device();
+  await visitor.goto(url);
+  await press(visitor, "Call");
+  await answer(ana, visitor);
+});
+
+test("a condominium is set up in bulk; a resident moves in by slip, answers a visitor and calls the concierge", async () => {
+  const manager = await openApp(await device(), server, await server.register("Mara"));
+  await createSite(manager, "Oak Court", "Condominium");
+  await pressRow(manager, "Add your first unit");
+  await choose(manager, "By range");
+  await fillIn(manager, { "Last floor": "12", "First door": "A", "Last door": "F" });
+  await see(manager, "1A, 1B, 1C, …, 12F");
+  await press(manager, "Add them all");
+  await see(manager, "72 added");
+  await press(manager, "Done");
+
+  await pressRow(manager, "Add, import and rename");
+  await press(manager, "Add units");
+  await choose(manager, "From a file");
+  async function chooseFile(text) {
+    const [chooser] = await Promise.all([manager.waitForEvent("filechooser"), press(manager, "Choose a file")]);
+    await chooser.setFiles({ name: "units.csv", mimeType: "text/csv", buffer: Buffer.from(text) });
+  }
+  await chooseFile("Label;Kind\n1A;\nConcierge;desk");
+  await see(manager, "line 3");
+  await chooseFile("Label;Kind\n1A;\nConcierge;service");
+  await see(manager, "1 new, 1 already here");
+  await press(manager, "Import");
+
+  await press(manager, "Print sheets");
+  await choose(manager, "Claim slips");
+  await press(manager, "Prepare sheets");
+  await see(manager, "72 are ready to print");
+  await expectAccessible(manager);
+  await press(manager, "Print");
+  const slip = paperOf(manager).locator("article", { hasText: /^10C/ });
+  const code = await slip.locator("code").textContent();
+
+  const resident = await openApp(await device(), server, await server.register("Rui"), `c/${code}`);
+  await press(resident, "Accept");
+  await see(resident, "Welcome to Oak Court");
+
+  await press(manager, "Back");
+  await manager.getByRole("searchbox").fill("10c");
+  await manager.getByRole("button", { name: "10C", exact: true }).waitFor();
+  await expectAccessible(manager);
+  await press(manager, "Back");
+  await pressRow(manager, "Print your QR code");
+
+  const visitor = await device();
+  await visitor.goto(await makeSiteCode(manager));
+  await field(visitor, "Search").fill("10c");
+  await press(visitor, "10C");
+  await press(visitor, "Call");
+  await answer(resident, visitor);
+
+  await openTab(resident, "Units");
+  await press(resident, "Call Concierge");
+  await answer(manager, resident);
+});
