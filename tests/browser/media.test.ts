@@ -133,6 +133,20 @@ test("a visitor with no camera is heard, and sees who answers", async () => {
   await Promise.all([expectSound(phone, visitor), expectPicture(visitor)]);
 });
 
+test("a fourth device gets the still picture alone, and connects on Answer", async () => {
+  const { qrCode, people } = await homeOf(server, "Ana");
+  const [phone, visitor] = await Promise.all([
+    openApp(await recordedPage(), server, people[0]),
+    openVisitorPage(await newPage(), server, qrCode),
+  ]);
+  await Promise.all([1, 2, 3].map(() => people[0].connect()));
+  await press(visitor, "Call");
+  await phone.getByTestId("call-still").waitFor();
+  expect(await phone.evaluate(() => window.media.connections[0].localDescription)).toBeNull();
+  await press(phone, "Answer");
+  await expectTalking(phone, visitor);
+});
+
 async function plainPage() {
   const page = await recordedPage();
   await page.goto(`${server.url}/health`);

@@ -1,7 +1,9 @@
 import { gzipSync } from "node:zlib";
 import { describe, expect, test } from "vitest";
+import { GATE_TIMEOUT_MS } from "@shared/gates/rules";
 import { button, expectAccessible, field, press, see } from "../support/app-driver";
 import { sharedBrowser } from "../support/browser";
+import { gatedSite, invitationTo, plugIn } from "../support/gates";
 import { expectNothingLeft, mediaStats } from "../support/media-stats";
 import { startTcpProxy } from "../support/proxies";
 import { addUnit, createSite, homeOf } from "../support/scenes";
@@ -172,4 +174,24 @@ describe("calling", () => {
     await expectNothingLeft(page);
     await expectAccessible(page);
   });
+});
+
+test("an invitation's button opens its gate once, says when the gate is silent, and goes with the invitation", async () => {
+  const { manager, unit, point } = await gatedSite(server);
+  const device = await plugIn(server, point);
+  const invitation = await manager.post(`/units/${unit.id}/invitations`, invitationTo(point));
+  const page = await visit(invitation);
+  await press(page, "Open Front gate");
+  await see(page, "Opened");
+  expect(device.commands).toBe(1);
+  await expectAccessible(page);
+
+  device.behaviour = "silent";
+  await press(page, "Open Front gate");
+  await expect.poll(() => device.commands).toBe(2);
+  await server.clock.advance(GATE_TIMEOUT_MS);
+  await see(page, "Gate did not respond");
+
+  await manager.post(`/invitations/${invitation.id}/revoke`);
+  await see(page, "This link is no longer valid");
 });
