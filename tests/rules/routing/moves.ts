@@ -78,6 +78,17 @@ export const moves = {
     },
   ],
   flipSwitch: [2, edit((unit, y) => unit.length > 0 && (pick(unit, y).available = y % 3 > 0))],
+  offAndOnAgain: [
+    2,
+    (world, x) => {
+      const call = pick(world.live(), x);
+      const entry = call && world.units[call.unit.id].find(({ person }) => person.userId === call.turn?.userId);
+      for (const available of entry ? [false, true] : []) {
+        entry.available = available;
+        world.reviewAll();
+      }
+    },
+  ],
   quietHours: [1, edit((unit, y) => unit.length > 0 && (pick(unit, y).inQuietHours = y % 3 === 0))],
   reorder: [2, edit((unit, y) => unit.unshift(...unit.splice(y % 4, 1)))],
   remove: [1, edit((unit, y) => unit.splice(y % 4, 1))],
