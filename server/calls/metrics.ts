@@ -42,5 +42,3 @@ export function createCallMetrics(registry: Registry, countRemembered: () => num
     },
   };
 }
-
-export type CallMetrics = ReturnType<typeof createCallMetrics>;

@@ -178,5 +178,3 @@ export function createCallStore(db: Db) {
     dueOrHolding: (now: Date) => list(or(lte(liveCalls.deadline, now), isNotNull(liveCalls.holdsFor))),
   };
 }
-
-export type CallStore = ReturnType<typeof createCallStore>;

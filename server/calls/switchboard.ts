@@ -79,5 +79,3 @@ export function createSwitchboard({ bus, serverId, sockets, settings, clock }: P
     size: () => entries.size,
   };
 }
-
-export type Switchboard = ReturnType<typeof createSwitchboard>;

@@ -4,8 +4,8 @@ import type { Media } from "@shared/sites/types";
 import type { Caller, CallState } from "@shared/socket/events";
 
 export const HOLD_MS = 60 * SECOND;
-export const CALLER_GRACE_MS = 10 * SECOND;
-export const BOTH_GONE_MS = 60 * SECOND;
+const CALLER_GRACE_MS = 10 * SECOND;
+const BOTH_GONE_MS = 60 * SECOND;
 export const LONGEST_CALL_MS = 30 * MINUTE;
 
 export interface Device {
@@ -73,7 +73,7 @@ export interface Call extends CallRecord {
   endReason: EndReason | null;
 }
 
-export type CallOpening = Pick<Call, "id" | "requestId" | "media" | "site" | "unit" | "caller" | "origin">;
+type CallOpening = Pick<Call, "id" | "requestId" | "media" | "site" | "unit" | "caller" | "origin">;
 
 export const newCall = (opening: CallOpening, device: Device, now: number): Call => ({
   ...opening,

@@ -2,7 +2,7 @@ import type { RingResult } from "@shared/calls/api";
 import type { CallProgress, CancelReason, EventOf, IceSettings, ServerEvent } from "@shared/socket/events";
 import { recipientOf, ringOf, ringsOf, type Call, type CallRecord, type End, type Leg } from "./call";
 
-export interface Telling {
+interface Telling {
   now: number;
   ice: IceSettings;
 }

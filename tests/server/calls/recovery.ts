@@ -1,7 +1,9 @@
+import { eq } from "drizzle-orm";
 import { expect, onTestFinished, test } from "vitest";
 import { HOUR, MINUTE, SECOND } from "@shared/durations";
-import { busyLines, liveCalls } from "@/server/calls/tables";
+import { busyLines, liveCalls, servers } from "@/server/calls/tables";
 import { dial, doorstepOf, pickUp, storyOf } from "../../support/calls";
+import { manualClock } from "../../support/manual-clock";
 import { startRedis } from "../../support/redis";
 import { homeOf } from "../../support/scenes";
 import { startTestServer } from "../../support/test-server";
@@ -10,12 +12,15 @@ import { startTestServer } from "../../support/test-server";
 async function startPair({ database, clock }) {
   const redis = await startRedis();
   const env = { REDIS_URL: redis.url, DATABASE_URL: "postgres://unused" };
-  const pair = [await startTestServer({ database, clock, env }), await startTestServer({ database, clock, env })];
+  const networkClocks = [manualClock(), manualClock()];
+  const pair = await Promise.all(
+    networkClocks.map((networkClock) => startTestServer({ database, clock, networkClock, env })),
+  );
   onTestFinished(async () => {
     for (const each of pair) await each.stop();
     await redis.stop();
   });
-  return { pair, redis };
+  return { pair, redis, networkClocks };
 }
 
 export function recoveryTests(server) {
@@ -81,6 +86,30 @@ export function recoveryTests(server) {
     await visitor.flush();
     await server.clock.advance(2 * SECOND);
     await devices[1].next("call.cancelled", { callId: unheard.callId, reason: "ended" });
+  });
+
+  test("a silent server's sockets count as gone, and as back if it was alive after all", async () => {
+    const { pair, networkClocks } = await startPair(server);
+    const { unit, qrCode, people } = await homeOf(pair[0], "Ana");
+    const [visitor, phone] = [await pair[0].visit(qrCode.token), await people[0].connect({ url: pair[1].url })];
+    const { callId } = await dial(visitor, unit);
+    await pickUp(phone);
+
+    const { db, serverId } = pair[1].platform();
+    await db
+      .update(servers)
+      .set({ beatAt: new Date(0) })
+      .where(eq(servers.id, serverId));
+    for (let beat = 0; beat < 2; beat += 1) await networkClocks[0].advance(2 * SECOND);
+    await visitor.next("call.peer", { connected: false });
+    await networkClocks[1].advance(2 * SECOND);
+    await server.clock.advance(2 * SECOND);
+    await visitor.next("call.peer", { connected: true });
+
+    visitor.send({ type: "call.end", callId });
+    await phone.next("call.state", { state: "ended" });
+    await server.clock.advance(MINUTE);
+    await phone.next("call.ring", { callId: (await dial(visitor, unit)).callId });
   });
 
   test("after 1,000 calls of every outcome no timer, line or record of them is left in the server", async () => {
