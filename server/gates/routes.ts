@@ -10,7 +10,7 @@ import { found, Refusal } from "../platform/errors";
 import { route } from "../platform/http/route";
 import type { Platform } from "../platform/platform";
 import { hashToken, newToken } from "../platform/tokens";
-import { sites } from "../sites/tables";
+import { lockSite } from "../units";
 import { readAccessLog } from "./access-log";
 import { deviceUrlOf, hangUpOn } from "./devices";
 import { announcePoints } from "./leases";
@@ -39,7 +39,7 @@ export function accessPointRoutes(platform: Platform) {
       const { membershipId } = onlyRow(places.filter(({ role }) => role === "manager"));
       const secret = newToken();
       const point = await db.transaction(async (tx) => {
-        await tx.select({ id: sites.id }).from(sites).where(eq(sites.id, siteId)).for("no key update");
+        await lockSite(tx, siteId);
         if ((await tx.$count(accessPoints, eq(accessPoints.siteId, siteId))) >= MAX_ACCESS_POINTS) {
           throw new Refusal("limit_reached", `A site can have at most ${MAX_ACCESS_POINTS} access points`);
         }

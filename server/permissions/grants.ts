@@ -3,7 +3,7 @@ import type { Permission } from "@shared/permissions/api";
 import { demandPointsOfSite } from "../gates";
 import type { Db } from "../platform/database/types";
 import { fieldRefusal } from "../platform/errors";
-import { sites } from "../sites/tables";
+import { lockSite } from "../units";
 import { permissions } from "./tables";
 
 /** One membership, or with a null id all of the site's residents. */
@@ -34,7 +34,7 @@ export async function replaceGrants(db: Db, holder: Holder, wanted: Permission[]
 
   return db.transaction(async (tx) => {
     // Without the lock, two sets saved at once would be merged, and grant what neither manager chose.
-    await tx.select({ id: sites.id }).from(sites).where(eq(sites.id, holder.siteId)).for("no key update");
+    await lockSite(tx, holder.siteId);
     await demandPointsOfSite(tx, holder.siteId, accessPointIds, "permissions");
     await tx.delete(permissions).where(heldBy(holder));
     return rows.length > 0 ? tx.insert(permissions).values(rows).onConflictDoNothing().returning() : [];
