@@ -17,7 +17,7 @@ import type { ScreenProps } from "../navigation/types";
 // Devices come and go, and quiet hours begin, with no event to announce it.
 const STATUS_INTERVAL_MS = 5 * SECOND;
 
-function Unlisted({ list: { unit, unlisted } }: { list: RecipientList }) {
+function Unlisted({ list: { unit, items, unlisted } }: { list: RecipientList }) {
   const { t } = useTranslation(["recipients", "common"]);
   const enlist = useWrite(recipientsApi.enlist, { refreshes: ["recipients"] });
   return (
@@ -29,6 +29,7 @@ function Unlisted({ list: { unit, unlisted } }: { list: RecipientList }) {
             key={userId}
             leading={<Avatar name={displayName} />}
             title={displayName}
+            detail={items.some((item) => item.userId === userId) ? t("onlyStandsIn") : undefined}
             actions={
               <Button
                 compact

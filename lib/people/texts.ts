@@ -36,7 +36,7 @@ export const peopleTexts = {
   },
   requests: {
     none: "No requests",
-    noneHint: "People ask to join by typing the code {{code}} in the app.",
+    noneHint: "People ask to join by typing this code in the app:\n{{code}}",
     changeCode: "Change the code",
     selectAll: "Select all",
     selectNone: "Clear",
@@ -65,7 +65,8 @@ export const peopleTexts = {
     handOver: "Hand over the site",
     handOverTitle: "Hand {{site}} over to {{name}}?",
     handOverAction: "Hand over",
-    handOverHint: "They become a manager and you stop being one. You still ring where you are on the list.",
+    handOverHint:
+      "They become a manager and you stop being one. You stay a member only of the units whose list you are on.",
     end: "Remove",
     end_resident: "Move out",
     end_manager: "Remove as manager",

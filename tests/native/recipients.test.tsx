@@ -27,7 +27,8 @@ const listOf = (userIds) => ({
   unlisted: [],
 });
 
-const row = (name) => screen.findByRole("button", { name });
+const seePrimary = (name) =>
+  waitFor(() => expect(screen.getAllByTestId("recipient")[0]).toHaveTextContent(`${name}Primary`, { exact: false }));
 
 /** Gives a way to read the order that the server holds. */
 async function openRecipients() {
@@ -36,7 +37,7 @@ async function openRecipients() {
   server.answer(recipientsApi.reorder, ({ body }) => listOf((order = body.userIds)));
   await renderApp(meWith(standingOf()));
   await goTo("Recipients", { unitId: unit.id });
-  await row(/^Ana \(you\) Primary/);
+  await seePrimary("Ana (you)");
   return () => order;
 }
 
@@ -50,10 +51,10 @@ test("a row is moved by dragging, and by a screen reader's actions", async () =>
       { state: State.END },
     ]),
   );
-  await row(/^Caio Primary/);
+  await seePrimary("Caio");
   await waitFor(() => expect(order()).toEqual(["caio", "user", "ben"]));
 
-  const ben = await row(/^Ben/);
+  const ben = screen.getByRole("button", { name: "Ben" });
   await act(async () => fireEvent(ben, "accessibilityAction", { nativeEvent: { actionName: "moveUp" } }));
   await waitFor(() => expect(order()).toEqual(["caio", "ben", "user"]));
 });
@@ -61,9 +62,9 @@ test("a row is moved by dragging, and by a screen reader's actions", async () =>
 test("an order that the server refuses is undone, with the reason", async () => {
   await openRecipients();
   server.answer(recipientsApi.reorder, { error: { code: "conflict", message: "The list has changed" } });
-  await press(/^Ben/);
+  await press("Ben");
   await press("Make primary");
   await screen.findByText("The list has changed");
   await press("Close");
-  await row(/^Ana \(you\) Primary/);
+  await seePrimary("Ana (you)");
 });
