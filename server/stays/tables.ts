@@ -1,4 +1,4 @@
-import { and, gt, lte, not } from "drizzle-orm";
+import { and, gt, lte, not, type SQL } from "drizzle-orm";
 import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { memberships } from "../people/tables";
 import { idColumn, instantColumn } from "../platform/database/columns";
@@ -33,5 +33,5 @@ export const reservations = pgTable(
 );
 
 /** `inStay`, as a filter. */
-export const stayInForce = (now: Date) =>
+export const stayInForce = (now: Date | SQL) =>
   and(not(reservations.cancelled), lte(reservations.checkIn, now), gt(reservations.checkOut, now));
