@@ -11,7 +11,8 @@ function projectFor(platform) {
     setupFilesAfterEnv: ["<rootDir>/tests/native/support/native-modules.ts"],
     transformIgnorePatterns: [
       "/node_modules/(?!.*(react-native|expo|@react-navigation|flash-list|standard-navigation))",
-      "/node_modules/.*/plugin/",
+      // Babel cannot transform its own presets and plugins while it loads them.
+      "/node_modules/.*(babel|/plugin/)",
     ],
   };
 }

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 
-export interface FieldFrame {
+interface FieldFrame {
   label: string;
   hint?: string;
   error?: string;

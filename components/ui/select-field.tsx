@@ -36,15 +36,7 @@ interface SheetProps<Value> extends Choices<Value> {
   onClose(): void;
 }
 
-/** Mount it while it is open. */
-export function SelectSheet<Value extends string>({
-  title,
-  options,
-  remote,
-  value,
-  onChoose,
-  onClose,
-}: SheetProps<Value>) {
+function SelectSheet<Value extends string>({ title, options, remote, value, onChoose, onClose }: SheetProps<Value>) {
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
   const matches = remote

@@ -3,7 +3,6 @@ export const commonTexts = {
   cancel: "Cancel",
   close: "Close",
   save: "Save",
-  saved: "Saved",
   done: "Done",
   add: "Add",
   edit: "Edit",

@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from "react";
 import { create } from "zustand";
 import { connectSocket, type SocketClient } from "@shared/socket/client";
 import type { EventOf, ServerEvent } from "@shared/socket/events";
@@ -19,11 +18,6 @@ export function onServerEvent<Type extends ServerEvent["type"]>(type: Type, hand
   const listener = (event: ServerEvent) => event.type === type && handle(event as EventOf<Type>);
   listeners.add(listener);
   return () => void listeners.delete(listener);
-}
-
-export function useServerEvent<Type extends ServerEvent["type"]>(type: Type, handle: (event: EventOf<Type>) => void) {
-  const handleLatest = useEffectEvent(handle);
-  useEffect(() => onServerEvent(type, (event) => handleLatest(event)), [type]);
 }
 
 /** Whether the frame left. Nothing is queued. */

@@ -7,7 +7,7 @@ export const settingTexts = {
   qrCode: "QR code",
   qrCodeHint: "What visitors scan to call",
   invitations: "Invitations",
-  invitationsHint: "Links that let visitors and employees in",
+  invitationsHint: "For visitors and employees",
   site: "Site settings",
   siteHint: {
     home: "Units, gates and permissions",
