@@ -146,6 +146,12 @@ test("a tab says why it would not ring, and notifies when it is out of sight", a
   const hideTab = (page) =>
     page.addInitScript(() => {
       document.hasFocus = () => false;
+      const { connect } = AudioNode.prototype;
+      AudioNode.prototype.connect = function (output) {
+        window.meter = new AnalyserNode(this.context, { fftSize: 32768 });
+        connect.call(this, window.meter);
+        return connect.call(this, output);
+      };
       window.showing = new Map();
       window.Notification = class {
         static permission = "denied";
@@ -163,6 +169,16 @@ test("a tab says why it would not ring, and notifies when it is out of sight", a
   ]);
   const titles = () => tab.evaluate(() => [...window.showing.values()].map(({ title }) => title));
 
+  const isSounding = () =>
+    tab.evaluate(() => {
+      if (!window.meter) return false;
+      const wave = new Float32Array(window.meter.fftSize);
+      window.meter.getFloatTimeDomainData(wave);
+      return wave.some((level) => level > 0.01);
+    });
+
+  await press(tab, "Turn on sound");
+  await tab.getByText("This tab can't ring aloud yet").waitFor({ state: "detached" });
   await see(tab, "Calls will be missed");
   await tab.evaluate(() => (Notification.permission = "granted"));
   await press(tab, "Check again");
@@ -170,8 +186,10 @@ test("a tab says why it would not ring, and notifies when it is out of sight", a
 
   const { callId } = await dial(visitor, unit);
   await expect.poll(titles).toEqual(["Call from Visitor"]);
+  await expect.poll(isSounding).toBe(true);
   visitor.send({ type: "call.end", callId });
   await expect.poll(titles).toEqual(["Missed call from Visitor"]);
+  await expect.poll(isSounding).toBe(false);
   await tab.evaluate((id) => window.showing.get(id).onclick(), callId);
   await see(tab, "The caller hung up");
 
@@ -179,6 +197,6 @@ test("a tab says why it would not ring, and notifies when it is out of sight", a
   await tab.getByRole("button", { name: /Test the ring/ }).click();
   await tab.getByRole("dialog", { name: "Test call" }).waitFor();
   await press(tab, "Answer");
-  await see(tab, "This device rings");
+  await tab.getByRole("dialog").waitFor({ state: "detached" });
   await expectAccessible(tab);
 });
