@@ -1,23 +1,25 @@
 import { randomUUID } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
 import { and, eq, inArray, sql } from "drizzle-orm";
 import { unitsApi } from "@shared/units/api";
 import { defaultKindIn } from "@shared/units/kinds";
 import { labelKeyOf } from "@shared/units/labels";
 import { announceChange, authorize } from "../access";
-import { mailClaims } from "../people";
+import { issueClaims, mailClaims } from "../people";
 import { violates } from "../platform/database/errors";
 import { Refusal } from "../platform/errors";
 import { route } from "../platform/http/route";
 import type { Platform } from "../platform/platform";
 import { inBatches } from "./batches";
 import { readUnitsFile, refuseBadLines, type BadLine } from "./import-file";
-import { inviteNewcomers } from "./invites";
+import { inviteNewcomers, offersOf } from "./invites";
 import { discardAbandonedImports, storeStaged } from "./staging";
 import { demandSpaceFor, insertUnits, lockSite } from "./store";
 import { unitImports, unitIsListed, units } from "./tables";
 
 const PREVIEW_ROWS = 10;
 const LARGE_IMPORT = 1000;
+const LOOKUPS_AT_ONCE = 250;
 const MAILS_AT_ONCE = 10;
 
 function refuseRace(error: unknown): never {
@@ -35,7 +37,7 @@ export function importRoutes(platform: Platform) {
     await discardAbandonedImports(platform, siteId);
     const badLines: BadLine[] = [];
     const rows = [];
-    for await (const batch of inBatches(listed)) {
+    for await (const batch of inBatches(listed, LOOKUPS_AT_ONCE)) {
       const keys = batch.map(({ label }) => labelKeyOf(label));
       const present = await db
         .select({ id: units.id, kind: units.kind, labelKey: units.labelKey })
@@ -80,15 +82,18 @@ export function importRoutes(platform: Platform) {
         // Units may have been added since the plan. Those added after this check will count the hidden ones.
         if (batch.at(-1) === added.at(-1)) await demandSpaceFor(tx, siteId, batch.length);
         await insertUnits(tx, { site, makerId, createdAt: clock.now(), importId }, batch).catch(refuseRace);
-        invited.push(...(await inviteNewcomers({ ...platform, db: tx }, maker, batch)));
+        invited.push(...(await issueClaims({ ...platform, db: tx }, maker, offersOf(batch))));
       });
       // Invites to units that were there before cannot be hidden, so they wait until the new units are safe.
       for await (const batch of inBatches(rows.filter(({ exists, emails }) => exists && emails.length > 0))) {
         invited.push(...(await inviteNewcomers(platform, maker, batch)));
       }
-      for await (const batch of inBatches(invited, MAILS_AT_ONCE)) mailClaims(platform, batch);
       // The planner picks the search index only once it knows how the site has grown.
-      if (added.length >= LARGE_IMPORT) await db.execute(sql`analyze ${units} (site_id, kind, search_key, sort_key)`);
+      if (added.length >= LARGE_IMPORT) {
+        await setImmediate();
+        await db.execute(sql`analyze ${units} (site_id, kind, search_key, sort_key)`);
+      }
+      for await (const batch of inBatches(invited, MAILS_AT_ONCE)) mailClaims(platform, batch);
       announceChange(platform, { siteId, everyone: true }, "units", "recipients", "people");
       return { ...counts, invited: invited.length > 0 ? invited : undefined };
     }),

@@ -15,6 +15,11 @@ interface UnitWithEmails {
 /** A service unit's people are its staff, who do not live there. */
 export const roleIn = (kind: UnitKind) => (kind === "serviceUnit" ? ("recipient" as const) : ("resident" as const));
 
+export const offersOf = (listed: UnitWithEmails[]) =>
+  listed.flatMap(({ id, label, kind, emails }) =>
+    emails.map((email) => ({ unitId: id, label, email, role: roleIn(kind) })),
+  );
+
 /** Invites those who are neither in their unit nor invited to it yet. */
 export async function inviteNewcomers(
   platform: Platform,
@@ -22,10 +27,6 @@ export async function inviteNewcomers(
   listed: UnitWithEmails[],
 ) {
   const { db, clock } = platform;
-  const offers = listed.flatMap(({ id, label, kind, emails }) =>
-    emails.map((email) => ({ unitId: id, label, email, role: roleIn(kind) })),
-  );
-  if (offers.length === 0) return [];
   const unitIds = listed.map(({ id }) => id);
   const members = await db
     .select({ unitId: memberships.unitId, email: users.email })
@@ -40,6 +41,6 @@ export async function inviteNewcomers(
   return issueClaims(
     platform,
     maker,
-    offers.filter(({ unitId, email }) => !known.has(`${unitId} ${email}`)),
+    offersOf(listed).filter(({ unitId, email }) => !known.has(`${unitId} ${email}`)),
   );
 }

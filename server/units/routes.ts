@@ -63,7 +63,7 @@ export function unitRoutes(platform: Platform) {
         })
         .catch(refuseTakenLabel);
       announceChange(platform, { siteId: site.id, everyone: true }, "units", "recipients");
-      return onlyRow(added);
+      return { ...onlyRow(added), siteId: site.id, qrCallsPaused: false };
     }),
 
     route(unitsApi.list, async ({ actor, params, query }) => {

@@ -1,4 +1,5 @@
-import { and, count, eq, inArray } from "drizzle-orm";
+import { randomUUID } from "node:crypto";
+import { and, count, eq, inArray, sql } from "drizzle-orm";
 import { limits } from "@shared/limits";
 import type { SiteType, UnitKind } from "@shared/sites/types";
 import { onlyRow } from "../platform/database/rows";
@@ -48,19 +49,13 @@ export async function demandSpaceFor(tx: Db, siteId: string, added: number) {
 
 /** In a home and in a service unit the maker is the first recipient. Elsewhere a manager only stands in. */
 export async function insertUnits(tx: Db, { site, makerId, createdAt, importId }: Origin, added: NewUnit[]) {
-  const rows = await tx
-    .insert(units)
-    .values(
-      added.map(({ id, label, kind }) => ({
-        ...labelColumns(label, kind),
-        id,
-        kind,
-        siteId: site.id,
-        createdAt,
-        importId,
-      })),
-    )
-    .returning();
+  const rows = added.map(({ id = randomUUID(), label, kind }) => ({ ...labelColumns(label, kind), id, kind }));
+  // One JSON parameter costs an import far less than one for each column of each row.
+  await tx.execute(sql`
+    insert into ${units} (id, kind, label, label_key, search_key, sort_key, site_id, import_id, created_at)
+    select *, ${site.id}::uuid, ${importId ?? null}::uuid, ${createdAt.toISOString()}::timestamptz
+    from json_to_recordset(${JSON.stringify(rows)}::text::json)
+      as (id uuid, kind text, label text, "labelKey" text, "searchKey" text, "sortKey" text)`);
   const answered = rows.filter(({ kind }) => site.type === "home" || kind === "serviceUnit");
   if (answered.length > 0) {
     await tx.insert(recipientOrders).values(answered.map(({ id }) => ({ unitId: id, userId: makerId, position: 1 })));
