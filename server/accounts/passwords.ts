@@ -4,8 +4,9 @@ import { HOUR } from "@shared/durations";
 import { deadLink } from "../platform/errors";
 import type { Platform } from "../platform/platform";
 import { hashToken, newToken } from "../platform/tokens";
-import { endOtherSessions } from "./sessions";
+import { endOtherSessionsWith } from "./sessions";
 import { passwordResets, users } from "./tables";
+import { holdAccount, type Credentials } from "./users";
 
 const RESET_LIFETIME_MS = HOUR;
 
@@ -19,11 +20,20 @@ export async function passwordMatches(passwordHash: string | undefined, password
   return false;
 }
 
-export async function replacePassword(platform: Platform, userId: string, password: string, keptSessionId?: string) {
+export async function replacePassword(
+  platform: Platform,
+  account: Credentials,
+  password: string,
+  keptSessionId?: string,
+) {
+  const { id } = account;
   const passwordHash = await hashPassword(password);
-  await platform.db.update(users).set({ passwordHash }).where(eq(users.id, userId));
-  await platform.db.delete(passwordResets).where(eq(passwordResets.userId, userId));
-  await endOtherSessions(platform, userId, keptSessionId);
+  await endOtherSessionsWith(platform, { userId: id, sessionId: keptSessionId }, async (tx) => {
+    await holdAccount(tx, account);
+    await tx.update(users).set({ passwordHash }).where(eq(users.id, id));
+    await tx.delete(passwordResets).where(eq(passwordResets.userId, id));
+  });
+  return { id, passwordHash };
 }
 
 export async function createResetLink({ db, clock, publicUrl }: Platform, userId: string) {

@@ -11,12 +11,19 @@ import type { Actor } from "../platform/sockets/client";
 import { hashToken, newToken } from "../platform/tokens";
 import { readAccessToken, signAccessToken } from "./access-tokens";
 import { sessions } from "./tables";
-import { loadUser } from "./users";
+import { holdAccount, loadUser, type Credentials } from "./users";
+
+type Session = typeof sessions.$inferSelect;
 
 // Long, because a phone that only ever receives calls may go months without being opened.
 const IDLE_LIFETIME_MS = 365 * DAY;
 
 export const signedOut: Problem = { code: "unauthenticated", message: "You have been signed out" };
+
+const tooManyDevices: Problem = {
+  code: "unauthenticated",
+  message: `You have been signed out here: an account can be signed in on at most ${limits.devicesPerUser} devices`,
+};
 
 const idleSince = ({ clock }: Platform) => new Date(clock.now().getTime() - IDLE_LIFETIME_MS);
 
@@ -31,38 +38,60 @@ export async function authenticate(platform: Platform, accessToken: string) {
   return actor;
 }
 
-async function tokensFor(platform: Platform, { id, userId }: typeof sessions.$inferSelect, refreshToken: string) {
+async function tokensFor(platform: Platform, { id, userId }: Session, refreshToken: string) {
   const accessToken = await signAccessToken(platform, { userId, sessionId: id });
   return { accessToken, refreshToken, user: await loadUser(platform.db, userId) };
 }
 
-async function endSessions({ db, sockets }: Platform, which: SQL | undefined) {
-  const ended = await db.delete(sessions).where(which).returning();
-  for (const { id, userId } of ended) sockets.dismiss({ userId, sessionIds: [id] }, signedOut);
+function dismissSessions({ sockets }: Platform, ended: Session[], problem = signedOut) {
+  for (const { id, userId } of ended) sockets.dismiss({ userId, sessionIds: [id] }, problem);
+}
+
+async function endSessions(platform: Platform, which: SQL) {
+  dismissSessions(platform, await platform.db.delete(sessions).where(which).returning());
 }
 
 export const endSession = (platform: Platform, { sessionId }: Actor) =>
   endSessions(platform, eq(sessions.id, sessionId));
 
-export const endOtherSessions = (platform: Platform, userId: string, keptSessionId?: string) =>
-  endSessions(platform, and(eq(sessions.userId, userId), keptSessionId ? ne(sessions.id, keptSessionId) : undefined));
+/** Signs the other devices out in the same transaction as `change`, so that neither is stored without the other. */
+export async function endOtherSessionsWith(
+  platform: Platform,
+  { userId, sessionId }: { userId: string; sessionId?: string },
+  change: (tx: Db) => Promise<void>,
+) {
+  const others = and(eq(sessions.userId, userId), sessionId ? ne(sessions.id, sessionId) : undefined);
+  const ended = await platform.db.transaction(async (tx) => {
+    await change(tx);
+    return tx.delete(sessions).where(others).returning();
+  });
+  dismissSessions(platform, ended);
+}
 
 export const endIdleSessions = (platform: Platform) =>
   endSessions(platform, lt(sessions.refreshedAt, idleSince(platform)));
 
-/** Past the limit of devices the longest unused one is signed out: refusing would lock out someone who lost theirs. */
-export async function startSession(platform: Platform, userId: string) {
-  const { db, clock } = platform;
+/**
+ * Holds the account's row, so a sign-in that checked the old password cannot outlive a change of it. Past the limit of
+ * devices the longest unused one is signed out: refusing would lock out someone who lost theirs.
+ */
+export async function startSession(platform: Platform, account: Credentials) {
   const refreshToken = newToken();
-  const values = { userId, refreshHash: hashToken(refreshToken), refreshedAt: clock.now() };
-  const session = onlyRow(await db.insert(sessions).values(values).returning());
-  const surplus = db
-    .select({ id: sessions.id })
-    .from(sessions)
-    .where(and(eq(sessions.userId, userId), ne(sessions.id, session.id)))
-    .orderBy(desc(sessions.refreshedAt))
-    .offset(limits.devicesPerUser - 1);
-  await endSessions(platform, inArray(sessions.id, surplus));
+  const values = { userId: account.id, refreshHash: hashToken(refreshToken), refreshedAt: platform.clock.now() };
+  const { session, displaced } = await platform.db.transaction(async (tx) => {
+    await holdAccount(tx, account);
+    const surplus = tx
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(eq(sessions.userId, account.id))
+      .orderBy(desc(sessions.refreshedAt))
+      .offset(limits.devicesPerUser - 1);
+    return {
+      displaced: await tx.delete(sessions).where(inArray(sessions.id, surplus)).returning(),
+      session: onlyRow(await tx.insert(sessions).values(values).returning()),
+    };
+  });
+  dismissSessions(platform, displaced, tooManyDevices);
   return tokensFor(platform, session, refreshToken);
 }
 

@@ -1,13 +1,13 @@
 import { accountsApi } from "@shared/accounts/api";
 import { addressKey } from "../platform/addresses";
-import { fieldRefusal, Refusal } from "../platform/errors";
+import { fieldRefusal } from "../platform/errors";
 import { route } from "../platform/http/route";
 import type { Platform } from "../platform/platform";
 import { countingFailures } from "../platform/rate-limits";
 import { createResetLink, hashPassword, passwordMatches, redeemResetToken, replacePassword } from "./passwords";
 import { endSession, refreshSession, startSession } from "./sessions";
 import { users } from "./tables";
-import { findUserByEmail, loadUser } from "./users";
+import { findUserByEmail, loadUser, wrongCredentials } from "./users";
 
 export function signInRoutes(platform: Platform) {
   const { db, clock, mail, limiter, tasks } = platform;
@@ -54,15 +54,15 @@ export function signInRoutes(platform: Platform) {
         .onConflictDoNothing()
         .returning();
       if (!user) throw fieldRefusal("email", "An account with this email already exists", "conflict");
-      return startSession(platform, user.id);
+      return startSession(platform, user);
     }),
 
     route(accountsApi.login, ({ body, address }) =>
       guessing(address, body.email, async () => {
         const user = await findUserByEmail(db, body.email);
         const matches = await passwordMatches(user?.passwordHash, body.password);
-        if (!user || !matches) throw new Refusal("wrong_credentials", "The email or the password is wrong");
-        return startSession(platform, user.id);
+        if (!user || !matches) throw wrongCredentials();
+        return startSession(platform, user);
       }),
     ),
 
@@ -76,7 +76,7 @@ export function signInRoutes(platform: Platform) {
         if (await passwordMatches(user.passwordHash, body.currentPassword)) return;
         throw fieldRefusal("currentPassword", "This is not your current password");
       });
-      await replacePassword(platform, user.id, body.newPassword, actor.sessionId);
+      await replacePassword(platform, user, body.newPassword, actor.sessionId);
     }),
 
     route(accountsApi.requestPasswordReset, async ({ body, address }) => {
@@ -93,9 +93,8 @@ export function signInRoutes(platform: Platform) {
     }),
 
     route(accountsApi.resetPassword, async ({ body }) => {
-      const userId = await redeemResetToken(platform, body.token);
-      await replacePassword(platform, userId, body.password);
-      return startSession(platform, userId);
+      const user = await loadUser(db, await redeemResetToken(platform, body.token));
+      return startSession(platform, await replacePassword(platform, user, body.password));
     }),
   ];
 }
