@@ -3,7 +3,10 @@ import type { Topic } from "@shared/socket/events";
 import { memberships } from "../people/tables";
 import type { Platform } from "../platform/platform";
 
-/** A site's managers always hear; so do the members of the units named, the users named, or else everyone. */
+/**
+ * A site's managers always hear; so do the members of the units named, the users named, or else everyone. Someone who
+ * has only asked to join hears nothing unless named: the timing alone would tell them when a unit is called.
+ */
 export interface Audience {
   siteId: string;
   unitIds?: string[];
@@ -19,7 +22,7 @@ export function announceChange({ db, sockets, tasks }: Platform, audience: Audie
     const members = await db
       .select({ userId: memberships.userId })
       .from(memberships)
-      .where(and(eq(memberships.siteId, siteId), concerned));
+      .where(and(eq(memberships.siteId, siteId), eq(memberships.active, true), concerned));
     sockets.tellUsers([...userIds, ...members.map(({ userId }) => userId)], { type: "changed", topics });
   });
 }

@@ -3,6 +3,7 @@ import { refusalOf, type Action, type Subject } from "@shared/access/authority";
 import type { DecodedStanding } from "@shared/access/standing";
 import { found, Refusal } from "../platform/errors";
 import type { Platform } from "../platform/platform";
+import { sites } from "../sites/tables";
 import { units } from "../units/tables";
 import { loadPlaces } from "./places";
 import { standingsOf } from "./standings";
@@ -30,6 +31,16 @@ export async function authorize(reader: Reader, userId: string, action: Action, 
   const standing = await standingIn(reader, userId, siteId);
   demand(standing, action, subject);
   return standing;
+}
+
+/**
+ * For a transaction that hands out a way in, such as a code. It holds the site's row, as every change of its people
+ * does, so nobody who has just been removed can slip one more through.
+ */
+export async function authorizeUnderLock(...question: Parameters<typeof authorize>) {
+  const [{ db }, , , siteId] = question;
+  await db.select({ id: sites.id }).from(sites).where(eq(sites.id, siteId)).for("no key update");
+  return authorize(...question);
 }
 
 export async function authorizeInUnit(reader: Reader, userId: string, action: Action, unitId: string) {

@@ -37,7 +37,8 @@ export async function loadPlaces(db: Db, now: Date, userId: string, siteId?: str
   return rows.map(({ approved, stay, ...place }) => ({
     ...place,
     active: place.role === "guest" ? !!stay && stayStateAt(stay, now) === "inStay" : approved,
-    since: stay?.movedAt ?? stay?.checkIn ?? place.since,
+    // A check-in may lie in the past, when the room's calls were still another guest's.
+    since: new Date(Math.max(...[place.since, stay?.checkIn ?? 0, stay?.movedAt ?? 0].map(Number))),
     stayAccessPointIds: stay?.accessPointIds ?? [],
   }));
 }

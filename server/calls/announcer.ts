@@ -29,7 +29,12 @@ export function createAnnouncer(platform: Platform) {
       .select(watcher)
       .from(memberships)
       .where(and(inArray(memberships.siteId, theirSites), eq(memberships.role, "manager")))
-      .union(db.select(watcher).from(memberships).where(inArray(memberships.unitId, theirUnits)));
+      .union(
+        db
+          .select(watcher)
+          .from(memberships)
+          .where(and(inArray(memberships.unitId, theirUnits), eq(memberships.active, true))),
+      );
     return rows.map(({ userId }) => userId);
   }
 

@@ -3,7 +3,7 @@ import type { Action } from "@shared/access/authority";
 import type { DecodedStanding } from "@shared/access/standing";
 import type { Decoded } from "@shared/api/endpoint";
 import type { staysApi } from "@shared/stays/api";
-import { authorize } from "../access";
+import { authorizeUnderLock } from "../access";
 import { demandPointsOfSite } from "../gates";
 import { issueClaims, mailClaims, withdrawStayClaims } from "../people";
 import { memberships } from "../people/tables";
@@ -33,8 +33,8 @@ async function issueGuestClaim(platform: Platform, tx: Db, stay: StoredStay, mak
 
 export async function bookStay(platform: Platform, userId: string, siteId: string, booking: Booking) {
   const { db, clock } = platform;
-  const { site } = await authorize(platform, userId, "stays.manage", siteId);
   const { stay, claim } = await db.transaction(async (tx) => {
+    const { site } = await authorizeUnderLock({ db: tx, clock }, userId, "stays.manage", siteId);
     await demandPointsOfSite(tx, siteId, booking.accessPointIds, "accessPointIds");
     await demandFreeRoom(tx, site, booking);
     const row = onlyRow(
@@ -50,7 +50,7 @@ export async function bookStay(platform: Platform, userId: string, siteId: strin
   return { ...claim, ...stay };
 }
 
-/** Applies the edit that `decide` makes of the stay as it stands under a lock. */
+/** Applies the edit that `decide` makes of the stay as it stands under the site's lock, which a claim takes too. */
 async function editStay(
   platform: Platform,
   { userId, action, reservationId }: { userId: string; action: Action; reservationId: string },
@@ -58,11 +58,10 @@ async function editStay(
 ) {
   const { db, clock } = platform;
   const { siteId } = await loadStay(db, clock.now(), reservationId);
-  const { site } = await authorize(platform, userId, action, siteId);
   const which = eq(reservations.id, reservationId);
 
   const { before, after, claim } = await db.transaction(async (tx) => {
-    await tx.select({ id: reservations.id }).from(reservations).where(which).for("update");
+    const { site } = await authorizeUnderLock({ db: tx, clock }, userId, action, siteId);
     const before = await loadStay(tx, clock.now(), reservationId);
     const { changes = {}, newClaim } = await decide(before, tx, site);
     if (Object.keys(changes).length > 0) await tx.update(reservations).set(changes).where(which);
