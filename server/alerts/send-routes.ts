@@ -1,7 +1,7 @@
 import { and, ilike, inArray, sql } from "drizzle-orm";
 import { z } from "zod";
 import { alertsApi } from "@shared/alerts/api";
-import { id, line } from "@shared/api/fields";
+import { id, storedText } from "@shared/api/fields";
 import { users } from "../accounts/tables";
 import { PAGE_QUERY_LIMIT, pageOf, readCursor } from "../platform/database/paging";
 import { containing } from "../platform/database/patterns";
@@ -10,7 +10,7 @@ import type { Platform } from "../platform/platform";
 import { audienceOf, authorizeScope } from "./audience";
 import { sendAlert } from "./send";
 
-const nameAndId = z.tuple([line(60), id]);
+const nameAndId = z.tuple([storedText, id]);
 
 export function sendRoutes(platform: Platform) {
   const { db, clock } = platform;

@@ -78,7 +78,7 @@ export function createCallStarter({ db, clock }: Platform, engine: Engine, admis
       if (target.earlierCallId) return rejoin(client, target.earlierCallId, fresh);
 
       const { site, unit } = target;
-      admitted ??= await admission.admit(client, unit, callerName);
+      admitted ??= await admission.admit(client, unit, callerName ?? undefined);
       const present = origin.userId && (await engine.store.loadFor(origin.userId));
       if (present && present.origin.userId === origin.userId && present.requestId === requestId)
         return rejoin(client, present.id, fresh);

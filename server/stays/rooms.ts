@@ -2,7 +2,7 @@ import { and, eq, gt, gte, inArray, lt, not, notInArray, sql, type SQL } from "d
 import moment from "moment-timezone";
 import { z } from "zod";
 import type { Decoded } from "@shared/api/endpoint";
-import { line } from "@shared/api/fields";
+import { storedText } from "@shared/api/fields";
 import type { RoomFilter, staysApi } from "@shared/stays/api";
 import { PAGE_QUERY_LIMIT, pageOf, readCursor } from "../platform/database/paging";
 import type { Db } from "../platform/database/types";
@@ -16,7 +16,7 @@ interface Site {
   timezone: string;
 }
 
-const sortKey = z.tuple([line(1000)]);
+const sortKey = z.tuple([storedText]);
 
 function roomsThatAre(db: Db, filter: RoomFilter, site: Site, now: Date) {
   const today = moment.tz(now, site.timezone).startOf("day");

@@ -19,6 +19,7 @@ export interface Link {
 
 /** The link, while it is good; otherwise a 410. */
 export async function openLink(platform: Platform, token: string): Promise<Link> {
+  if (!/^[\w-]+$/.test(token)) throw deadLink();
   const [code] = await platform.db
     .select({
       id: qrCodes.id,

@@ -95,7 +95,11 @@ export const accountsApi = {
     method: "PUT",
     path: "/me/push-token",
     summary: "Store or clear this device's push token",
-    body: z.object({ token: line(1000).nullable() }),
+    body: z.object({
+      token: line(1000)
+        .regex(/^[ -~]*$/, "A push token is plain ASCII")
+        .nullable(),
+    }),
   }),
   deleteAccount: endpoint({ method: "DELETE", path: "/me", summary: "Delete the account" }),
 };

@@ -38,4 +38,4 @@ export type Decoded<E extends Endpoint, P extends Part> = E[P] extends z.ZodType
 export const listOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 
-export const pageQuery = z.object({ cursor: z.string().max(1000).optional() });
+export const pageQuery = z.object({ cursor: z.string().max(6000).optional() });

@@ -5,10 +5,14 @@ export const id = z.uuid("Choose one from the list").toLowerCase();
 // PostgreSQL and ISO 8601 spell years outside this range differently.
 const inCommonEra = /^(19|2\d)\d\d-/;
 
+// Before 1970 many zones had offsets with seconds, in which PostgreSQL would answer and which a Date cannot read.
+const FIRST_INSTANT = new Date("1970-01-01T00:00:00Z");
+const LAST_INSTANT = new Date("2999-12-31T23:59:59.999Z");
+
 /** ISO 8601 with an offset on the wire, a Date on the server. */
 export const instant = z.codec(
-  z.iso.datetime({ offset: true, error: "Enter a date and time" }).regex(inCommonEra, "Check the year"),
-  z.date(),
+  z.iso.datetime({ offset: true, error: "Enter a date and time" }),
+  z.date().min(FIRST_INSTANT, "Check the year").max(LAST_INSTANT, "Check the year"),
   { decode: (iso) => new Date(iso), encode: (date) => date.toISOString() },
 );
 
@@ -20,6 +24,9 @@ const boundedText = (maxLength: number) =>
 const oneLine = /^[^\p{Cc}\p{Cs}]*$/u;
 const manyLines = /^(?:[^\p{Cc}\p{Cs}]|[\r\n\t])*$/u;
 const unprintable = "Remove the hidden or broken characters";
+
+/** Whatever a text column can hold, unchanged: the sort key in a cursor. */
+export const storedText = z.string().regex(/^[^\0\p{Cs}]*$/u);
 
 /** One line that may be empty, such as a search. */
 export const optionalLine = (maxLength: number) => boundedText(maxLength).regex(oneLine, unprintable);

@@ -16,9 +16,11 @@ const candidate = z.object({
   usernameFragment: z.string().max(256).nullish(),
 });
 
+const decodedLength = (base64: string) => Math.floor((base64.replace(/==?$/, "").length * 3) / 4);
+
 const still = z
   .base64()
-  .max(Math.ceil(limits.stillBytes / 3) * 4, "A still picture may be at most 16 KB")
+  .refine((text) => decodedLength(text) <= limits.stillBytes, "A still picture may be at most 16 KB")
   .startsWith("/9j/", "A still picture must be a JPEG");
 
 const exactlyOne = (...values: unknown[]) => values.filter((value) => value !== undefined).length === 1;
@@ -33,7 +35,7 @@ export const clientFrameSchema = z.discriminatedUnion("type", [
   frame("call.start", {
     unitId: id,
     requestId: id,
-    callerName: optionalLine(60).optional(),
+    callerName: optionalLine(60).nullish(),
     fresh: z.boolean().optional(),
   }),
   frame("call.answer", { callId: id }),
