@@ -20,10 +20,10 @@ export interface RosterEntry {
 }
 
 /** Everyone who might ring for the unit of the outer query: the guest, its own rows, the longest-serving manager. */
-const candidates = (now: Date) => sql`lateral (
+const candidates = () => sql`lateral (
   select ${memberships.userId}, 'guest' as source, 0 as rank, true as available, '[]'::jsonb as quiet_hours
     from ${reservations} join ${memberships} on ${eq(memberships.id, reservations.membershipId)}
-    where ${and(eq(reservations.roomUnitId, units.id), stayInForce(now))}
+    where ${and(eq(reservations.roomUnitId, units.id), stayInForce(sql`${sql.placeholder("now")}::timestamptz`))}
   union all
   select ${recipientOrders.userId}, 'own', ${recipientOrders.position}, ${recipientOrders.available}, ${recipientOrders.quietHours}
     from ${recipientOrders} where ${eq(recipientOrders.unitId, units.id)}
@@ -32,13 +32,8 @@ const candidates = (now: Date) => sql`lateral (
     from ${memberships} where ${managersOf(sites.id)} order by ${memberships.seniority} limit 1)
 ) as candidate`;
 
-/** Who rings for a unit at this moment, in order. Every ring waits for this, so it is one query. */
-export async function loadRoster(
-  db: Db,
-  unitId: string,
-  now: Date,
-): Promise<(RosterEntry & { quietHours: QuietPeriod[] })[]> {
-  const rows = await db
+const prepareRoster = (db: Db) =>
+  db
     .select({
       userId: users.id,
       displayName: users.displayName,
@@ -49,10 +44,23 @@ export async function loadRoster(
     })
     .from(units)
     .innerJoin(sites, eq(sites.id, units.siteId))
-    .crossJoin(candidates(now))
+    .crossJoin(candidates())
     .innerJoin(users, eq(users.id, sql`candidate.user_id`))
-    .where(eq(units.id, unitId))
-    .orderBy(sql`candidate.rank nulls last`);
+    .where(eq(units.id, sql.placeholder("unitId")))
+    .orderBy(sql`candidate.rank nulls last`)
+    .prepare("roster");
+
+const statements = new WeakMap<Db, ReturnType<typeof prepareRoster>>();
+
+/** Who rings for a unit at this moment, in order. Every ring waits for this, so it is one prepared query. */
+export async function loadRoster(
+  db: Db,
+  unitId: string,
+  now: Date,
+): Promise<(RosterEntry & { quietHours: QuietPeriod[] })[]> {
+  const statement = statements.get(db) ?? prepareRoster(db);
+  statements.set(db, statement);
+  const rows = await statement.execute({ unitId, now: now.toISOString() });
 
   return rows
     .filter((row, index) => index === 0 || (row.source === "own" && row.userId !== rows[0]?.userId))
