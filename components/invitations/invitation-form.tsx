@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { WEEKDAYS } from "@shared/api/week-fields";
 import { isManager } from "@shared/access/authority";
 import { id } from "@shared/api/fields";
 import { invitationForm, invitationKinds, invitationsApi, type Invitation } from "@shared/invitations/api";
@@ -20,7 +21,6 @@ import { UnitField } from "@/components/units/unit-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { request } from "@/lib/api/request";
 import { DATE_FORMAT, inZone, weekdayName } from "@/lib/dates";
-import { WEEKDAYS } from "@/lib/invitations/schedule";
 import { useStanding } from "@/lib/session/me";
 
 type NamedUnit = Pick<Unit, "id" | "label">;

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { z } from "zod";
+import { WEEKDAYS } from "@shared/api/week-fields";
 import { recipientsApi, type Recipient } from "@shared/recipients/api";
 import { crossesMidnight, MAX_QUIET_PERIODS, quietHoursSchema } from "@shared/recipients/quiet-hours";
 import { Button, Card, Sheet, SubmitButton, Text, TimeField, TogglePills } from "@/components/ui";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { request } from "@/lib/api/request";
 import { weekdayName } from "@/lib/dates";
-import { WEEKDAYS } from "@/lib/recipients/wording";
 
 const schema = z.object({ quietHours: quietHoursSchema });
 const EVERY_NIGHT = { weekdays: WEEKDAYS, timeFrom: "22:00", timeTo: "07:00" };

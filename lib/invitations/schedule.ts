@@ -1,8 +1,7 @@
+import { WEEKDAYS } from "@shared/api/week-fields";
 import type { Invitation } from "@shared/invitations/api";
 import { formatDate, weekdayName } from "../dates";
 import { i18n } from "../i18n";
-
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 const range = (from: string, to: string) => (from === to ? from : i18n.t("invitations:range", { from, to }));
 

@@ -1,9 +1,8 @@
+import { WEEKDAYS } from "@shared/api/week-fields";
 import type { QuietPeriod } from "@shared/recipients/quiet-hours";
 import type { UnitKind } from "@shared/sites/types";
 import { weekdayName } from "../dates";
 import { i18n } from "../i18n";
-
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** A service unit has staff who are on duty; any other has recipients who are available. */
 export const wordsFor = (...units: { kind: UnitKind }[]) => ({

@@ -1,15 +1,11 @@
 import { z } from "zod";
 import { endpoint, listOf, pageQuery } from "../api/endpoint";
 import { calendarDate, id, instant, line } from "../api/fields";
+import { weekFields } from "../api/week-fields";
 import { openingSchema } from "../gates/api";
 
 export const invitationKinds = ["visitor", "employee"] as const;
 
-const timeOfDay = /^([01]\d|2[0-3]):[0-5]\d$/;
-const endOfWindow = /^(([01]\d|2[0-3]):[0-5]\d|24:00)$/;
-const badTime = "Enter a time such as 09:30";
-const badWeekday = "A weekday is a number from 1 (Monday) to 7";
-const noWeekday = "Choose at least one day";
 const noAccessPoint = "Choose at least one access point";
 
 const invitationFields = {
@@ -17,9 +13,7 @@ const invitationFields = {
   kind: z.enum(invitationKinds, "Choose visitor or employee"),
   startDate: calendarDate,
   endDate: calendarDate,
-  weekdays: z.array(z.int(badWeekday).min(1, badWeekday).max(7, badWeekday), noWeekday).min(1, noWeekday),
-  timeFrom: z.string(badTime).regex(timeOfDay, badTime),
-  timeTo: z.string(badTime).regex(endOfWindow, badTime),
+  ...weekFields,
   accessPointIds: z.array(id, noAccessPoint).min(1, noAccessPoint),
 };
 

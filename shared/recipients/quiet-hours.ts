@@ -1,22 +1,14 @@
 import moment from "moment-timezone";
 import { z } from "zod";
+import { weekFields } from "../api/week-fields";
 
 export const MAX_QUIET_PERIODS = 7;
 
-const CHOOSE_A_DAY = "Choose at least one day";
-const ENTER_A_TIME = "Enter a time such as 22:00";
-
 /** It starts on each of its weekdays (1 is Monday). An end before the start falls on the next day. */
-export const quietPeriodSchema = z
-  .object({
-    weekdays: z.array(z.int(CHOOSE_A_DAY).min(1, CHOOSE_A_DAY).max(7, CHOOSE_A_DAY)).min(1, CHOOSE_A_DAY).max(7),
-    timeFrom: z.string(ENTER_A_TIME).regex(/^([01]\d|2[0-3]):[0-5]\d$/, ENTER_A_TIME),
-    timeTo: z.string(ENTER_A_TIME).regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, ENTER_A_TIME),
-  })
-  .refine(({ timeFrom, timeTo }) => timeFrom !== timeTo, {
-    path: ["timeTo"],
-    error: "The end must differ from the start",
-  });
+export const quietPeriodSchema = z.object(weekFields).refine(({ timeFrom, timeTo }) => timeFrom !== timeTo, {
+  path: ["timeTo"],
+  error: "The end must differ from the start",
+});
 
 export const quietHoursSchema = z
   .array(quietPeriodSchema)
