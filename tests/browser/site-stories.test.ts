@@ -1,7 +1,8 @@
 import { readFileSync } from "node:fs";
 import { expect, test } from "vitest";
+import { DAY } from "@shared/durations";
 import { systemClock } from "@/server/platform/clock";
-import { expectAccessible, field, fillIn, openApp, openTab, press, see } from "../support/app-driver";
+import { button, expectAccessible, field, fillIn, openApp, openTab, press, see } from "../support/app-driver";
 import { sharedBrowser } from "../support/browser";
 import { expectPicture, expectSound, recordMedia } from "../support/media-stats";
 import { PASSWORD } from "../support/rest-client";
@@ -119,4 +120,51 @@ test("a condominium is set up in bulk; a resident moves in by slip, answers a vi
   await openTab(resident, "Units");
   await press(resident, "Call Concierge");
   await answer(manager, resident);
+});
+
+test("a hotel sets up its rooms and desk; a guest claims a stay, calls the desk and is checked out", async () => {
+  const desk = await openApp(await device(), server, await server.register("Marta"));
+  await createSite(desk, "Harbour Hotel", "Hotel");
+  await pressRow(desk, "Add your first unit");
+  await choose(desk, "By range");
+  await fillIn(desk, { "Last floor": "2", "First door": "1", "Last door": "3" });
+  await press(desk, "Add them all");
+  await press(desk, "Done");
+  await pressRow(desk, "Add the front desk");
+  await fillIn(desk, { Name: "Front desk" });
+  await press(desk, "Add");
+  await see(desk, "Front desk was added");
+  await press(desk, "Back");
+  await press(desk, "Back");
+
+  const dayFromNow = (days) => new Date(Date.now() + days * DAY).toISOString().slice(0, 10);
+  await openTab(desk, "Rooms");
+  await press(desk, "New reservation");
+  await pressRow(desk, /^Room: /);
+  await pressRow(desk.getByRole("dialog"), /^202/);
+  await fillIn(desk, {
+    "Guest email": "gil@example.com",
+    "Check-in date": dayFromNow(-2),
+    "Check-out date": dayFromNow(2),
+  });
+  await press(desk, "Save reservation");
+
+  const guest = await device();
+  await guest.goto(await desk.getByTestId("link").innerText());
+  await fillIn(guest, { "Your name": "Gil", Email: "gil@example.com", Password: PASSWORD });
+  await press(guest, "Create account");
+  await press(guest, "Accept");
+  await press(guest, "Call a service");
+  await press(guest, "Call Front desk");
+  await desk.getByRole("dialog", { name: /202.*Gil/ }).waitFor();
+  await press(desk, "Answer");
+  await expectSound(desk, guest);
+  await press(desk, "End call");
+
+  await button(desk.getByRole("dialog", { name: "Give this to the guest" }), "Close").click();
+  await pressRow(desk, /^202/);
+  await pressRow(desk, /Room 202 · /);
+  await press(desk, "Check out now");
+  await button(desk.getByRole("dialog").last(), "Check out").click();
+  await guest.getByRole("tab", { name: "Services", includeHidden: true }).waitFor({ state: "detached" });
 });
