@@ -4,6 +4,7 @@ import { announceChange, authorize, demand } from "../access";
 import { reviewLiveCalls } from "../calls";
 import { wholeList } from "../platform/database/paging";
 import { onlyRow } from "../platform/database/rows";
+import type { Db } from "../platform/database/types";
 import { found } from "../platform/errors";
 import { route } from "../platform/http/route";
 import type { Platform } from "../platform/platform";
@@ -18,14 +19,15 @@ export function qrCodeRoutes(platform: Platform) {
   const { db, clock, publicUrl } = platform;
 
   async function authorizeCode(
+    reader: Db,
     userId: string,
     action: "unit.view" | "unit.manage",
     siteId: string,
     unitId?: string | null,
   ) {
-    const standing = await authorize(platform, userId, unitId ? "site.view" : "site.manage", siteId);
+    const standing = await authorize({ db: reader, clock }, userId, unitId ? "site.view" : "site.manage", siteId);
     if (!unitId) return;
-    const [unit] = await db
+    const [unit] = await reader
       .select()
       .from(units)
       .where(and(eq(units.id, unitId), eq(units.siteId, siteId)));
@@ -34,9 +36,10 @@ export function qrCodeRoutes(platform: Platform) {
 
   return [
     route(qrCodesApi.create, async ({ actor, params: { id: siteId }, body: { unitId } }) => {
-      await authorizeCode(actor.userId, "unit.manage", siteId, unitId);
       const { revokedIds, made } = await db.transaction(async (tx) => {
+        // Under the lock, or someone who is moving out could leave with a code that works.
         await lockSite(tx, siteId);
+        await authorizeCode(tx, actor.userId, "unit.manage", siteId, unitId);
         return {
           revokedIds: await revokeCodes(tx, codeOf(siteId, unitId)),
           made: await tx
@@ -52,7 +55,7 @@ export function qrCodeRoutes(platform: Platform) {
     }),
 
     route(qrCodesApi.current, async ({ actor, params: { id: siteId }, query: { unitId } }) => {
-      await authorizeCode(actor.userId, "unit.view", siteId, unitId);
+      await authorizeCode(db, actor.userId, "unit.view", siteId, unitId);
       const codes = await db
         .select()
         .from(qrCodes)

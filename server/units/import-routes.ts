@@ -4,9 +4,10 @@ import { and, eq, inArray, sql } from "drizzle-orm";
 import { unitsApi } from "@shared/units/api";
 import { defaultKindIn } from "@shared/units/kinds";
 import { labelKeyOf } from "@shared/units/labels";
-import { announceChange, authorize } from "../access";
+import { announceChange, authorize, authorizeUnderLock } from "../access";
 import { issueClaims, mailClaims } from "../people";
 import { violates } from "../platform/database/errors";
+import type { Db } from "../platform/database/types";
 import { Refusal } from "../platform/errors";
 import { route } from "../platform/http/route";
 import type { Platform } from "../platform/platform";
@@ -14,7 +15,7 @@ import { inBatches } from "./batches";
 import { readUnitsFile, refuseBadLines, type BadLine } from "./import-file";
 import { inviteNewcomers, offersOf } from "./invites";
 import { discardAbandonedImports, storeStaged } from "./staging";
-import { demandSpaceFor, insertUnits, lockSite } from "./store";
+import { demandSpaceFor, insertUnits } from "./store";
 import { unitImports, unitIsListed, units } from "./tables";
 
 const PREVIEW_ROWS = 10;
@@ -77,8 +78,9 @@ export function importRoutes(platform: Platform) {
       const { site, rows, added, counts } = await planImport(makerId, siteId, body);
       const maker = { siteId, makerId };
       const invited: Awaited<ReturnType<typeof inviteNewcomers>> = [];
+      const holdSite = (tx: Db) => authorizeUnderLock({ db: tx, clock }, makerId, "site.manage", siteId);
       await storeStaged(platform, siteId, added, async (tx, batch, importId) => {
-        await lockSite(tx, siteId);
+        await holdSite(tx);
         // Units may have been added since the plan. Those added after this check will count the hidden ones.
         if (batch.at(-1) === added.at(-1)) await demandSpaceFor(tx, siteId, batch.length);
         await insertUnits(tx, { site, makerId, createdAt: clock.now(), importId }, batch).catch(refuseRace);
@@ -86,7 +88,10 @@ export function importRoutes(platform: Platform) {
       });
       // Invites to units that were there before cannot be hidden, so they wait until the new units are safe.
       for await (const batch of inBatches(rows.filter(({ exists, emails }) => exists && emails.length > 0))) {
-        invited.push(...(await inviteNewcomers(platform, maker, batch)));
+        await db.transaction(async (tx) => {
+          await holdSite(tx);
+          invited.push(...(await inviteNewcomers({ ...platform, db: tx }, maker, batch)));
+        });
       }
       // The planner picks the search index only once it knows how the site has grown.
       if (added.length >= LARGE_IMPORT) {

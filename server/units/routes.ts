@@ -2,6 +2,7 @@ import { eq, inArray } from "drizzle-orm";
 import { z } from "zod";
 import { holdsRole, isManager, isStaff } from "@shared/access/authority";
 import type { DecodedStanding } from "@shared/access/standing";
+import { storedText } from "@shared/api/fields";
 import { unitKinds, type UnitKind } from "@shared/sites/types";
 import { unitsApi } from "@shared/units/api";
 import { defaultKindIn, kindProblem } from "@shared/units/kinds";
@@ -21,7 +22,7 @@ import { discardAbandonedImports } from "./staging";
 import { demandSpaceFor, insertUnits, lockSite } from "./store";
 import { units } from "./tables";
 
-const unitCursor = z.tuple([z.string().regex(/^[^\0]+$/)]);
+const unitCursor = z.tuple([storedText]);
 
 function kindsVisibleTo(standing: DecodedStanding): readonly UnitKind[] {
   if (isStaff(standing)) return unitKinds;

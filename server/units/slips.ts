@@ -1,19 +1,18 @@
 import { and, inArray, isNull } from "drizzle-orm";
 import { unitsApi } from "@shared/units/api";
-import { announceChange, authorize } from "../access";
+import { announceChange, authorizeUnderLock } from "../access";
 import { issueClaims } from "../people";
 import { claims } from "../people/tables";
 import { wholeList } from "../platform/database/paging";
 import { route } from "../platform/http/route";
 import type { Platform } from "../platform/platform";
 import { roleIn } from "./invites";
-import { loadUnitsOfSite, lockSite } from "./store";
+import { loadUnitsOfSite } from "./store";
 
 export const slipsRoute = (platform: Platform) =>
   route(unitsApi.slips, async ({ actor: { userId: makerId }, params: { id: siteId }, body: { unitIds } }) => {
-    await authorize(platform, makerId, "site.manage", siteId);
     const slips = await platform.db.transaction(async (tx) => {
-      await lockSite(tx, siteId);
+      await authorizeUnderLock({ ...platform, db: tx }, makerId, "site.manage", siteId);
       const chosen = await loadUnitsOfSite(tx, siteId, unitIds);
       await tx
         .delete(claims)
