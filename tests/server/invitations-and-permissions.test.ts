@@ -71,7 +71,7 @@ describe("permissions", () => {
       expect([reply.status, Object.keys(reply.body.error.fields)]).toEqual([400, ["permissions"]]);
     }
     const search = async (text) => (await manager.get(`/sites/${site.id}/permissions?q=${text}`)).items;
-    expect(await search("1a")).toMatchObject([{ displayName: "Rui", permissions: permissionsFor(point) }]);
+    expect(await search("rui")).toMatchObject([{ displayName: "Rui", permissions: permissionsFor(point) }]);
     expect(await search("%25")).toEqual([]);
   });
 
