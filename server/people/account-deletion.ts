@@ -1,4 +1,4 @@
-import { eq, inArray, or } from "drizzle-orm";
+import { and, eq, inArray, or } from "drizzle-orm";
 import { signedOut } from "../accounts";
 import { users } from "../accounts/tables";
 import { found } from "../platform/errors";
@@ -25,11 +25,20 @@ export async function deleteAccount(platform: Platform, userId: string) {
     for (const { siteId } of held) begun.push(await beginSiteChange(platform, tx, siteId));
 
     const ownMemberships = tx.select({ id: memberships.id }).from(memberships).where(isTheirs);
+    // An address proves nothing, so it is wiped only in the sites that gave this account a place.
+    const ownSites = tx
+      .select({ id: memberships.siteId })
+      .from(memberships)
+      .where(and(isTheirs, eq(memberships.active, true)));
+    const bookedForThem = and(eq(reservations.guestEmail, email), inArray(reservations.siteId, ownSites));
     await tx
       .update(reservations)
       .set({ guestEmail: "" })
-      .where(or(eq(reservations.guestEmail, email), inArray(reservations.membershipId, ownMemberships)));
-    await tx.update(claims).set({ email: null }).where(eq(claims.email, email));
+      .where(or(bookedForThem, inArray(reservations.membershipId, ownMemberships)));
+    await tx
+      .update(claims)
+      .set({ email: null })
+      .where(and(eq(claims.email, email), inArray(claims.siteId, ownSites)));
 
     for (const change of begun) await leaveSite(change, userId);
     await tx.delete(users).where(eq(users.id, userId));

@@ -1,6 +1,6 @@
 import { and, eq, not, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { z } from "zod";
-import { id } from "@shared/api/fields";
+import { id, storedText } from "@shared/api/fields";
 import { searchKeyOf } from "@shared/units/labels";
 import { users } from "../accounts/tables";
 import { newestFirst, PAGE_QUERY_LIMIT, pageOf, readCursor } from "../platform/database/paging";
@@ -9,7 +9,7 @@ import { units } from "../units/tables";
 import { unitSummary } from "./claims";
 import { managersOf, memberships } from "./tables";
 
-const unitAndMembership = z.tuple([z.string().regex(/^[^\0\p{Cs}]*$/u), id]);
+const unitAndMembership = z.tuple([storedText, id]);
 
 const selectPeople = (db: Db, which: SQL | undefined) =>
   db
