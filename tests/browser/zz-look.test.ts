@@ -1,0 +1,25 @@
+import { it } from "vitest";
+import { systemClock } from "@/server/platform/clock";
+import { fillIn, goTo, openApp, press, see } from "../support/app-driver";
+import { sharedBrowser } from "../support/browser";
+import { hotelOf } from "../support/hotel";
+import { addPoint } from "../support/gates";
+import { sharedServer } from "../support/test-server";
+const server = sharedServer({ clock: systemClock });
+const browser = sharedBrowser();
+it("looks", async () => {
+  const h = await hotelOf(server);
+  await addPoint(h.manager, h.site, "Lobby");
+  const { guest, stay } = await h.checkIn("Gilberto Albuquerque de Vasconcelos");
+  await h.book({ roomUnitId: h.rooms[1].id, checkIn: h.fromNow(3600e3) });
+  await h.manager.post(`/sites/${h.site.id}/alerts`, { scope: "site", title: "Pool closed this afternoon", body: "We are cleaning it from 14:00 to 17:00. Sorry for the trouble." });
+  const m = await openApp(await browser.newPage(), server, h.manager);
+  const g = await openApp(await browser.newPage({ colorScheme: "dark" }), server, guest);
+  let n = 10;
+  const shot = async (p, path) => { if (path !== undefined) await goTo(p, path); await p.waitForTimeout(1200); await p.screenshot({ path: `/tmp/lead-shots/${n++}.png` }); };
+  for (const p of ["", "rooms", "reservations", `reservation?reservationId=${stay.id}`, "subscription", "alerts/new"]) await shot(m, p);
+  await goTo(m, `reservation?roomUnitId=${h.rooms[1].id}`);
+  await fillIn(m, { "Guest email": "x@example.com", "Check-in date": "2030-01-01", "Check-out date": "2030-01-03" });
+  await press(m, "Save reservation"); await see(m, "Give this"); await shot(m);
+  for (const p of ["", "services", "alerts"]) await shot(g, p);
+}, 200000);
