@@ -14,9 +14,12 @@ export interface RateLimit {
 export interface Limiter {
   /** Counts one use, and refuses the one past the limit. */
   take(key: string): Promise<void>;
-  /** Uncounts a use. Limits on failures take first and give back on success, so a burst cannot slip past them. */
-  giveBack(key: string): Promise<void>;
+  /** Runs an attempt, which counts as a use only if it is turned down. */
+  takeIfRefused<Result>(key: string, attempt: () => Promise<Result>): Promise<Result>;
 }
+
+// Neither an outage nor another limit is a wrong guess.
+const isFailure = (error: unknown) => error instanceof Refusal && error.code !== "rate_limited";
 
 /** With Redis the counts are those of all servers; while it is away, each server counts for itself. */
 export const createLimiters =
@@ -28,19 +31,50 @@ export const createLimiters =
     const counter = redis
       ? new RateLimiterRedis({ ...options, storeClient: redis, insuranceLimiter: ownCounter })
       : ownCounter;
+    const underWay = new Map<string, Set<Promise<unknown>>>();
+    const fits = async (key: string) => (await counter.penalty(key)).consumedPoints <= points;
+
+    async function settle<Result>(key: string, attempt: () => Promise<Result>) {
+      let failed = false;
+      try {
+        return await attempt();
+      } catch (error) {
+        failed = isFailure(error);
+        throw error;
+      } finally {
+        if (!failed) await counter.reward(key);
+      }
+    }
+
     return {
       async take(key) {
-        const { consumedPoints } = await counter.penalty(key);
-        if (consumedPoints > points) throw new Refusal("rate_limited", message);
+        if (!(await fits(key))) throw new Refusal("rate_limited", message);
       },
-      giveBack: async (key) => void (await counter.reward(key)),
+
+      // An attempt counts while it runs, so a burst cannot slip past. Others wait to see whether it fails.
+      async takeIfRefused(key, attempt) {
+        while (!(await fits(key))) {
+          const running = underWay.get(key);
+          await Promise.allSettled([counter.reward(key), ...(running ?? [])]);
+          if (!running) throw new Refusal("rate_limited", message);
+        }
+        const outcome = settle(key, attempt);
+        const running = underWay.get(key) ?? new Set();
+        underWay.set(key, running.add(outcome));
+        return outcome.finally(() => {
+          running.delete(outcome);
+          if (running.size === 0) underWay.delete(key);
+        });
+      },
     };
   };
 
-/** Runs an attempt, and counts it against each limit only if it throws. */
-export async function countingFailures<Result>(counts: [Limiter, string][], attempt: () => Promise<Result>) {
-  for (const [limiter, key] of counts) await limiter.take(key);
-  const result = await attempt();
-  for (const [limiter, key] of counts) await limiter.giveBack(key);
-  return result;
+/** Runs an attempt under several limits on failures at once. */
+export function countingFailures<Result>(
+  [first, ...others]: [Limiter, string][],
+  attempt: () => Promise<Result>,
+): Promise<Result> {
+  if (!first) return attempt();
+  const [limiter, key] = first;
+  return limiter.takeIfRefused(key, () => countingFailures(others, attempt));
 }
