@@ -4,7 +4,6 @@ import type { DecodedStanding } from "@shared/access/standing";
 import type { Role, UnitKind } from "@shared/sites/types";
 import type { Caller } from "@shared/socket/events";
 import { users } from "../accounts/tables";
-import { isLocalAddress } from "../platform/addresses";
 import type { Db } from "../platform/database/types";
 import { found } from "../platform/errors";
 import type { Client } from "../platform/sockets/client";
@@ -16,10 +15,10 @@ export const userIdOf = ({ identity }: Client) => (identity.kind === "user" ? id
 
 export const ownerIdOf = ({ identity }: Client) => (identity.kind === "user" ? identity.userId : identity.linkId);
 
-export const deviceOf = ({ id, identity, address }: Client): Device => ({
+export const deviceOf = ({ id, identity, isLocal }: Client): Device => ({
   socketId: id,
   sessionId: identity.kind === "user" ? identity.sessionId : null,
-  isLocal: isLocalAddress(address),
+  isLocal,
 });
 
 /** Residents and guests are named along with their unit. Staff call in the name of their desk. */

@@ -14,6 +14,8 @@ export interface Client {
   /** Unique among all servers; `serverOfSocket` reads the server from it. */
   readonly id: string;
   readonly address: string;
+  /** Whether it is known to come from a private network. */
+  readonly isLocal: boolean;
   readonly identity: Identity;
   readonly readyState: number;
   tell(event: ServerEvent): void;
@@ -30,6 +32,7 @@ const POLICY_VIOLATION = 1008;
 export class ClientSocket extends WebSocket {
   id = "";
   address = "";
+  isLocal = false;
   identity: Identity | undefined;
   awaitsPong = false;
   framesSincePing = 0;

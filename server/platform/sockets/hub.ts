@@ -1,7 +1,7 @@
 import { WebSocketServer, type RawData, type WebSocket } from "ws";
 import { SECOND } from "@shared/durations";
 import { limits } from "@shared/limits";
-import { clientAddress } from "../addresses";
+import { clientAddress, comesFromLocalNetwork } from "../addresses";
 import { busRestored } from "../bus/bus";
 import { problemOf, Refusal } from "../errors";
 import type { Feature, UpgradeHandler } from "../feature";
@@ -11,7 +11,10 @@ import { createFrameReceiver, type Doorkeeper } from "./frames";
 
 const AUTH_DEADLINE_MS = 5 * SECOND;
 const PING_INTERVAL_MS = 15 * SECOND;
-const MAX_BACKLOG = 200;
+// A dismissed client that never answers the close must not keep its call.
+const CLOSE_DEADLINE_MS = SECOND;
+/** With this many frames waiting, a socket is not read, and what else it sends waits on its own side. */
+const MAX_BACKLOG = 16;
 const MAX_FRAMES_BETWEEN_PINGS = 3000;
 const SERVICE_RESTART = 1012;
 
@@ -20,7 +23,8 @@ const ignore = () => {};
 /** The sockets at `/ws`: their admission, the order of their frames, and their liveness. */
 export function createSocketHub(platform: Platform, features: Feature[], doorkeeper: Doorkeeper) {
   const { settings, serverId, tasks, networkTasks, sockets, bus, log } = platform;
-  const server = new WebSocketServer({ noServer: true, maxPayload: limits.socketFrameBytes, WebSocket: ClientSocket });
+  const options = { noServer: true, maxPayload: limits.socketFrameBytes, closeTimeout: CLOSE_DEADLINE_MS };
+  const server = new WebSocketServer({ ...options, WebSocket: ClientSocket });
   const receive = createFrameReceiver(platform, features, doorkeeper);
   const frameLimit = Math.ceil(MAX_FRAMES_BETWEEN_PINGS * settings.rateLimitFactor);
   let opened = 0;
@@ -29,12 +33,14 @@ export function createSocketHub(platform: Platform, features: Feature[], doorkee
   function inTurn(socket: ClientSocket, work: () => Promise<void>) {
     const previous = socket.lastTurn;
     socket.backlog += 1;
+    if (socket.backlog === MAX_BACKLOG) socket.pause();
     socket.lastTurn = tasks.run(async () => {
       await previous;
       try {
         await work();
       } finally {
         socket.backlog -= 1;
+        if (socket.backlog === MAX_BACKLOG - 1) socket.resume();
         if (socket.backlog === 0) socket.lastTurn = undefined;
       }
     });
@@ -46,8 +52,6 @@ export function createSocketHub(platform: Platform, features: Feature[], doorkee
     socket.framesSincePing += 1;
     if (socket.framesSincePing > frameLimit) {
       socket.dismiss({ code: "rate_limited", message: `A socket may send at most ${frameLimit} frames in 15 seconds` });
-    } else if (socket.backlog >= MAX_BACKLOG) {
-      socket.dismiss({ code: "rate_limited", message: `At most ${MAX_BACKLOG} frames may wait on one socket` });
     } else {
       inTurn(socket, () => receive(socket, data));
     }
@@ -75,6 +79,7 @@ export function createSocketHub(platform: Platform, features: Feature[], doorkee
     server.handleUpgrade(request, stream, head, (socket) => {
       socket.id = `${serverId}:${(opened += 1)}`;
       socket.address = clientAddress(request, settings.trustProxy);
+      socket.isLocal = comesFromLocalNetwork(request, settings.trustProxy);
       socket.on("message", onMessage).on("ping", onPing).on("pong", onPong).on("close", onClose).on("error", ignore);
       networkTasks.after(AUTH_DEADLINE_MS, () => {
         if (socket.identity || socket.backlog > 0) return;
