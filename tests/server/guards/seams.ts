@@ -1,0 +1,160 @@
+import { expect, test } from "vitest";
+import { MINUTE } from "@shared/durations";
+import { dial, doorstepOf, from, pickUp } from "../../support/calls";
+import { hotelOf } from "../../support/hotel";
+import { anonymous, PASSWORD } from "../../support/rest-client";
+import { addUnit, createSite, moveIn } from "../../support/scenes";
+import { openSocket } from "../../support/test-socket";
+
+const ROUNDS = [1, 2, 3, 4, 5];
+
+async function everyItemOf(reader, path, cursor = "") {
+  const { items, nextCursor } = await reader.get(`${path}?cursor=${cursor}`);
+  return nextCursor ? [...items, ...(await everyItemOf(reader, path, nextCursor))] : items;
+}
+
+export function seamTests(server) {
+  async function flatOf(resident) {
+    const manager = await server.register("Marta");
+    const site = await createSite(manager, "condominium");
+    const unit = await addUnit(manager, site, "1A");
+    return { manager, site, unit, membership: await moveIn(manager, unit, resident) };
+  }
+
+  async function missCall(manager, site, unit) {
+    const visitor = await server.visit((await manager.post(`/sites/${site.id}/qr-codes`, { unitId: unit.id })).token);
+    const { callId } = await dial(visitor, unit);
+    visitor.send({ type: "call.end", callId });
+    await visitor.flush();
+  }
+
+  test("no sign-in with the old password outlives a change of it", async () => {
+    const ana = await server.register();
+    const tokens = [];
+    let changed = false;
+    const keepSigningIn = async () => {
+      while (!changed) {
+        const { body } = await server.request("POST", "/auth/login", { email: ana.email, password: PASSWORD });
+        if (body.accessToken) tokens.push(body.accessToken);
+      }
+    };
+    const change = ana.put("/me/password", { currentPassword: PASSWORD, newPassword: "another long one" });
+    await Promise.all([change.finally(() => (changed = true)), keepSigningIn(), keepSigningIn()]);
+    for (const token of tokens) {
+      const { status } = await anonymous(server.url, { authorization: `Bearer ${token}` }).request("GET", "/me");
+      expect(status).toBe(401);
+    }
+  });
+
+  test("a socket that is authenticating as its session or link ends is closed", async () => {
+    const { site, unit, people } = await doorstepOf(server, "Ana");
+    const newCode = () => people[0].post(`/sites/${site.id}/qr-codes`, { unitId: unit.id });
+    for (const pings of ROUNDS) {
+      const [device, { token: linkToken }] = [await people[0].anotherDevice(), await newCode()];
+      const [phone, page] = [await openSocket(server.url), await openSocket(server.url)];
+      const ending = Promise.all([device.post("/auth/logout"), newCode()]);
+      for (let ping = 1; ping < pings; ping += 1) await server.get("/health");
+      phone.send({ type: "auth", token: device.tokens.accessToken });
+      page.send({ type: "auth", linkToken });
+      await ending;
+      expect(await Promise.all([phone.closed, page.closed])).toEqual([1008, 1008]);
+    }
+  });
+
+  test("a device that ignores the close of its socket loses its call all the same", async () => {
+    const { unit, people, phones, visitor } = await doorstepOf(server, "Ana");
+    await dial(visitor, unit);
+    await pickUp(phones[0]);
+    phones[0].raw.pause();
+    const signedOutAt = performance.now();
+    await people[0].post("/auth/logout");
+    await visitor.next("call.state", { state: "ended" });
+    expect(performance.now() - signedOutAt).toBeLessThan(10_000);
+  });
+
+  test("a claim and a change of guest at one moment both get a plain answer, and the old guest has nothing", async () => {
+    const [{ manager, book }, guest] = await Promise.all([hotelOf(server), server.register("Gil")]);
+    for (const round of ROUNDS) {
+      const stay = await book();
+      const [claim, edit] = await Promise.all([
+        guest.request("POST", "/claims", { code: stay.claimCode }),
+        manager.request("PATCH", `/reservations/${stay.id}`, { guestEmail: `other${round}@example.com` }),
+      ]);
+      expect([200, 410]).toContain(claim.status);
+      expect([edit.status, (await guest.get("/me")).memberships]).toEqual([200, []]);
+      await manager.post(`/reservations/${stay.id}/cancel`);
+    }
+  });
+
+  test("whoever moves out while making a QR code, or while being rung, keeps neither", async () => {
+    const rui = await server.register("Rui");
+    const { manager, site, unit, membership } = await flatOf(rui);
+    const [phone, { token }] = [await rui.connect(), await manager.post(`/sites/${site.id}/qr-codes`, {})];
+    const visitor = await server.visit(token);
+    await Promise.all([
+      manager.delete(`/memberships/${membership.id}`),
+      dial(visitor, unit),
+      ...ROUNDS.map(() => rui.request("POST", `/sites/${site.id}/qr-codes`, { unitId: unit.id })),
+    ]);
+    expect((await manager.get(`/sites/${site.id}/qr-codes?unitId=${unit.id}`)).items).toEqual([]);
+    await visitor.next("call.state", { state: "missed" });
+    await phone.flush();
+    expect(phone.all("call.cancelled").length).toBe(phone.all("call.ring").length);
+  });
+
+  test("a guest sees none of the room's calls from before the stay was theirs", async () => {
+    const { manager, site, rooms, checkIn } = await hotelOf(server);
+    const { guest: first, stay } = await checkIn();
+    await missCall(manager, site, rooms[0]);
+    const callsSeenBy = async (guest) => (await guest.get(`/sites/${site.id}/calls`)).items.length;
+    expect(await callsSeenBy(first)).toBe(1);
+
+    await server.clock.advance(MINUTE);
+    await manager.post(`/reservations/${stay.id}/cancel`);
+    expect(await callsSeenBy((await checkIn("Hal")).guest)).toBe(0);
+  });
+
+  test("someone who has only asked to join hears nothing of the unit's calls or people", async () => {
+    const [rui, applicant] = await Promise.all([server.register("Rui"), server.register("Eve")]);
+    const { manager, site, unit } = await flatOf(rui);
+    await applicant.post("/join-requests", { code: site.joinCode, unitLabel: "1A" });
+    await server.settled();
+    const [eavesdropper, phone] = [await applicant.connect(), await rui.connect()];
+    await missCall(manager, site, unit);
+    await expect
+      .poll(() => phone.all("changed").flatMap(({ topics }) => topics))
+      .toEqual(expect.arrayContaining(["calls", "recipients"]));
+    await eavesdropper.flush();
+    expect(eavesdropper.all("changed")).toEqual([]);
+  });
+
+  test("deleting an account made with someone else's address leaves that person's stay and invite alone", async () => {
+    const [{ manager, desk, book }, impostor] = await Promise.all([hotelOf(server), server.register("Eve")]);
+    const { email } = impostor;
+    const stay = await book({ guestEmail: email });
+    await manager.post(`/units/${desk.id}/recipients`, { email, role: "recipient" });
+    await impostor.delete("/me");
+    expect((await manager.get(`/reservations/${stay.id}`)).guestEmail).toBe(email);
+    expect((await manager.get(`/units/${desk.id}/recipients`)).invited).toMatchObject([{ email }]);
+  });
+
+  test.each([
+    ["comes straight from a private address", {}, true],
+    ["came through a proxy that is not trusted", from("8.8.4.4"), false],
+    ["claims a private address through one", from("10.0.0.7"), false],
+    ["came through one that uses Forwarded", { headers: { forwarded: "for=8.8.4.4" } }, false],
+    ["came by HTTPS, and so through one that adds nothing", { origin: "https://door.example.com" }, false],
+  ])("with no TURN, a call that %s connects before Answer only if that is safe", async (_, options, preview) => {
+    const { unit, phones, anotherVisitor } = await doorstepOf(server, "Ana");
+    await dial(await anotherVisitor(options), unit);
+    expect((await phones[0].next("call.ring")).preview).toBe(preview);
+  });
+
+  test.each(["units", "rooms"])("every page of %s can be reached, whatever the labels", async (list) => {
+    const manager = await server.register("Marta");
+    const site = await createSite(manager, "hotel");
+    const labels = Array.from({ length: 52 }, (_, number) => `${"\ufdfa".repeat(57)} ${number}`);
+    await manager.post(`/sites/${site.id}/units/import`, ["label", ...labels].join("\n"));
+    expect((await everyItemOf(manager, `/sites/${site.id}/${list}`)).map(({ label }) => label)).toEqual(labels);
+  });
+}
