@@ -49,8 +49,8 @@ export async function startServerProcess({ env = {}, command = BUILT_CLI } = {})
       await child.end(signal);
       await start();
     },
-    async stop() {
-      await child.end("SIGKILL");
+    async stop(signal = "SIGKILL") {
+      await child.end(signal);
       if (ownFolder) removeFolder(ownFolder);
     },
   };
