@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 import { refusalOf, type Action, type Subject } from "@shared/access/authority";
 import type { DecodedStanding } from "@shared/access/standing";
+import { prepared, slot } from "../platform/database/prepared";
 import { found, Refusal } from "../platform/errors";
 import type { Platform } from "../platform/platform";
 import { sites } from "../sites/tables";
@@ -10,6 +11,14 @@ import { standingsOf } from "./standings";
 
 /** The platform, or `{ db: transaction, clock }` inside a transaction. */
 type Reader = Pick<Platform, "db" | "clock">;
+
+const unitById = prepared((db) =>
+  db
+    .select()
+    .from(units)
+    .where(eq(units.id, slot("unitId", "uuid")))
+    .prepare("unit_by_id"),
+);
 
 export async function standingIn({ db, clock }: Reader, userId: string, siteId: string) {
   const now = clock.now();
@@ -44,7 +53,7 @@ export async function authorizeUnderLock(...question: Parameters<typeof authoriz
 }
 
 export async function authorizeInUnit(reader: Reader, userId: string, action: Action, unitId: string) {
-  const [row] = await reader.db.select().from(units).where(eq(units.id, unitId));
+  const [row] = await unitById(reader.db).execute({ unitId });
   const unit = found(row, "unit");
   return { unit, standing: await authorize(reader, userId, action, unit.siteId, { unit }) };
 }

@@ -1,15 +1,17 @@
 import { and, eq, sql } from "drizzle-orm";
 import { stayStateAt } from "@shared/stays/state";
 import { memberships } from "../people/tables";
+import { prepared, slot } from "../platform/database/prepared";
 import type { Db } from "../platform/database/types";
 import { sites } from "../sites/tables";
 import { reservations } from "../stays/tables";
 import { subscriptions } from "../subscriptions/tables";
 import { units } from "../units/tables";
 
-/** A user's memberships. A guest's takes its room, its start and its force from the stay. */
-export async function loadPlaces(db: Db, now: Date, userId: string, siteId?: string) {
-  const rows = await db
+const inSiteIfNamed = eq(memberships.siteId, sql`coalesce(${slot("siteId", "uuid")}, ${memberships.siteId})`);
+
+const placesOfUser = prepared((db) =>
+  db
     .select({
       id: memberships.id,
       role: memberships.role,
@@ -31,9 +33,14 @@ export async function loadPlaces(db: Db, now: Date, userId: string, siteId?: str
     .innerJoin(subscriptions, eq(subscriptions.siteId, memberships.siteId))
     .leftJoin(reservations, eq(reservations.membershipId, memberships.id))
     .leftJoin(units, eq(units.id, sql`coalesce(${reservations.roomUnitId}, ${memberships.unitId})`))
-    .where(and(eq(memberships.userId, userId), siteId ? eq(memberships.siteId, siteId) : undefined))
-    .orderBy(memberships.since, memberships.id);
+    .where(and(eq(memberships.userId, slot("userId", "uuid")), inSiteIfNamed))
+    .orderBy(memberships.since, memberships.id)
+    .prepare("places_of_user"),
+);
 
+/** A user's memberships. A guest's takes its room, its start and its force from the stay. */
+export async function loadPlaces(db: Db, now: Date, userId: string, siteId?: string) {
+  const rows = await placesOfUser(db).execute({ userId, siteId: siteId ?? null });
   return rows.map(({ approved, stay, ...place }) => ({
     ...place,
     active: place.role === "guest" ? !!stay && stayStateAt(stay, now) === "inStay" : approved,

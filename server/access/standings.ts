@@ -1,30 +1,33 @@
-import { and, inArray, isNull, or } from "drizzle-orm";
+import { and, eq, isNull, or } from "drizzle-orm";
 import type { DecodedStanding } from "@shared/access/standing";
 import { countsAsResident } from "@shared/permissions/residents";
 import { subscriptionAt } from "@shared/subscriptions/plans";
 import { permissions } from "../permissions/tables";
+import { anyId, prepared } from "../platform/database/prepared";
 import type { Db } from "../platform/database/types";
 import type { Place } from "./places";
 
-function loadPermissions(db: Db, places: Place[]) {
-  const membershipIds = places.map(({ id }) => id);
-  const residentSiteIds = places.filter(countsAsResident).map(({ site }) => site.id);
-  return db
+const permissionsOfPlaces = prepared((db) =>
+  db
     .select()
     .from(permissions)
     .where(
       or(
-        inArray(permissions.membershipId, membershipIds),
-        and(inArray(permissions.siteId, residentSiteIds), isNull(permissions.membershipId)),
+        eq(permissions.membershipId, anyId("membershipIds")),
+        and(eq(permissions.siteId, anyId("residentSiteIds")), isNull(permissions.membershipId)),
       ),
-    );
-}
+    )
+    .prepare("permissions_of_places"),
+);
 
 /** One standing for each site in which one of the places is in force. */
 export async function standingsOf(db: Db, now: Date, allPlaces: Place[]): Promise<DecodedStanding[]> {
   const active = allPlaces.filter((place) => place.active);
   if (active.length === 0) return [];
-  const granted = await loadPermissions(db, active);
+  const granted = await permissionsOfPlaces(db).execute({
+    membershipIds: active.map(({ id }) => id),
+    residentSiteIds: active.filter(countsAsResident).map(({ site }) => site.id),
+  });
   const onePlacePerSite = new Map(active.map((place) => [place.site.id, place]));
 
   return [...onePlacePerSite.values()].map(({ site, subscription }) => {

@@ -1,5 +1,6 @@
-import { and, eq, inArray, isNotNull } from "drizzle-orm";
+import { and, eq, isNotNull } from "drizzle-orm";
 import type { PushMessage } from "@shared/push/message";
+import { anyId, prepared } from "../platform/database/prepared";
 import type { Platform } from "../platform/platform";
 import { sessions } from "./tables";
 
@@ -12,13 +13,18 @@ export const setPushToken = ({ db, clock }: Platform, sessionId: string, pushTok
     await tx.update(sessions).set({ pushToken, pushTokenSetAt: clock.now() }).where(eq(sessions.id, sessionId));
   });
 
+const tokensOfUsers = prepared((db) =>
+  db
+    .select({ token: sessions.pushToken })
+    .from(sessions)
+    .where(and(eq(sessions.userId, anyId("userIds")), isNotNull(sessions.pushToken)))
+    .prepare("push_tokens"),
+);
+
 /** Sends in the background: a slow gateway delays nothing. */
 export function pushToUsers({ db, push, tasks }: Platform, userIds: string[], message: PushMessage) {
   void tasks.run(async () => {
-    const devices = await db
-      .select({ token: sessions.pushToken })
-      .from(sessions)
-      .where(and(inArray(sessions.userId, userIds), isNotNull(sessions.pushToken)));
+    const devices = await tokensOfUsers(db).execute({ userIds });
     const tokens = devices.flatMap(({ token }) => token ?? []);
     while (tokens.length > 0) await push.send(tokens.splice(0, TOKENS_PER_MESSAGE), message);
   });

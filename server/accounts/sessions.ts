@@ -3,6 +3,7 @@ import { and, desc, eq, gt, inArray, lt, ne, or, type SQL } from "drizzle-orm";
 import type { Problem } from "@shared/api/errors";
 import { DAY } from "@shared/durations";
 import { limits } from "@shared/limits";
+import { prepared, slot } from "../platform/database/prepared";
 import { onlyRow } from "../platform/database/rows";
 import type { Db } from "../platform/database/types";
 import { Refusal } from "../platform/errors";
@@ -27,8 +28,16 @@ const tooManyDevices: Problem = {
 
 const idleSince = ({ clock }: Platform) => new Date(clock.now().getTime() - IDLE_LIFETIME_MS);
 
+const sessionById = prepared((db) =>
+  db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.id, slot("sessionId", "uuid")))
+    .prepare("session_by_id"),
+);
+
 export async function confirmSession(db: Db, { sessionId }: Actor) {
-  const [session] = await db.select({ id: sessions.id }).from(sessions).where(eq(sessions.id, sessionId));
+  const [session] = await sessionById(db).execute({ sessionId });
   if (!session) throw new Refusal(signedOut.code, signedOut.message);
 }
 

@@ -1,16 +1,22 @@
 import { and, desc, eq, isNotNull } from "drizzle-orm";
+import { prepared, slot } from "../platform/database/prepared";
 import type { Db } from "../platform/database/types";
 import { found, Refusal } from "../platform/errors";
 import { sessions, users } from "./tables";
 
-export async function loadUser(db: Db, userId: string) {
-  const [row] = await db
+const userWithToken = prepared((db) =>
+  db
     .select({ user: users, pushToken: sessions.pushToken })
     .from(users)
     .leftJoin(sessions, and(eq(sessions.userId, users.id), isNotNull(sessions.pushToken)))
-    .where(eq(users.id, userId))
+    .where(eq(users.id, slot("userId", "uuid")))
     .orderBy(desc(sessions.pushTokenSetAt))
-    .limit(1);
+    .limit(1)
+    .prepare("user_with_token"),
+);
+
+export async function loadUser(db: Db, userId: string) {
+  const [row] = await userWithToken(db).execute({ userId });
   const { user, pushToken } = found(row, "account");
   return { ...user, pushToken };
 }

@@ -1,12 +1,12 @@
 import { and, eq, exists, isNotNull, lt, ne, or, sql } from "drizzle-orm";
 import { SECOND } from "@shared/durations";
 import { sessions, users } from "../accounts/tables";
+import { anyId, slot } from "../platform/database/prepared";
 import type { Db } from "../platform/database/types";
 import type { Platform } from "../platform/platform";
 import { loadRoster } from "../recipients";
 import type { Call } from "./routing/call";
 import { lineStateOf, type Candidate, type Line, type LineState } from "./routing/situation";
-import { slot } from "./slots";
 import { busyLines, liveCalls, presences } from "./tables";
 
 /** A phone that changes network, or a server that restarts, must not cost anyone their turn. */
@@ -42,7 +42,7 @@ function linesQuery(db: Db) {
     })
     .from(users)
     .leftJoin(presences, eq(presences.userId, users.id))
-    .where(sql`${users.id} = any(${slot("userIds", "uuid[]")})`);
+    .where(eq(users.id, anyId("userIds")));
 }
 
 type LineRow = Awaited<ReturnType<typeof linesQuery>>[number];

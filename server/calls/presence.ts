@@ -1,10 +1,10 @@
 import { and, eq, inArray, isNull, lte, sql } from "drizzle-orm";
+import { slot } from "../platform/database/prepared";
 import type { Platform } from "../platform/platform";
 import type { Client } from "../platform/sockets/client";
 import type { Announcer } from "./announcer";
 import { deviceOf } from "./callers";
 import { STILL_REACHABLE_MS } from "./lines";
-import { slot } from "./slots";
 import { presences } from "./tables";
 
 /** Keeps users' sockets in the database, where every server, and this one after a restart, can find them. */

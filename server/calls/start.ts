@@ -3,6 +3,7 @@ import { v7 as timeOrderedId } from "uuid";
 import { mediaFor } from "@shared/sites/types";
 import type { FrameOf } from "@shared/socket/frames";
 import { addressKey } from "../platform/addresses";
+import { slot } from "../platform/database/prepared";
 import type { Db } from "../platform/database/types";
 import { found, Refusal } from "../platform/errors";
 import type { Platform } from "../platform/platform";
@@ -15,7 +16,6 @@ import { REVIEW, untilStored, type Engine } from "./engine";
 import { newCall, type Call } from "./routing/call";
 import type { CallEvent } from "./routing/route";
 import { stateForCaller } from "./routing/views";
-import { slot } from "./slots";
 import { blockedCallers, calls } from "./tables";
 
 /** The unit, with whether this request has a call already and whether the caller is kept out: one query for all. */

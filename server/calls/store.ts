@@ -1,10 +1,10 @@
 import { and, arrayOverlaps, eq, isNotNull, lte, or, sql, type SQL } from "drizzle-orm";
 import { users } from "../accounts/tables";
+import { anyId, slot } from "../platform/database/prepared";
 import type { Db } from "../platform/database/types";
 import { serverOfSocket } from "../platform/sockets/client";
 import { deadlineOf, endsOf, isOver, linesOf, type Call, type CallRecord } from "./routing/call";
 import { missedBy } from "./routing/effects";
-import { slot } from "./slots";
 import { busyLines, calls, liveCalls, unseenMissedCalls } from "./tables";
 
 /** What the history keeps of a caller, beyond what routing knows. */
@@ -109,7 +109,7 @@ function prepareWrites(db: Db) {
       db
         .insert(unseenMissedCalls)
         .select(
-          sql`select ${users.id}, ${siteId}, recorded.id from recorded, ${users} where ${users.id} = any(${slot("missedBy", "uuid[]")})`,
+          sql`select ${users.id}, ${siteId}, recorded.id from recorded, ${users} where ${users.id} = ${anyId("missedBy")}`,
         ),
     );
 

@@ -1,6 +1,7 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, not } from "drizzle-orm";
 import type { SiteType, UnitKind } from "@shared/sites/types";
 import { findInvitationLink } from "../invitations";
+import { prepared, slot } from "../platform/database/prepared";
 import { deadLink } from "../platform/errors";
 import type { Platform } from "../platform/platform";
 import { qrCodes } from "../qr-codes/tables";
@@ -17,10 +18,8 @@ export interface Link {
   guestName?: string;
 }
 
-/** The link, while it is good; otherwise a 410. */
-export async function openLink(platform: Platform, token: string): Promise<Link> {
-  if (!/^[\w-]+$/.test(token)) throw deadLink();
-  const [code] = await platform.db
+const workingCode = prepared((db) =>
+  db
     .select({
       id: qrCodes.id,
       unitId: qrCodes.unitId,
@@ -28,7 +27,14 @@ export async function openLink(platform: Platform, token: string): Promise<Link>
     })
     .from(qrCodes)
     .innerJoin(sites, eq(sites.id, qrCodes.siteId))
-    .where(and(eq(qrCodes.token, token), eq(qrCodes.revoked, false)));
+    .where(and(eq(qrCodes.token, slot("token", "text")), not(qrCodes.revoked)))
+    .prepare("working_qr_code"),
+);
+
+/** The link, while it is good; otherwise a 410. */
+export async function openLink(platform: Platform, token: string): Promise<Link> {
+  if (!/^[\w-]+$/.test(token)) throw deadLink();
+  const [code] = await workingCode(platform.db).execute({ token });
   const link: Link | undefined = code ? { kind: "qrCode", ...code } : await findInvitationLink(platform, token);
   if (!link) throw deadLink();
   return link;
