@@ -1,6 +1,8 @@
-import { and, eq, inArray, or } from "drizzle-orm";
+import { and, eq, or, sql, type SQL } from "drizzle-orm";
 import type { Topic } from "@shared/socket/events";
 import { memberships } from "../people/tables";
+import { anyId, prepared, slot } from "../platform/database/prepared";
+import type { Db } from "../platform/database/types";
 import type { Platform } from "../platform/platform";
 
 /**
@@ -14,15 +16,25 @@ export interface Audience {
   everyone?: boolean;
 }
 
+const selectMembers = (db: Db, which?: SQL) =>
+  db
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(and(eq(memberships.siteId, slot("siteId", "uuid")), sql`${memberships.active}`, which));
+
+const allMembers = prepared((db) => selectMembers(db).prepare("announce_to_site"));
+
+const managersAndMembersOfUnits = prepared((db) =>
+  selectMembers(db, or(sql`${memberships.role} = 'manager'`, eq(memberships.unitId, anyId("unitIds")))).prepare(
+    "announce_to_units",
+  ),
+);
+
 /** Tells open apps which of their lists to fetch again. Call it once the change is committed. */
 export function announceChange({ db, sockets, tasks }: Platform, audience: Audience, ...topics: Topic[]) {
   const { siteId, unitIds = [], userIds = [], everyone } = audience;
   void tasks.run(async () => {
-    const concerned = everyone ? undefined : or(eq(memberships.role, "manager"), inArray(memberships.unitId, unitIds));
-    const members = await db
-      .select({ userId: memberships.userId })
-      .from(memberships)
-      .where(and(eq(memberships.siteId, siteId), eq(memberships.active, true), concerned));
+    const members = await (everyone ? allMembers : managersAndMembersOfUnits)(db).execute({ siteId, unitIds });
     sockets.tellUsers([...userIds, ...members.map(({ userId }) => userId)], { type: "changed", topics });
   });
 }

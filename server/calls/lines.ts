@@ -1,11 +1,11 @@
 import { and, eq, exists, isNotNull, lt, ne, or, sql } from "drizzle-orm";
 import { SECOND } from "@shared/durations";
 import { sessions, users } from "../accounts/tables";
-import { anyId, slot } from "../platform/database/prepared";
+import { anyId, prepared, slot } from "../platform/database/prepared";
 import type { Db } from "../platform/database/types";
 import type { Platform } from "../platform/platform";
-import { loadRoster } from "../recipients";
-import type { Call } from "./routing/call";
+import { prepareRoster } from "../recipients";
+import type { Call, Device } from "./routing/call";
 import { lineStateOf, type Candidate, type Line, type LineState } from "./routing/situation";
 import { busyLines, liveCalls, presences } from "./tables";
 
@@ -14,7 +14,14 @@ export const STILL_REACHABLE_MS = 30 * SECOND;
 
 const AFTER_EVERY_CALL = "ffffffff-ffff-ffff-ffff-ffffffffffff";
 
-function linesQuery(db: Db) {
+interface StoredLine {
+  busy: boolean;
+  hasPushToken: boolean;
+  sockets: (Device & { closedAt: string | null })[] | null;
+}
+
+/** The line of the outer query's user, as the call in the slot `callId` finds it. */
+function storedLine(db: Db) {
   const callId = slot("callId", "uuid");
   const one = { one: sql`1` };
   const inAnotherCall = and(eq(busyLines.userId, users.id), ne(busyLines.callId, callId));
@@ -24,35 +31,26 @@ function linesQuery(db: Db) {
     sql`${users.id} = any(${liveCalls.holdsFor})`,
   );
   const withToken = and(eq(sessions.userId, users.id), isNotNull(sessions.pushToken));
-  return db
-    .select({
-      userId: users.id,
-      busy: sql<boolean>`${or(
-        exists(db.select(one).from(busyLines).where(inAnotherCall)),
-        exists(db.select(one).from(liveCalls).where(awaitedByEarlierCall)),
-      )}`,
-      hasPushToken: sql<boolean>`${exists(db.select(one).from(sessions).where(withToken))}`,
-      socket: {
-        socketId: presences.socketId,
-        sessionId: presences.sessionId,
-        isLocal: presences.isLocal,
-        arrival: presences.arrival,
-        closedAt: presences.closedAt,
-      },
-    })
-    .from(users)
-    .leftJoin(presences, eq(presences.userId, users.id))
-    .where(eq(users.id, anyId("userIds")));
+  const busy = or(
+    exists(db.select(one).from(busyLines).where(inAnotherCall)),
+    exists(db.select(one).from(liveCalls).where(awaitedByEarlierCall)),
+  );
+  const sockets = sql`select json_agg(json_build_object(
+      'socketId', ${presences.socketId}, 'sessionId', ${presences.sessionId},
+      'isLocal', ${presences.isLocal}, 'closedAt', ${presences.closedAt}
+    ) order by ${presences.arrival} desc) from ${presences} where ${eq(presences.userId, users.id)}`;
+  return sql<StoredLine>`json_build_object(
+    'busy', ${busy}, 'hasPushToken', ${exists(db.select(one).from(sessions).where(withToken))}, 'sockets', (${sockets})
+  )`;
 }
 
-type LineRow = Awaited<ReturnType<typeof linesQuery>>[number];
+const NO_LINE: StoredLine = { busy: false, hasPushToken: false, sockets: null };
 
-function lineOf({ clock, push }: Platform, allRows: LineRow[], userId: string): Line {
-  const rows = allRows.filter((row) => row.userId === userId);
-  const { busy = false, hasPushToken = false } = rows[0] ?? {};
-  const sockets = rows.flatMap(({ socket }) => socket ?? []).sort((a, b) => b.arrival - a.arrival);
+function lineOf({ clock, push }: Platform, stored = NO_LINE): Line {
+  const { busy, hasPushToken } = stored;
+  const sockets = stored.sockets ?? [];
   const seenAfter = clock.now().getTime() - STILL_REACHABLE_MS;
-  const seen = sockets.some(({ closedAt }) => closedAt === null || closedAt.getTime() > seenAfter);
+  const seen = sockets.some(({ closedAt }) => closedAt === null || Date.parse(closedAt) > seenAfter);
   return {
     busy,
     hasPushToken,
@@ -63,18 +61,26 @@ function lineOf({ clock, push }: Platform, allRows: LineRow[], userId: string): 
   };
 }
 
+const linesOfUsers = prepared((db) =>
+  db
+    .select({ userId: users.id, line: storedLine(db) })
+    .from(users)
+    .where(eq(users.id, anyId("userIds")))
+    .prepare("calls_lines"),
+);
+
 /** What a call that began now would find on each user's line. */
 export async function loadLineStates(platform: Platform, userIds: string[]): Promise<Map<string, LineState>> {
-  const rows = await linesQuery(platform.db).execute({ userIds, callId: AFTER_EVERY_CALL });
-  return new Map(userIds.map((userId) => [userId, lineStateOf(lineOf(platform, rows, userId))]));
+  const rows = await linesOfUsers(platform.db).execute({ userIds, callId: AFTER_EVERY_CALL });
+  const lines = new Map(rows.map(({ userId, line }) => [userId, line]));
+  return new Map(userIds.map((userId) => [userId, lineStateOf(lineOf(platform, lines.get(userId)))]));
 }
 
 /** Reads a call's recipients, in order, with their lines as that call finds them. */
 export function createCandidateReader(platform: Platform) {
-  const lines = linesQuery(platform.db).prepare("calls_lines");
+  const readRoster = prepareRoster(platform.db, "calls_candidates", storedLine(platform.db));
   return async (call: Call): Promise<Candidate[]> => {
-    const roster = await loadRoster(platform.db, call.unit.id, platform.clock.now());
-    const rows = await lines.execute({ userIds: roster.map(({ userId }) => userId), callId: call.id });
-    return roster.map((entry) => ({ ...entry, ...lineOf(platform, rows, entry.userId) }));
+    const roster = await readRoster(call.unit.id, platform.clock.now(), { callId: call.id });
+    return roster.map(({ detail, ...entry }) => ({ ...entry, ...lineOf(platform, detail) }));
   };
 }

@@ -3,7 +3,7 @@ import { availabilityRoutes } from "./availability-routes";
 import { listRoutes } from "./list-routes";
 
 export { appendRecipient, dropRecipient, listedUserIds, unitIsFull } from "./order";
-export { loadRoster, type RosterEntry } from "./roster";
+export { prepareRoster } from "./roster";
 
 export const recipientsFeature: FeatureFactory = (platform) => ({
   routes: [...listRoutes(platform), ...availabilityRoutes(platform)],
