@@ -1,13 +1,23 @@
+import { sql } from "drizzle-orm";
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { idColumn, instantColumn } from "../platform/database/columns";
+import { containing } from "../platform/database/patterns";
 
-export const users = pgTable("users", {
-  id: idColumn(),
-  email: text().notNull().unique(),
-  displayName: text().notNull(),
-  passwordHash: text().notNull(),
-  createdAt: instantColumn().notNull(),
-});
+export const users = pgTable(
+  "users",
+  {
+    id: idColumn(),
+    email: text().notNull().unique(),
+    displayName: text().notNull(),
+    passwordHash: text().notNull(),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [index().on(table.displayName, table.id)],
+);
+
+/** Ignores case and accents. Its function and its trigram index are in the hand-written migration. */
+export const nameHolds = (search: string) =>
+  sql`plain_text(${users.displayName}) like plain_text(${containing(search.normalize("NFKD"))})`;
 
 const ownerColumn = () =>
   uuid()

@@ -1,6 +1,7 @@
-import { and, eq, ne, type SQL } from "drizzle-orm";
+import { and, eq, exists, inArray, ne, or } from "drizzle-orm";
 import { union } from "drizzle-orm/pg-core";
 import { authorize, authorizeInUnit } from "../access";
+import { users } from "../accounts/tables";
 import { memberships } from "../people/tables";
 import type { Db } from "../platform/database/types";
 import { fieldRefusal } from "../platform/errors";
@@ -22,35 +23,26 @@ export async function authorizeScope(platform: Platform, { siteId, unitId, sende
   return standing;
 }
 
-/** A query for the ids of everyone in the scope at this moment, but for the sender. */
-export function audienceOf(db: Db, { siteId, unitId, senderId }: Scope, now: Date) {
-  const inUnit = (filter: (unitId: string) => SQL) => (unitId ? filter(unitId) : undefined);
-  const others = and(eq(memberships.siteId, siteId), ne(memberships.userId, senderId));
-  const userIds = () => db.select({ userId: memberships.userId }).from(memberships);
+/** Picks from `users` everyone in the scope at this moment, but for the sender. */
+export function inAudience(db: Db, { siteId, unitId, senderId }: Scope, now: Date) {
+  const members = () => db.select({ userId: memberships.userId }).from(memberships);
+  const livesOrWorksHere = and(eq(memberships.active, true), ne(memberships.role, "guest"));
+  const staysHere = and(eq(reservations.membershipId, memberships.id), stayInForce(now));
 
-  const members = userIds().where(
-    and(
-      others,
-      eq(memberships.active, true),
-      ne(memberships.role, "guest"),
-      inUnit((id) => eq(memberships.unitId, id)),
-    ),
-  );
-  const guests = userIds()
-    .innerJoin(reservations, eq(reservations.membershipId, memberships.id))
-    .where(
+  // One plain condition, so that a page of a large site can be read in the order of names with no sort.
+  const ofSite = () =>
+    members().where(
       and(
-        others,
-        stayInForce(now),
-        inUnit((id) => eq(reservations.roomUnitId, id)),
+        eq(memberships.siteId, siteId),
+        or(livesOrWorksHere, exists(db.select().from(reservations).where(staysHere))),
       ),
     );
-  if (!unitId) return union(members, guests);
-
-  // A manager who rings for a unit belongs to it with no membership of that unit.
-  const recipients = db
-    .select({ userId: recipientOrders.userId })
-    .from(recipientOrders)
-    .where(and(eq(recipientOrders.unitId, unitId), ne(recipientOrders.userId, senderId)));
-  return union(members, guests, recipients);
+  const ofUnit = (id: string) =>
+    union(
+      members().where(and(eq(memberships.unitId, id), livesOrWorksHere)),
+      members().innerJoin(reservations, staysHere).where(eq(reservations.roomUnitId, id)),
+      // A manager who rings for a unit belongs to it with no membership of that unit.
+      db.select({ userId: recipientOrders.userId }).from(recipientOrders).where(eq(recipientOrders.unitId, id)),
+    );
+  return and(ne(users.id, senderId), inArray(users.id, unitId ? ofUnit(unitId) : ofSite()));
 }

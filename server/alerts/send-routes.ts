@@ -1,13 +1,12 @@
-import { and, ilike, inArray, sql } from "drizzle-orm";
+import { and, sql } from "drizzle-orm";
 import { z } from "zod";
 import { alertsApi } from "@shared/alerts/api";
 import { id, storedText } from "@shared/api/fields";
-import { users } from "../accounts/tables";
+import { nameHolds, users } from "../accounts/tables";
 import { PAGE_QUERY_LIMIT, pageOf, readCursor } from "../platform/database/paging";
-import { containing } from "../platform/database/patterns";
 import { route } from "../platform/http/route";
 import type { Platform } from "../platform/platform";
-import { audienceOf, authorizeScope } from "./audience";
+import { authorizeScope, inAudience } from "./audience";
 import { sendAlert } from "./send";
 
 const nameAndId = z.tuple([storedText, id]);
@@ -36,8 +35,8 @@ export function sendRoutes(platform: Platform) {
         .from(users)
         .where(
           and(
-            inArray(users.id, audienceOf(db, scope, clock.now())),
-            q ? ilike(users.displayName, containing(q)) : undefined,
+            inAudience(db, scope, clock.now()),
+            q ? nameHolds(q) : undefined,
             after && sql`(${users.displayName}, ${users.id}) > (${after[0]}, ${after[1]})`,
           ),
         )

@@ -4,16 +4,21 @@ import { alertSchema, type alertsApi } from "@shared/alerts/api";
 import type { Decoded } from "@shared/api/endpoint";
 import { DAY } from "@shared/durations";
 import { loadUser, pushToUsers } from "../accounts";
+import { users } from "../accounts/tables";
 import { onlyRow } from "../platform/database/rows";
 import { fieldRefusal } from "../platform/errors";
 import type { Platform } from "../platform/platform";
-import { audienceOf, authorizeScope, type Scope } from "./audience";
+import { authorizeScope, inAudience, type Scope } from "./audience";
 import { alertReceipts, alerts } from "./tables";
 
 type Draft = Decoded<typeof alertsApi.send, "body">;
 
 async function recipientsOf({ db, clock }: Platform, scope: Scope, chosen: string[] | undefined) {
-  const audience = new Set((await audienceOf(db, scope, clock.now())).map(({ userId }) => userId));
+  const people = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(inAudience(db, scope, clock.now()));
+  const audience = new Set(people.map(({ id }) => id));
   if (chosen?.some((userId) => !audience.has(userId))) {
     throw fieldRefusal("recipientIds", "One of these people cannot be sent this alert");
   }

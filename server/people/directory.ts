@@ -1,9 +1,10 @@
-import { and, eq, not, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { and, eq, inArray, like, not, or, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import { id, storedText } from "@shared/api/fields";
 import { searchKeyOf } from "@shared/units/labels";
-import { users } from "../accounts/tables";
+import { nameHolds, users } from "../accounts/tables";
 import { newestFirst, PAGE_QUERY_LIMIT, pageOf, readCursor } from "../platform/database/paging";
+import { containing } from "../platform/database/patterns";
 import type { Db } from "../platform/database/types";
 import { units } from "../units/tables";
 import { unitSummary } from "./claims";
@@ -28,19 +29,30 @@ const selectPeople = (db: Db, which: SQL | undefined) =>
     .leftJoin(units, eq(units.id, memberships.unitId))
     .where(which);
 
-const plain = (text: SQLWrapper | string) =>
-  sql`lower(regexp_replace(normalize(${text}::text, NFKD), '[\\u0300-\\u036f]', '', 'g'))`;
+/** With more matches than this, reading the list in order fills a page sooner than sorting them does. */
+const FEW_MATCHES = 300;
 
-const matching = (search: string) =>
-  or(
-    sql`strpos(${units.searchKey}, ${searchKeyOf(search)}) > 0`,
-    sql`strpos(${users.email}, ${search.toLowerCase()}) > 0`,
-    sql`strpos(${plain(users.displayName)}, ${plain(search)}) > 0`,
-  );
+/** No index serves a condition on both people and units, so their own indexes first say whether few match. */
+async function matching(db: Db, siteId: string, search: string) {
+  const byUnit = like(units.searchKey, containing(searchKeyOf(search)));
+  const byPerson = or(like(users.email, containing(search.toLowerCase())), nameHolds(search));
+  const members = () => db.select({ id: memberships.id }).from(memberships);
+  const matches = await members()
+    .innerJoin(units, eq(units.id, memberships.unitId))
+    .where(and(eq(units.siteId, siteId), byUnit))
+    .unionAll(
+      members()
+        .innerJoin(users, eq(users.id, memberships.userId))
+        .where(and(eq(memberships.siteId, siteId), byPerson)),
+    )
+    .limit(FEW_MATCHES);
+  const ids = matches.map(({ id }) => id);
+  return ids.length < FEW_MATCHES ? inArray(memberships.id, ids) : or(byUnit, byPerson);
+}
 
 /** The first page starts with the managers. Members follow in the order of the units' index, so no page sorts all. */
 export async function loadPeople(db: Db, siteId: string, { q, cursor }: { q?: string; cursor?: string }) {
-  const wanted = and(eq(memberships.active, true), q ? matching(q) : undefined);
+  const wanted = and(eq(memberships.active, true), q ? await matching(db, siteId, q) : undefined);
   const key = cursor ? readCursor(unitAndMembership, cursor) : undefined;
   const after =
     key && sql`${units.sortKey} >= ${key[0]} and (${units.sortKey}, ${memberships.id}) > (${key[0]}, ${key[1]})`;
