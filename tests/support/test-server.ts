@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { afterAll, beforeAll } from "vitest";
 import { readSettings } from "@/server/platform/settings";
 import { startServer } from "@/server/start-server";
@@ -39,6 +40,8 @@ export async function startTestServer({ env = {}, clock = manualClock(), ...part
     settled: () => running.platform.tasks.settled(),
     async restart(whileDown = async () => {}) {
       await running.stop();
+      // `fetch` shares this process, and would reuse its closed connections until the event loop has polled them.
+      await nextTurn().then(nextTurn);
       await whileDown();
       running = await start(port);
     },
