@@ -305,6 +305,7 @@ ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_site_id_sites_id_fk" F
 ALTER TABLE "unit_imports" ADD CONSTRAINT "unit_imports_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_display_name_id_index" ON "users" USING btree ("display_name","id");--> statement-breakpoint
 CREATE INDEX "alert_receipts_alert_id_index" ON "alert_receipts" USING btree ("alert_id");--> statement-breakpoint
 CREATE INDEX "alert_receipts_unread" ON "alert_receipts" USING btree ("user_id") WHERE "alert_receipts"."unread";--> statement-breakpoint
 CREATE INDEX "alerts_site_id_index" ON "alerts" USING btree ("site_id");--> statement-breakpoint
