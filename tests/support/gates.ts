@@ -7,7 +7,8 @@ export const addPoint = (manager, site, name = "Front gate") =>
   manager.post(`/sites/${site.id}/access-points`, { name, deviceId: `relay-${name}` });
 
 /** The point's device address, on this server. */
-export const relayUrl = (server, { deviceUrl }) => deviceUrl.replace(/\/\/[^/]+/, `//${new URL(server.url).host}`);
+export const relayUrl = (server, { deviceUrl }) =>
+  deviceUrl.replace(/^\w+:\/\/[^/]+/, server.url.replace("http", "ws"));
 
 /** A simulated device, on the server's clock, that is unplugged when the test ends. */
 export async function plugIn(server, point, behaviour?) {
