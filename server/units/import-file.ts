@@ -28,6 +28,9 @@ export interface BadLine {
 const SEPARATORS = [",", ";", "\t", "|"];
 const TITLE_LINES = 50;
 const MAX_LINES = 5 * limits.unitsPerSite;
+// A heading is looked for no further than these, or one very wide line could hold up every call.
+const MAX_COLUMNS = 256;
+const KEYWORD_LENGTH = 100;
 const BAD_LINES_SHOWN = 20;
 
 export function refuseBadLines(badLines: BadLine[]) {
@@ -45,14 +48,15 @@ function textOf(file: Buffer) {
   return iconv.decode(file, encoding).replace(/\r\n?/g, "\n").trimEnd();
 }
 
-const squeezed = (cell: string) => searchKeyOf(cell).replace(/[\s_".:-]/g, "");
+const squeezed = (cell: string) => searchKeyOf(cell.trim().slice(0, KEYWORD_LENGTH)).replace(/[\s_".:-]/g, "");
 
 /** The separator is the one that splits the header best. Papa's own guess is misled by title rows. */
 function findHeader(text: string) {
   const candidates = SEPARATORS.flatMap((delimiter) => {
     const { data } = Papa.parse<string[]>(text, { delimiter, newline: "\n", preview: TITLE_LINES });
-    const index = data.findIndex((cells) => cells.map(squeezed).includes("label"));
-    const names = data[index]?.map(squeezed);
+    const lines = data.map((cells) => cells.slice(0, MAX_COLUMNS).map(squeezed));
+    const index = lines.findIndex((cells) => cells.includes("label"));
+    const names = lines[index];
     // In a file of one column, a comma or a semicolon is part of the label.
     return names ? { index, names, delimiter: names.length > 1 ? delimiter : Papa.UNIT_SEP } : [];
   });

@@ -18,8 +18,19 @@ export const instant = z.codec(
 
 export const calendarDate = z.iso.date("Enter a date").regex(inCommonEra, "Check the year");
 
-const boundedText = (maxLength: number) =>
-  z.string("This is required").trim().normalize().max(maxLength, `Use at most ${maxLength} characters`);
+// Composing joins at most this many code units into one character.
+const MOST_UNITS_COMPOSED = 4;
+
+/** A text that is far too long is refused before it is composed, which for a run of accents takes quadratic time. */
+function boundedText(maxLength: number) {
+  const error = `Use at most ${maxLength} characters`;
+  return z
+    .string("This is required")
+    .trim()
+    .refine((text) => text.length <= maxLength * MOST_UNITS_COMPOSED, { error, abort: true })
+    .normalize()
+    .max(maxLength, error);
+}
 
 const oneLine = /^[^\p{Cc}\p{Cs}]*$/u;
 const manyLines = /^(?:[^\p{Cc}\p{Cs}]|[\r\n\t])*$/u;

@@ -55,6 +55,17 @@ describe("sizes", () => {
     expect((await upload(2 * KB * KB)).body).toEqual({ created: 1, unchanged: 0 });
   });
 
+  // Handled carelessly, each takes from seconds to minutes, during which nothing rings.
+  test("the costliest texts and files of a legal size are answered at once", async () => {
+    const ana = await server.register();
+    const site = await createSite(ana);
+    const accents = `a${"\u0301".repeat(25_000)}${"\u0316".repeat(25_000)}`;
+    const preview = (file) => ana.request("POST", `/sites/${site.id}/units/import/preview`, file);
+    expect(tally(await together(60, () => ana.request("PATCH", "/me", { displayName: accents })))).toEqual({ 400: 60 });
+    expect((await preview(`label,kind\n${`${accents},${accents}\n`.repeat(10)}`)).status).toBe(400);
+    expect((await preview(`label${",".repeat(KB * KB)}\n${"a\n".repeat(45_000)}`)).body.created).toBe(1);
+  }, 20_000);
+
   test("a frame may be 64 KB, and a still picture 16 KB", async () => {
     const { unit, phones, visitor } = await doorstepOf(server, "Ana");
     const { callId } = await dial(visitor, unit);
