@@ -4,6 +4,7 @@ import type { DecodedStanding } from "@shared/access/standing";
 import { invitationsApi } from "@shared/invitations/api";
 import { siteDate } from "@shared/invitations/window";
 import { announceChange, authorize, authorizeInUnit } from "../access";
+import { reviewLiveCalls } from "../calls";
 import { newestFirst, PAGE_QUERY_LIMIT, pageOf } from "../platform/database/paging";
 import { onlyRow } from "../platform/database/rows";
 import { fieldRefusal, found } from "../platform/errors";
@@ -95,6 +96,8 @@ export function invitationRoutes(platform: Platform) {
       const { site, unit, creator, invitation } = record;
       if (creator.id !== actor.userId) await authorize(platform, actor.userId, "unit.manage", site.id, { unit });
       dismissLinks(platform, await revokeWhere(db, eq(invitations.id, invitation.id)));
+      // A visitor who is talking may have no socket left to close.
+      reviewLiveCalls(platform, site.id);
       announce(record);
       return shownTo(actor.userId, { ...record, invitation: { ...invitation, revoked: true } });
     }),

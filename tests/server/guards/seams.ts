@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { MINUTE } from "@shared/durations";
 import { dial, doorstepOf, from, pickUp } from "../../support/calls";
+import { addPoint, invitationTo } from "../../support/gates";
 import { hotelOf } from "../../support/hotel";
 import { anonymous, PASSWORD } from "../../support/rest-client";
 import { addUnit, createSite, moveIn } from "../../support/scenes";
@@ -70,6 +71,19 @@ export function seamTests(server) {
     await people[0].post("/auth/logout");
     await visitor.next("call.state", { state: "ended" });
     expect(performance.now() - signedOutAt).toBeLessThan(10_000);
+  });
+
+  test("revoking an invitation ends its call, even if the visitor has no socket", async () => {
+    const { site, unit, people, phones } = await doorstepOf(server, "Ana");
+    const [ana] = people;
+    const invitation = await ana.post(`/units/${unit.id}/invitations`, invitationTo(await addPoint(ana, site)));
+    const visitor = await server.visit(invitation.token);
+    await dial(visitor, unit);
+    await pickUp(phones[0]);
+    await visitor.close();
+    await phones[0].next("call.peer", { connected: false });
+    await ana.post(`/invitations/${invitation.id}/revoke`);
+    await phones[0].next("call.state", { state: "ended" });
   });
 
   test("a claim and a change of guest at one moment both get a plain answer, and the old guest has nothing", async () => {
