@@ -1,5 +1,6 @@
 import { and, eq, isNotNull } from "drizzle-orm";
 import type { PushMessage } from "@shared/push/message";
+import { batchesOf } from "../platform/batches";
 import { anyId, prepared } from "../platform/database/prepared";
 import type { Platform } from "../platform/platform";
 import { sessions } from "./tables";
@@ -26,6 +27,6 @@ export function pushToUsers({ db, push, tasks }: Platform, userIds: string[], me
   void tasks.run(async () => {
     const devices = await tokensOfUsers(db).execute({ userIds });
     const tokens = devices.flatMap(({ token }) => token ?? []);
-    while (tokens.length > 0) await push.send(tokens.splice(0, TOKENS_PER_MESSAGE), message);
+    for (const batch of batchesOf(tokens, TOKENS_PER_MESSAGE)) await push.send(batch, message);
   });
 }

@@ -8,8 +8,8 @@ import type { SiteType, UnitKind } from "@shared/sites/types";
 import { unitFields, unitKind } from "@shared/units/api";
 import { defaultKindIn, kindProblem } from "@shared/units/kinds";
 import { labelKeyOf, searchKeyOf } from "@shared/units/labels";
+import { inBatches } from "../platform/batches";
 import { Refusal } from "../platform/errors";
-import { inBatches } from "./batches";
 import { siteIsFull } from "./store";
 
 export interface ListedUnit {

@@ -1,9 +1,9 @@
 import { and, eq, gt, inArray, lte } from "drizzle-orm";
 import { MINUTE } from "@shared/durations";
+import { inBatches } from "../platform/batches";
 import type { Db } from "../platform/database/types";
 import { Refusal } from "../platform/errors";
 import type { Platform } from "../platform/platform";
-import { inBatches } from "./batches";
 import { unitImports, units } from "./tables";
 
 type Staging = typeof unitImports.$inferSelect;

@@ -26,6 +26,9 @@ export const serverOfSocket = (socketId: string) => socketId.slice(0, socketId.i
 // A client that stops reading would otherwise grow the server's memory without end.
 const MAX_UNREAD_BYTES = 1024 * 1024;
 
+/** Each write is a system call, and no call moves on while a run of them lasts. */
+export const WRITES_AT_ONCE = 100;
+
 const POLICY_VIOLATION = 1008;
 
 /** Its state lives in fields, not closures, because a server holds tens of thousands of these. */

@@ -1,7 +1,9 @@
+import { setImmediate as yieldToRings } from "node:timers/promises";
 import type { Problem } from "@shared/api/errors";
 import type { ServerEvent } from "@shared/socket/events";
+import { batchesOf } from "../batches";
 import { channel, type Bus } from "../bus/bus";
-import { serverOfSocket, type Client, type ClientSocket } from "./client";
+import { serverOfSocket, WRITES_AT_ONCE, type Client, type ClientSocket } from "./client";
 
 type Member = ClientSocket & Client;
 
@@ -21,9 +23,12 @@ export function createSocketDirectory(bus: Bus) {
 
   bus.subscribe(toSocket, ({ socketId, event }) => byId.get(socketId)?.tell(event));
 
-  bus.subscribe(toUsers, ({ userIds, event }) => {
+  bus.subscribe(toUsers, async ({ userIds, event }) => {
     const json = JSON.stringify(event);
-    for (const userId of new Set(userIds)) byOwner.get(userId)?.forEach((socket) => socket.tellJson(json));
+    for (const [index, batch] of batchesOf([...new Set(userIds)], WRITES_AT_ONCE).entries()) {
+      if (index > 0) await yieldToRings();
+      for (const userId of batch) byOwner.get(userId)?.forEach((socket) => socket.tellJson(json));
+    }
   });
 
   bus.subscribe(dismissal, ({ holder, problem }) => {

@@ -2,15 +2,17 @@ import { WebSocketServer, type RawData, type WebSocket } from "ws";
 import { SECOND } from "@shared/durations";
 import { limits } from "@shared/limits";
 import { clientAddress, comesFromLocalNetwork } from "../addresses";
+import { batchesOf } from "../batches";
 import { busRestored } from "../bus/bus";
 import { problemOf, Refusal } from "../errors";
 import type { Feature, UpgradeHandler } from "../feature";
 import type { Platform } from "../platform";
-import { ClientSocket } from "./client";
+import { ClientSocket, WRITES_AT_ONCE } from "./client";
 import { createFrameReceiver, type Doorkeeper } from "./frames";
 
 const AUTH_DEADLINE_MS = 5 * SECOND;
 const PING_INTERVAL_MS = 15 * SECOND;
+const PING_SPREAD_MS = 5 * SECOND;
 // A dismissed client that never answers the close must not keep its call.
 const CLOSE_DEADLINE_MS = SECOND;
 /** With this many frames waiting, a socket is not read, and what else it sends waits on its own side. */
@@ -19,6 +21,15 @@ const MAX_FRAMES_BETWEEN_PINGS = 3000;
 const SERVICE_RESTART = 1012;
 
 const ignore = () => {};
+
+function pingEach(sockets: ClientSocket[]) {
+  for (const socket of sockets) {
+    if (socket.awaitsPong) socket.terminate();
+    else socket.ping();
+    socket.awaitsPong = true;
+    socket.framesSincePing = 0;
+  }
+}
 
 /** The sockets at `/ws`: their admission, the order of their frames, and their liveness. */
 export function createSocketHub(platform: Platform, features: Feature[], doorkeeper: Doorkeeper) {
@@ -87,13 +98,13 @@ export function createSocketHub(platform: Platform, features: Feature[], doorkee
       });
     });
 
+  // Ten thousand pings at once would hold every call up for a third of a second.
   networkTasks.every(PING_INTERVAL_MS, () => {
-    for (const socket of server.clients) {
-      if (socket.awaitsPong) socket.terminate();
-      else socket.ping();
-      socket.awaitsPong = true;
-      socket.framesSincePing = 0;
-    }
+    const [first = [], ...rest] = batchesOf([...server.clients], WRITES_AT_ONCE);
+    pingEach(first);
+    rest.forEach((batch, index) =>
+      networkTasks.after((PING_SPREAD_MS * (index + 1)) / rest.length, () => pingEach(batch)),
+    );
   });
 
   // A revocation or a call's event may have been lost in the gap.
