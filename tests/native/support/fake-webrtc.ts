@@ -15,10 +15,15 @@ function openDevice(kind) {
 
 export class MediaStream {
   constructor(tracks) {
-    this.getTracks = () => tracks;
+    this.tracks = new Set(tracks);
   }
+  getTracks = () => [...this.tracks];
+  removeTrack = (track) => this.tracks.delete(track);
   toURL = () => "stream";
-  release() {}
+  release() {
+    // What Android's library does.
+    if (this.getTracks().some((track) => !rig.openDevices.has(track))) throw new Error("The track has been disposed");
+  }
 }
 
 export class RTCPeerConnection {
