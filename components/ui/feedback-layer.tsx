@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { dismissQuestion, useQuestion } from "@/lib/feedback/confirm";
 import { useIsTopLayer } from "@/lib/feedback/layers";
 import { Button } from "./button";
+import { Overlay } from "./overlay";
 import { Text } from "./text";
 import { Toast } from "./toast";
 
@@ -11,13 +12,7 @@ function Question() {
   const asked = useQuestion((state) => state.asked);
   if (!asked) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={asked.title}
-      onRequestClose={dismissQuestion}
-    >
+    <Overlay label={asked.title} onClose={dismissQuestion}>
       <View className="flex-1 items-center justify-center bg-call-ground/60 p-6">
         <View className="max-h-full w-full max-w-sm rounded-[20px] border border-border bg-surface">
           <ScrollView contentContainerClassName="gap-2 p-5">
@@ -37,7 +32,7 @@ function Question() {
           </ScrollView>
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,12 +1,13 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWideLayout } from "@/hooks/use-wide-layout";
 import { useIsCovered } from "@/lib/feedback/layers";
 import { IconButton } from "./button";
 import { FeedbackLayer } from "./feedback-layer";
+import { Overlay } from "./overlay";
 import { Text } from "./text";
 
 interface Props {
@@ -29,14 +30,7 @@ export function Sheet({ title, visible = true, onClose, scroll = true, overCall,
   if (!visible || (covered && !overCall)) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => onClose()}
-    >
+    <Overlay fades label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-call-ground/60">
         <View
           className={clsx("flex-1 items-center", wide ? "justify-center pb-8" : "justify-end")}
@@ -73,6 +67,6 @@ export function Sheet({ title, visible = true, onClose, scroll = true, overCall,
         </View>
       </KeyboardAvoidingView>
       <FeedbackLayer />
-    </Modal>
+    </Overlay>
   );
 }
