@@ -2,6 +2,7 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import type { PushMessage } from "@shared/push/message";
 import { i18n } from "../i18n";
+import { isInView } from "../ringing/attention";
 import type { NotificationPermission } from "../ringing/obstacles";
 import { messageOf } from "./notification-content";
 
@@ -19,14 +20,12 @@ const RING_CHANNEL = "calls";
 const NOTICE_CHANNEL = "notices";
 const RING_SOUND = "ring.wav";
 
-// On screen, the app shows rings, missed calls and alerts by itself.
+// On screen, the app shows rings, missed calls and alerts by itself. This is also asked while it is leaving the screen.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: false,
-    shouldShowList: false,
-    shouldPlaySound: false,
-    shouldSetBadge: false,
-  }),
+  handleNotification: async () => {
+    const needed = !isInView();
+    return { shouldShowBanner: needed, shouldShowList: needed, shouldPlaySound: needed, shouldSetBadge: false };
+  },
 });
 
 /** Android needs its channels before it will ask, and before the first push. */

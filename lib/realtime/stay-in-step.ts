@@ -1,6 +1,5 @@
 import { focusManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
-import { useConnectivity } from "../network/online";
 import { watchNetwork } from "../network/watch-network";
 import { refreshEverything, refreshTopics } from "../queries/client";
 import { restoreSession, useSession } from "../session/store";
@@ -19,8 +18,7 @@ export function stayInStep() {
   // Whatever changed while there was no socket was announced to nobody.
   onServerEvent("ready", () => void refreshEverything());
 
-  watchNetwork();
-  useConnectivity.subscribe(({ hasNetwork }, before) => hasNetwork !== before.hasNetwork && reconnectNow());
+  watchNetwork(reconnectNow);
   AppState.addEventListener("change", (state) => {
     focusManager.setFocused(state === "active");
     if (state !== "active") return;

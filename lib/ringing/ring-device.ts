@@ -8,13 +8,13 @@ import { ringtone } from "./ringtone";
 import { flashTitle } from "./tab-title";
 
 /** Gets the person's attention in every way that this device has, until cancelled. */
-export function ringDevice(message: PushMessage): Cancel {
+export function ringDevice(message: PushMessage, longestMs: number): Cancel {
   let shown: Promise<void> | undefined;
   function notifyIfOutOfSight() {
     if (!isInView()) shown ??= notifications.show(message).catch(reportError);
   }
 
-  ringtone.start();
+  ringtone.start(longestMs);
   notifyIfOutOfSight();
   const appState = AppState.addEventListener("change", notifyIfOutOfSight);
   const restoreTitle = flashTitle(message.title);

@@ -1,5 +1,6 @@
 export interface Ringer {
-  start(): void;
+  /** `longestMs` is for a platform on which `stop` might never come. */
+  start(longestMs: number): void;
   stop(): void;
 }
 

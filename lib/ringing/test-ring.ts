@@ -39,7 +39,7 @@ export function receiveTestRing(message: PushMessage) {
   if (isInCall()) return;
   // A suspended app runs its timers only when it is opened again.
   if (Date.parse(message.expiresAt) < Date.now()) return showToast(i18n.t("ringing:test.late"), "danger");
-  const silence = ringDevice(message);
+  const silence = ringDevice(message, TEST_RING_MS);
   const timer = setTimeout(stopTestRing, TEST_RING_MS);
   function stop() {
     clearTimeout(timer);

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { systemClock } from "@/server/platform/clock";
 import { setSubscription } from "@/server/subscriptions";
-import { button, expectAccessible, goTo, openApp, openTab, press, see } from "../support/app-driver";
+import { button, expectAccessible, goTo, openApp, openTab, press, see, socketReady } from "../support/app-driver";
 import { sharedBrowser } from "../support/browser";
 import { dial, pickUp } from "../support/calls";
 import { DESKTOP } from "../support/chromium";
@@ -69,6 +69,30 @@ test("a person's devices ring together, and the history tells the story", async 
     ].map((words) => expect.stringMatching(words)),
   );
   await expectAccessible(phone);
+});
+
+test("a second tab leaves a call alone, but ends one whose tab was lost without a word", async () => {
+  const { people, unit, qrCode } = await homeOf(server, "Ana");
+  const loseLastWords = (page) =>
+    page.addInitScript(() => addEventListener("pagehide", (event) => event.stopImmediatePropagation()));
+  const [desk, visitor] = await Promise.all([
+    deviceOf(people[0], { prepare: loseLastWords }),
+    server.visit(qrCode.token),
+  ]);
+  const { callId } = await dial(visitor, unit);
+  await press(desk, "Answer");
+  await visitor.next("call.state", { callId, state: "answered" });
+
+  const secondTab = await desk.context().newPage();
+  const sent = [];
+  secondTab.on("websocket", (socket) => socket.on("framesent", ({ payload }) => sent.push(JSON.parse(payload).type)));
+  await Promise.all([socketReady(secondTab), secondTab.goto(desk.url())]);
+  await openTab(secondTab, "Calls");
+  await see(secondTab, "Answered by Ana");
+  expect(sent).toEqual(["auth"]);
+
+  await desk.reload();
+  await visitor.next("call.state", { callId, state: "ended" });
 });
 
 test("Answer after the visitor has left says so, and opens no microphone", async () => {

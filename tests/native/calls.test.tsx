@@ -1,12 +1,15 @@
+import NetInfo from "@react-native-community/netinfo";
 import { act, screen } from "@testing-library/react-native";
 import { createAudioPlayer } from "expo-audio";
 import { Camera } from "expo-camera";
 import { activateKeepAwakeAsync } from "expo-keep-awake";
-import { AppState, PermissionsAndroid, Platform } from "react-native";
+import { AppState, Modal, PermissionsAndroid, Platform } from "react-native";
 import InCallManager from "react-native-incall-manager";
 import notifyKit, { AndroidForegroundServiceType } from "react-native-notify-kit";
 import { callsApi } from "@shared/calls/api";
 import { gatesApi } from "@shared/gates/api";
+import { confirm } from "@/lib/feedback/confirm";
+import { watchNetwork } from "@/lib/network/watch-network";
 import { system } from "./support/fake-notifications";
 import { mediaDevices, rig } from "./support/fake-webrtc";
 import { goTo, meWith, press, renderApp, server, standingOf } from "./support/render-app";
@@ -149,6 +152,40 @@ test("a ring stops by itself when the server falls silent", async () => {
   await pass(29_000);
   expect(answerButton()).toBeNull();
   expect(ringtoneSounds()).toBe(false);
+
+  // Android is told how long, for when the app's timers stand still, and vibrates for all of that time.
+  const lengths = InCallManager.startRingtone.mock.calls.map(([, pattern, , seconds]) => ({
+    seconds,
+    vibrationMs: pattern.reduce((sum, ms) => sum + ms),
+  }));
+  expect(lengths).toEqual(onAndroid ? [{ seconds: 25, vibrationMs: 27_000 }] : []);
+});
+
+test("an app that restarted in a call ends it, and one that has the call does not", async () => {
+  const answered = { type: "call.state", state: "answered", media: "video", legId, answeredBy: "user" };
+  await renderApp(meWith(standingOf()));
+  await server.emit({ ...answered, callId: "lost" });
+  await ring();
+  await answer();
+  await server.emit({ ...answered, callId });
+  expect(server.frames.filter(({ type }) => type === "call.end")).toEqual([{ type: "call.end", callId: "lost" }]);
+});
+
+test("a question makes way for a ring, and on an iPhone is no Modal that could stay behind", async () => {
+  await renderApp(meWith(standingOf()));
+  await act(async () => void confirm({ title: "Sure?", action: "Go on" }));
+  expect(screen.getByText("Sure?")).toBeTruthy();
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(onAndroid ? 1 : 0);
+  await ring();
+  expect(screen.queryByText("Sure?")).toBeNull();
+});
+
+test("going from Wi-Fi straight to mobile data counts as a change of network", () => {
+  const onChange = jest.fn();
+  watchNetwork(onChange);
+  const [report] = NetInfo.addEventListener.mock.lastCall;
+  for (const type of ["wifi", "wifi", "cellular"]) report({ type, isConnected: true });
+  expect(onChange).toHaveBeenCalledTimes(2);
 });
 
 test("a call with no sound says so, and still opens the gate", async () => {
@@ -202,6 +239,13 @@ test("off screen a ring raises a notification, which its end clears and a missed
   await server.emit({ type: "call.state", callId, state: "missed", media: "video" });
   await server.emit({ type: "alert", alert: { id: "alert", title: "Water off", body: "Until noon" } });
   expect(notified()).toEqual(["Missed call from Visitor", "Water off"]);
+});
+
+test("a ring notifies while the app is still on its way off the screen", async () => {
+  await renderApp(meWith(standingOf()));
+  AppState.currentState = "inactive";
+  await ring();
+  expect(notified()).toHaveLength(1);
 });
 
 test("a push two minutes late never rings, and opens the missed call", async () => {

@@ -1,6 +1,7 @@
 // expo-notifications, with the system's tray as a map.
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 
+let handler;
 const arrivals = new Set();
 const openings = new Set();
 
@@ -23,7 +24,7 @@ export const system = {
 
 export const AndroidImportance = {};
 export const AndroidAudioUsage = {};
-export const setNotificationHandler = () => {};
+export const setNotificationHandler = (chosen) => void (handler = chosen);
 export const setNotificationChannelAsync = async () => {};
 export const getPermissionsAsync = async () => system.permission;
 export const requestPermissionsAsync = async () => system.permission;
@@ -32,7 +33,10 @@ export const addNotificationReceivedListener = subscribeTo(arrivals);
 export const addNotificationResponseReceivedListener = subscribeTo(openings);
 export const getLastNotificationResponse = () => null;
 export const clearLastNotificationResponse = () => {};
-export const scheduleNotificationAsync = async (request) => system.tray.set(request.identifier, { request });
+export async function scheduleNotificationAsync(request) {
+  const { shouldShowList } = await handler.handleNotification({ request });
+  if (shouldShowList || AppState.currentState === "background") system.tray.set(request.identifier, { request });
+}
 export const getPresentedNotificationsAsync = async () => [...system.tray.values()];
 export const dismissNotificationAsync = async (identifier) => system.tray.delete(identifier);
 export const dismissAllNotificationsAsync = async () => system.tray.clear();
