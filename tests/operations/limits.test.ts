@@ -64,7 +64,7 @@ describe("sizes", () => {
     expect(tally(await together(60, () => ana.request("PATCH", "/me", { displayName: accents })))).toEqual({ 400: 60 });
     expect((await preview(`label,kind\n${`${accents},${accents}\n`.repeat(10)}`)).status).toBe(400);
     expect((await preview(`label${",".repeat(KB * KB)}\n${"a\n".repeat(45_000)}`)).body.created).toBe(1);
-  }, 20_000);
+  });
 
   test("a frame may be 64 KB, and a still picture 16 KB", async () => {
     const { unit, phones, visitor } = await doorstepOf(server, "Ana");

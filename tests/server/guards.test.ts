@@ -6,6 +6,11 @@ import { seamTests } from "./guards/seams";
 
 const server = sharedServer();
 
-describe("malformed requests", () => malformedRequestTests(server));
-describe("malformed frames", () => malformedFrameTests(server));
+const { TEST_DATABASE, FUZZ_FACTOR } = process.env;
+
+// Both databases are given the same SQL, so only a long search spends time on the second.
+if (TEST_DATABASE !== "postgres" || FUZZ_FACTOR) {
+  describe("malformed requests", () => malformedRequestTests(server));
+  describe("malformed frames", () => malformedFrameTests(server));
+}
 describe("between features", () => seamTests(server));
