@@ -3,6 +3,7 @@ import { RecentCalls } from "@/components/calls/recent-calls";
 import { GateButtons } from "@/components/gates/gate-buttons";
 import { SiteSwitcher } from "@/components/home/site-switcher";
 import { ActiveInvitations } from "@/components/invitations/active-invitations";
+import { RequestsNotice } from "@/components/people/requests-notice";
 import { WaitingNotice } from "@/components/people/waiting-notice";
 import { MyAvailability } from "@/components/recipients/my-availability";
 import { SetupChecklist } from "@/components/sites/setup-checklist";
@@ -24,6 +25,7 @@ export function Home() {
       <WaitingNotice />
       <StayCard />
       <GateButtons />
+      <RequestsNotice />
       <SetupChecklist />
       <MyAvailability />
       <RecentCalls />

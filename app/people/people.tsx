@@ -6,15 +6,16 @@ import { MemberList } from "@/components/people/member-list";
 import { RequestList, useJoinRequests } from "@/components/people/request-list";
 import { ChoicePills, IconButton, Page } from "@/components/ui";
 import { useCan, useStanding } from "@/lib/session/me";
+import type { ScreenProps } from "../navigation/types";
 
 const views = ["members", "requests", "invites"] as const;
 
-export function People() {
+export function People({ route: { params } }: ScreenProps<"People">) {
   const { t } = useTranslation("people");
   const standing = useStanding();
   const manages = useCan("site.manage");
   const count = useJoinRequests().data?.pages[0]?.total ?? 0;
-  const [view, setView] = useState<(typeof views)[number]>("members");
+  const [view, setView] = useState<(typeof views)[number]>(params?.view ?? "members");
   const [inviting, setInviting] = useState(false);
   const options = views.map((value) => ({
     value,

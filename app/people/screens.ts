@@ -3,7 +3,7 @@ import { Claim } from "./claim";
 import { EnterCode } from "./enter-code";
 import { People } from "./people";
 
-export type PeopleRoutes = { People: undefined; EnterCode: undefined; Claim: { code: string } };
+export type PeopleRoutes = { People: { view?: "requests" } | undefined; EnterCode: undefined; Claim: { code: string } };
 
 export const peopleScreens: Screens<PeopleRoutes> = {
   People: { path: "people", component: People },

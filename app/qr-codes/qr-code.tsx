@@ -5,12 +5,14 @@ import { qrCodesApi } from "@shared/qr-codes/api";
 import { unitsApi } from "@shared/units/api";
 import { DoorSign } from "@/components/qr-codes/door-sign";
 import { ReachWarning } from "@/components/qr-codes/reach-warning";
-import { Button, EmptyState, LinkPanel, Page, QueryFallback, QueryState, Text } from "@/components/ui";
+import { Button, Card, EmptyState, LinkPanel, Page, QueryFallback, QueryState, Text } from "@/components/ui";
+import { PauseCallsRow } from "@/components/units/pause-calls-row";
 import { confirm } from "@/lib/feedback/confirm";
 import { showFailure, showToast } from "@/lib/feedback/toast";
 import { printHtml } from "@/lib/qr-codes/print";
 import { signCard, signHtml, type PrintedCard } from "@/lib/qr-codes/printed-pages";
 import { saveSignImage } from "@/lib/qr-codes/save-image";
+import { useCodeOwner } from "@/lib/qr-codes/use-code-owner";
 import { useRecord, useWrite } from "@/lib/queries/hooks";
 import { useCan, useStanding } from "@/lib/session/me";
 import type { ScreenProps } from "../navigation/types";
@@ -18,13 +20,14 @@ import type { ScreenProps } from "../navigation/types";
 export function QrCodePage({ route: { params } }: ScreenProps<"QrCode">) {
   const { t } = useTranslation("qrCodes");
   const { site } = useStanding();
-  const unitId = params?.unitId;
+  const { unitId, isWholeHome } = useCodeOwner(params?.unitId);
   const unit = useRecord("units", unitsApi.read, { params: { id: unitId ?? "" }, enabled: !!unitId });
   const codes = useRecord("qr-codes", qrCodesApi.current, { params: { id: site.id }, query: { unitId } });
   const mayMake = useCan(unitId ? "unit.manage" : "site.manage", { unit: unit.data });
   const make = useWrite(qrCodesApi.create, { refreshes: ["qr-codes"] });
   const order = { params: { id: site.id }, body: { unitId } };
-  const about = unit.data ? t("about.unit", { name: unit.data.label }) : t(`about.${site.type}`);
+  const label = isWholeHome ? undefined : unit.data?.label;
+  const about = label ? t("about.unit", { name: label }) : t(`about.${site.type}`);
 
   async function askToRegenerate() {
     const question = { title: t("regenerateTitle"), message: t("regenerateMessage"), action: t("regenerateAction") };
@@ -41,10 +44,15 @@ export function QrCodePage({ route: { params } }: ScreenProps<"QrCode">) {
           {({ items: [code] }) =>
             code ? (
               <>
-                <Sign card={signCard(site.name, code.url, unit.data?.label)} />
+                <Sign card={signCard(site.name, code.url, label)} />
                 <Text variant="detail" className="text-center">
                   {about}
                 </Text>
+                {mayMake && unit.data && (
+                  <Card>
+                    <PauseCallsRow unit={unit.data} />
+                  </Card>
+                )}
                 {mayMake && (
                   <Button
                     variant="danger"
@@ -80,7 +88,7 @@ function Sign({ card }: { card: PrintedCard }) {
         <Button worksOffline className="grow" icon="print" label={t("print")} onPress={print} />
         <Button worksOffline className="grow" variant="secondary" icon="save-alt" label={t("save")} onPress={save} />
       </View>
-      <LinkPanel url={card.url} message={t("shareMessage", { name: card.title })} />
+      <LinkPanel secondary url={card.url} message={t("shareMessage", { name: card.title })} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { LeaveSiteRow } from "@/components/people/leave-site-row";
 import { Card, CardRow, Section } from "@/components/ui";
 import { isOnlyGuest } from "@/lib/home/tabs";
 import { useRecord } from "@/lib/queries/hooks";
+import { wordsFor } from "@/lib/recipients/wording";
 import { useStanding } from "@/lib/session/me";
 
 const MAX_ANSWERED = 3;
@@ -25,7 +26,7 @@ function OwnUnits() {
       <Card>
         <CardRow
           icon="format-list-numbered"
-          title={t("recipients")}
+          title={t("recipients", wordsFor(unit))}
           detail={t("recipientsHint")}
           onPress={() => navigate("Recipients", { unitId: unit.id })}
         />

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useState, type ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { roomFilters, staysApi, type RoomFilter } from "@shared/stays/api";
@@ -7,8 +7,11 @@ import { HotelPlanPrompt } from "@/components/stays/hotel-plan-prompt";
 import { RoomRow } from "@/components/stays/room-row";
 import { Button, ChoicePills, EmptyState, IconButton, Page, PagedList, SearchField } from "@/components/ui";
 import { useDebounced } from "@/hooks/use-debounced";
+import { useWideLayout } from "@/hooks/use-wide-layout";
 import { usePagedList } from "@/lib/queries/hooks";
 import { useCan, useStanding } from "@/lib/session/me";
+
+const LabelledAction = (props: ComponentProps<typeof IconButton>) => <Button compact variant="plain" {...props} />;
 
 export function Rooms() {
   const { t } = useTranslation("stays");
@@ -23,15 +26,16 @@ export function Rooms() {
     transient: !!q,
   });
 
+  const Action = useWideLayout() ? LabelledAction : IconButton;
   const actions = (
     <>
-      <IconButton
+      <Action
         worksOffline
         icon="event-note"
         label={t("list.title")}
         onPress={() => navigation.navigate("Reservations")}
       />
-      {mayBook && <IconButton icon="add" label={t("book")} onPress={() => navigation.navigate("Reservation")} />}
+      {mayBook && <Action icon="add" label={t("book")} onPress={() => navigation.navigate("Reservation")} />}
     </>
   );
   const empty =

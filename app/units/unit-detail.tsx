@@ -2,12 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { unitsApi, type Unit } from "@shared/units/api";
-import { Card, CardRow, Page, QueryState, SwitchRow } from "@/components/ui";
+import { Card, CardRow, Page, QueryState } from "@/components/ui";
+import { PauseCallsRow } from "@/components/units/pause-calls-row";
 import { RenameUnitSheet } from "@/components/units/rename-unit-sheet";
 import { confirm } from "@/lib/feedback/confirm";
 import { showToast } from "@/lib/feedback/toast";
 import { refreshTopics } from "@/lib/queries/client";
 import { useRecord, useWrite } from "@/lib/queries/hooks";
+import { wordsFor } from "@/lib/recipients/wording";
 import { useCan, useStanding } from "@/lib/session/me";
 import type { ScreenProps } from "../navigation/types";
 
@@ -28,7 +30,6 @@ function Cards({ unit }: { unit: Unit }) {
   const [renaming, setRenaming] = useState(false);
   const managesUnit = useCan("unit.manage", { unit });
   const managesSite = useCan("site.manage");
-  const edit = useWrite(unitsApi.edit, { refreshes: ["units"] });
   const remove = useWrite(unitsApi.remove, {
     onSuccess() {
       navigation.goBack();
@@ -48,7 +49,7 @@ function Cards({ unit }: { unit: Unit }) {
       <Card>
         <CardRow
           icon="format-list-numbered"
-          title={t("unit.recipients")}
+          title={t("unit.recipients", wordsFor(unit))}
           detail={t("unit.recipientsHint")}
           onPress={() => navigation.navigate("Recipients", { unitId: id })}
         />
@@ -58,15 +59,7 @@ function Cards({ unit }: { unit: Unit }) {
           detail={t("unit.qrCodeHint")}
           onPress={() => navigation.navigate("QrCode", { unitId: id })}
         />
-        {managesUnit && (
-          <SwitchRow
-            icon="phone-paused"
-            title={t("unit.pause")}
-            detail={t("unit.pauseHint")}
-            value={edit.isPending ? edit.variables.body.qrCallsPaused : unit.qrCallsPaused}
-            onChange={(qrCallsPaused) => edit.mutate({ params: { id }, body: { qrCallsPaused } })}
-          />
-        )}
+        {managesUnit && <PauseCallsRow unit={unit} />}
       </Card>
       {managesSite && (
         <Card>

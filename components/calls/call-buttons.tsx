@@ -77,28 +77,39 @@ interface PillProps extends Control {
   icon?: IconName;
   look?: keyof typeof pills;
   busy?: boolean;
+  /** A second line. */
+  detail?: string;
+  /** Takes an equal share of its row, so that new words move no button under a thumb. */
+  even?: boolean;
 }
 
-export function PillButton({ icon, look = "filled", busy, ...control }: PillProps) {
+export function PillButton({ icon, look = "filled", busy, detail, even, ...control }: PillProps) {
   const { pressable, keys } = useControl(control);
   return (
-    <View className="max-w-full items-center gap-0.5">
+    <View className={clsx("max-w-full items-center gap-0.5", even && "min-w-[130px] flex-1")}>
       <Pressable
         {...pressable}
         className={clsx(
-          "min-h-11 max-w-full flex-row items-center justify-center gap-2 rounded-full px-5 py-2 active:opacity-60",
+          "max-w-full flex-row items-center justify-center gap-2 rounded-full active:opacity-60",
+          even ? "min-h-[52px] self-stretch px-3 py-1" : "min-h-11 px-5 py-2",
           pills[control.disabled && !busy ? "filled" : look],
         )}
       >
         {busy ? <Spinner color="call-text" /> : icon && <Icon name={icon} size={20} color="call-text" />}
-        <Text
-          variant={look === "plain" ? "detail" : "strong"}
-          tone={look === "plain" ? "call-muted" : "call"}
-          numberOfLines={2}
-          className="shrink"
-        >
-          {control.label}
-        </Text>
+        <View className="shrink">
+          <Text
+            variant={look === "plain" ? "detail" : "strong"}
+            tone={look === "plain" ? "call-muted" : "call"}
+            numberOfLines={detail ? 1 : 2}
+          >
+            {control.label}
+          </Text>
+          {!!detail && (
+            <Text variant="label" tone="call" aria-live="polite">
+              {detail}
+            </Text>
+          )}
+        </View>
       </Pressable>
       {keys}
     </View>

@@ -93,8 +93,8 @@ export function CallFrame({ party, icon, status, picture, showsPicture, corner, 
           </View>
         </View>
         <View style={{ paddingBottom: insets.bottom }}>
-          {showsPicture && <Fade color="call-ground" opacities={[0, 0.7, 0.85, 0.9]} />}
-          <View className="w-full max-w-md gap-4 self-center px-4 pb-5 pt-4 lg:pb-14">{children}</View>
+          {showsPicture && <Fade color="call-ground" opacities={[0, 0.6, 0.7, 0.75, 0.8, 0.85, 0.9]} />}
+          <View className="w-full max-w-md gap-4 self-center px-4 pb-5 pt-6 lg:pb-14">{children}</View>
         </View>
       </ScrollView>
       {!!corner && (

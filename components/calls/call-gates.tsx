@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { Text } from "@/components/ui";
+import { scrolledByKeys, Text } from "@/components/ui";
 import { useGates } from "@/lib/gates/use-gates";
 import { PillButton } from "./call-buttons";
 
@@ -16,6 +16,7 @@ export function CallGates({ siteId }: { siteId: string }) {
       </Text>
       {/* However many there are, End stays in view. */}
       <ScrollView
+        {...scrolledByKeys}
         nestedScrollEnabled
         className="max-h-32"
         contentContainerClassName="flex-row flex-wrap justify-center gap-2"
@@ -25,7 +26,10 @@ export function CallGates({ siteId }: { siteId: string }) {
             key={id}
             look={state === "fail" || state === "timeout" ? "danger" : "primary"}
             icon={state === "ok" ? "check" : disabled ? "cloud-off" : "lock-open"}
-            label={state === "idle" ? t("gates:open", { name }) : t("gateState", { name, words })}
+            label={name}
+            detail={state === "idle" ? undefined : words}
+            spokenLabel={state === "idle" ? t("gates:open", { name }) : t("gateState", { name, words })}
+            even
             shortcut={index === 0 ? "G" : undefined}
             busy={state === "opening"}
             disabled={disabled}

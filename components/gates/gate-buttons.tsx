@@ -56,7 +56,7 @@ export function GateButtons() {
   const { gates, refusal, query } = useGates(site.id);
   if (accessPointIds.length === 0 || (query.data && !refusal && gates.length === 0)) return null;
   return (
-    <Section label={t("home")}>
+    <Section label={t(`home.${site.type}`)}>
       {refusal ? (
         <UpgradePrompt compact refusal={refusal} />
       ) : (

@@ -86,7 +86,7 @@ export function InvitationForm({ units, defaultUnitId, onSaved }: Props) {
         ) : (
           <SelectField label={t("unit")} options={units.map(optionOf)} {...form.field("unitId")} />
         ))}
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <DateField className="flex-1" label={t("startDate")} {...form.field("startDate")} />
         <DateField className="flex-1" label={t("endDate")} {...form.field("endDate")} />
       </View>
@@ -96,7 +96,7 @@ export function InvitationForm({ units, defaultUnitId, onSaved }: Props) {
         {...form.field("weekdays")}
       />
       <View className="gap-1.5">
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           <TimeField className="flex-1" label={t("timeFrom")} {...form.field("timeFrom")} />
           <TimeField endOfDay className="flex-1" label={t("timeTo")} {...form.field("timeTo")} />
         </View>

@@ -5,31 +5,35 @@ import { MINUTE } from "@shared/durations";
 import { recipientsApi } from "@shared/recipients/api";
 import { Banner, Button, Card, SwitchRow } from "@/components/ui";
 import { confirm } from "@/lib/feedback/confirm";
+import { i18n } from "@/lib/i18n";
 import { useRecord, useWrite } from "@/lib/queries/hooks";
 import { wordsFor } from "@/lib/recipients/wording";
 import { useStanding } from "@/lib/session/me";
 
 const MAX_NAMED = 4;
 
-const labelsOf = (lines: { label: string }[]) =>
-  lines
-    .slice(0, MAX_NAMED)
-    .map(({ label }) => label)
-    .concat(lines.length > MAX_NAMED ? "…" : [])
-    .join(", ");
+/** "1A, 1B and Concierge" */
+function labelsOf(lines: { label: string }[]) {
+  const labels = lines.slice(0, MAX_NAMED).map(({ label }) => label);
+  const count = lines.length - labels.length;
+  const last = count > 0 ? i18n.t("recipients:mine.more", { count }) : (labels.pop() ?? "");
+  return labels.length > 0 ? i18n.t("recipients:mine.and", { others: labels.join(", "), last }) : last;
+}
 
 /** One switch for all that this person answers in the site, and every reason of theirs why it would not ring. */
 export function MyAvailability() {
   const { t } = useTranslation("recipients");
   const navigation = useNavigation();
-  const params = { id: useStanding().site.id };
+  const { site } = useStanding();
+  const params = { id: site.id };
   // Quiet hours begin and end with no event to announce it.
   const { data } = useRecord("recipients", recipientsApi.availability, { params, refetchInterval: MINUTE });
   const write = useWrite(recipientsApi.setAvailability, { refreshes: ["recipients"] });
   if (!data || (data.units.length === 0 && !data.standIn)) return null;
 
   const { units, standIn } = data;
-  const lines = [...units, ...(standIn ? [{ ...standIn, label: t("mine.standIn"), inQuietHours: false }] : [])];
+  const standInLabel = t(site.type === "hotel" ? "mine.standInOfHotel" : "mine.standIn");
+  const lines = [...units, ...(standIn ? [{ ...standIn, label: standInLabel, inQuietHours: false }] : [])];
   const off = lines.filter(({ available }) => !available);
   const ringing = lines.filter(({ available, inQuietHours }) => available && !inQuietHours);
   const quiet = units.filter(({ available, inQuietHours }) => available && inQuietHours);

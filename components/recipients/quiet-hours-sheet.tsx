@@ -40,19 +40,21 @@ export function QuietHoursSheet({ unitId, recipient: { userId, quietHours }, tim
     <Sheet title={t("quiet.title")} onClose={() => form.leave(onClose)}>
       <Text variant="detail">{t("quiet.hint", { zone: timezone.replace(/_/g, " ") })}</Text>
       {periods.map((period, index) => (
-        <Card padded key={index}>
-          <View className="flex-row gap-3">
-            <TimeField className="flex-1" label={t("quiet.from")} {...form.field(`quietHours.${index}.timeFrom`)} />
-            <TimeField
-              endOfDay
-              className="flex-1"
-              label={t("quiet.until")}
-              hint={crossesMidnight(period) ? t("quiet.nextDay") : undefined}
-              {...form.field(`quietHours.${index}.timeTo`)}
-            />
+        <Card key={index}>
+          <View className="gap-3 p-2.5">
+            <View className="flex-row flex-wrap gap-3">
+              <TimeField className="flex-1" label={t("quiet.from")} {...form.field(`quietHours.${index}.timeFrom`)} />
+              <TimeField
+                endOfDay
+                className="flex-1"
+                label={t("quiet.until")}
+                hint={crossesMidnight(period) ? t("quiet.nextDay") : undefined}
+                {...form.field(`quietHours.${index}.timeTo`)}
+              />
+            </View>
+            <TogglePills label={t("quiet.days")} options={days} {...form.field(`quietHours.${index}.weekdays`)} />
+            <Button compact worksOffline variant="danger" label={t("quiet.remove")} onPress={() => remove(index)} />
           </View>
-          <TogglePills label={t("quiet.days")} options={days} {...form.field(`quietHours.${index}.weekdays`)} />
-          <Button compact worksOffline variant="danger" label={t("quiet.remove")} onPress={() => remove(index)} />
         </Card>
       ))}
       {periods.length < MAX_QUIET_PERIODS && (

@@ -23,7 +23,15 @@ function Steps() {
 
   function step(name: keyof typeof done, icon: IconName, title: string, detail: string, onPress: () => void) {
     if (done[name])
-      return <CardRow icon="check" tone="success" title={title} trailing={<Tag tone="success" label={t("done")} />} />;
+      return (
+        <CardRow
+          icon="check"
+          tone="success"
+          title={title}
+          trailing={<Tag tone="success" label={t("done")} />}
+          onPress={onPress}
+        />
+      );
     // The later steps need a unit.
     const open = name === "unit" || done.unit;
     return (

@@ -9,10 +9,12 @@ interface PillProps {
   role: "radio" | "checkbox";
   label: string;
   chosen: boolean;
+  /** Takes an equal share of its row, in place of its label's width. */
+  even?: boolean;
   onPress(): void;
 }
 
-function Pill({ role, label, chosen, onPress }: PillProps) {
+function Pill({ role, label, chosen, even, onPress }: PillProps) {
   const look = chosen ? "border-primary-solid bg-primary-solid" : "border-border bg-surface";
   return (
     <Pressable
@@ -20,9 +22,9 @@ function Pill({ role, label, chosen, onPress }: PillProps) {
       aria-label={label}
       aria-checked={chosen}
       {...pressedBySpaceToo(onPress)}
-      className="min-h-11 max-w-full justify-center active:opacity-60"
+      className={clsx("min-h-11 max-w-full justify-center active:opacity-60", even && "min-w-11 grow px-0.5")}
     >
-      <View className={clsx("min-w-11 items-center rounded-full border px-3.5 py-2", look)}>
+      <View className={clsx("items-center rounded-full border py-2", even ? "px-0.5" : "min-w-11 px-3.5", look)}>
         <Text variant="detail" tone={chosen ? "on-solid" : "foreground"} className="font-semibold">
           {label}
         </Text>
@@ -74,10 +76,11 @@ export function TogglePills<Value extends Key>(props: FieldProps<Value[]> & { op
   const chosen = value ?? [];
   return (
     <Field {...frame}>
-      <View role="group" aria-label={frame.label} className="flex-row flex-wrap gap-x-2">
+      <View role="group" aria-label={frame.label} className="-mx-0.5 flex-row flex-wrap">
         {options.map((option) => (
           <Pill
             key={option.value}
+            even
             role="checkbox"
             label={option.label}
             chosen={chosen.includes(option.value)}

@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -5,14 +6,20 @@ import { DATE_FORMAT, inZone, TIME_FORMAT } from "@/lib/dates";
 import { ClockField } from "./clock-field";
 import { FieldNote, type FieldProps } from "./field";
 
+/** In a row of two, a field wraps before its digits are cut off. */
+const LEGIBLE = "min-w-[130px]";
+
 /** Its value is "YYYY-MM-DD". */
-export const DateField = (props: FieldProps<string>) => <ClockField mode="date" {...props} />;
+export const DateField = (props: FieldProps<string>) => (
+  <ClockField mode="date" {...props} className={clsx(LEGIBLE, props.className)} />
+);
 
 /** Its value is "HH:mm". With `endOfDay`, midnight is "24:00". */
 export function TimeField({ endOfDay, value, onChange, ...frame }: FieldProps<string> & { endOfDay?: boolean }) {
   return (
     <ClockField
       {...frame}
+      className={clsx(LEGIBLE, frame.className)}
       mode="time"
       value={value === "24:00" ? "00:00" : value}
       onChange={(time) => onChange(endOfDay && time === "00:00" ? "24:00" : time)}
@@ -39,7 +46,7 @@ export function DateTimeField({ zone, value, onChange, label, hint, error }: Fie
 
   return (
     <View className="gap-1.5">
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <DateField
           className="flex-[4]"
           label={t("datePart", { label })}

@@ -22,3 +22,4 @@ export * from "./text";
 export * from "./text-field";
 export * from "./toggle-rows";
 export * from "./upgrade-prompt";
+export { scrolledByKeys } from "./keyboard";

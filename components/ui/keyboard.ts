@@ -11,3 +11,6 @@ export const pressedBySpaceToo = (press: () => void, disabled = false): object =
     },
   }),
 });
+
+/** A browser's arrow keys scroll only what can take the focus, and a page of plain text has nothing else that can. */
+export const scrolledByKeys = Platform.OS === "web" ? ({ tabIndex: 0 } as const) : {};

@@ -11,9 +11,11 @@ interface Props {
   code?: string;
   /** Goes before the link when it is shared. */
   message?: string;
+  /** The screen has another main action. */
+  secondary?: boolean;
 }
 
-export function LinkPanel({ url, code, message }: Props) {
+export function LinkPanel({ url, code, message, secondary }: Props) {
   const { t } = useTranslation();
   return (
     <Card padded>
@@ -25,7 +27,7 @@ export function LinkPanel({ url, code, message }: Props) {
           compact
           worksOffline
           className="grow"
-          variant={canShare ? "secondary" : "primary"}
+          variant={canShare || secondary ? "secondary" : "primary"}
           icon="content-copy"
           label={t("link.copy")}
           onPress={() => copyText(url)}
@@ -35,6 +37,7 @@ export function LinkPanel({ url, code, message }: Props) {
             compact
             worksOffline
             className="grow"
+            variant={secondary ? "secondary" : "primary"}
             icon="share"
             label={t("link.share")}
             onPress={() => shareText(message ? `${message}\n${url}` : url)}

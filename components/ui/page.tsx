@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useOnline } from "@/lib/network/online";
 import { Banner } from "./banner";
 import { IconButton } from "./button";
+import { scrolledByKeys } from "./keyboard";
 import { Text } from "./text";
 
 interface Props {
@@ -50,7 +51,7 @@ export function Page({ title, subtitle, heading, actions, scroll = true, footer,
       >
         <View className="border-b border-border">
           <View
-            className={clsx(column, "min-h-14 flex-row items-center gap-1 py-1.5 pr-2", hasWayBack ? "pl-1" : "pl-5")}
+            className={clsx(column, "min-h-16 flex-row items-center gap-1 py-2 pr-2", hasWayBack ? "pl-1" : "pl-5")}
           >
             {hasWayBack && <IconButton worksOffline icon="arrow-back" label={t("back")} onPress={navigation.goBack} />}
             <View className="flex-1">
@@ -74,7 +75,7 @@ export function Page({ title, subtitle, heading, actions, scroll = true, footer,
           </View>
         )}
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+          <ScrollView {...scrolledByKeys} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
             <View className={clsx(column, "grow gap-4 p-4")}>{children}</View>
           </ScrollView>
         ) : (

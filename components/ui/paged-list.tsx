@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useOnline } from "@/lib/network/online";
 import { Button } from "./button";
+import { scrolledByKeys } from "./keyboard";
 import { isReadable, QueryFallback, type Loadable } from "./query-state";
 import { Spinner } from "./spinner";
 
@@ -43,6 +44,7 @@ export function PagedList<Item>({ list, keyOf, renderItem, empty, header, ...res
   return (
     <FlashList
       {...rest}
+      {...scrolledByKeys}
       data={readable ? list.items : []}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => renderItem(item, index)}

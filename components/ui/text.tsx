@@ -35,5 +35,5 @@ interface Props extends TextProps {
 export function Text({ variant = "body", tone, className, ...props }: Props) {
   const quiet = variant === "detail" || variant === "label" || variant === "overline";
   const colour = tones[tone ?? (quiet ? "muted" : "foreground")];
-  return <NativeText className={clsx(variants[variant], colour, className)} {...props} />;
+  return <NativeText className={clsx("min-w-0", variants[variant], colour, className)} {...props} />;
 }

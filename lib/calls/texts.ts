@@ -124,7 +124,7 @@ export const callTexts = {
       blocked: "Turned away, after an earlier Decline for everyone",
       qrCallsPaused: "Calls from QR codes were paused",
       callerHungUp: "The caller hung up",
-      recipientHungUp: "The recipient hung up",
+      recipientHungUp: "The person who answered hung up",
       connectionLost: "The connection was lost",
       timeLimit: "The call reached its time limit",
       accessEnded: "Someone's access ended",

@@ -1,5 +1,5 @@
 export const gateTexts = {
-  home: "Gates",
+  home: { home: "Gates and doors", condominium: "Gates and doors", hotel: "Doors" },
   open: "Open {{name}}",
   opening: {
     idle: "Tap to open",

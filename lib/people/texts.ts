@@ -35,6 +35,9 @@ export const peopleTexts = {
     noneHint: "Invites wait here until they are accepted, for up to 7 days.",
   },
   requests: {
+    waiting_one: "1 person asks to join",
+    waiting_other: "{{count, number}} people ask to join",
+    waitingHint: "They get no calls until you approve",
     none: "No requests",
     noneHint: "People ask to join by typing this code in the app:\n{{code}}",
     changeCode: "Change the code",

@@ -55,7 +55,10 @@ export const recipientTexts = {
     period: "{{days}}, {{from}}–{{until}}",
   },
   mine: {
-    standIn: "units with nobody of their own",
+    standIn: "units with no resident",
+    standInOfHotel: "rooms with no guest",
+    and: "{{others}} and {{last}}",
+    more: "{{count}} more",
     on: "You ring for {{units}}",
     off: "You won't be rung. Tap to switch on.",
     off_staff: "You won't be rung. Tap to go on duty.",

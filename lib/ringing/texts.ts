@@ -33,7 +33,7 @@ export const ringingTexts = {
   },
   iphone: {
     title: "Keep the app open to hear calls",
-    hint: "This server has no push gateway, so an iPhone rings only while the app is on screen. Otherwise the call goes to the next recipient.",
+    hint: "This server has no push gateway, so an iPhone rings only while the app is on screen. Otherwise the call goes to the next person.",
     atSignIn: "An iPhone rings only while this app is open, unless your server has a push gateway.",
   },
   browser: "A browser rings for as long as this tab stays open, behind other windows too.",

@@ -3,6 +3,7 @@ export const settingTexts = {
   ringing: "Ringing",
   ringingHint: "Test the ring, and stay ready for calls",
   recipients: "Recipients",
+  recipients_staff: "Staff",
   recipientsHint: "Who rings, and in what order",
   qrCode: "QR code",
   qrCodeHint: "What visitors scan to call",

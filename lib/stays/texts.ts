@@ -5,7 +5,7 @@ export const stayTexts = {
     filter: "Show",
     filters: { all: "All", occupied: "In", arriving: "Arriving", leaving: "Leaving", free: "Free" },
     tags: { occupied: "In", arriving: "Arriving", leaving: "Leaving", free: "Free" },
-    present: "{{guest}} until {{time}}",
+    present: "{{guest}} · Check-out: {{time}}",
     next: "Next: {{guest}}, {{time}}",
     nothingBooked: "Nothing booked",
     call: "Call room {{room}}",

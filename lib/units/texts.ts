@@ -18,6 +18,7 @@ export const unitTexts = {
   },
   unit: {
     recipients: "Recipients",
+    recipients_staff: "Staff",
     recipientsHint: "Who rings, and in what order",
     qrCode: "QR code",
     qrCodeHint: "Calls straight here",

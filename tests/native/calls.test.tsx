@@ -200,7 +200,7 @@ test("a call with no sound says so, and still opens the gate", async () => {
   await press("Open Garage");
   expect(server.frames).toContainEqual({ type: "gate.open", accessPointId: "gate" });
   await pass(8000);
-  expect(screen.getByText("Garage: Gate did not respond")).toBeTruthy();
+  expect(screen.getByLabelText("Garage: Gate did not respond")).toBeTruthy();
 });
 
 test("an audio call has no camera switch, and never asks for the camera", async () => {

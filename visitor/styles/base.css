@@ -8,7 +8,12 @@ html {
   color: var(--foreground);
   background: var(--background);
   font:
-    100%/1.35 system-ui,
+    100%/1.35 -apple-system,
+    BlinkMacSystemFont,
+    "Segoe UI",
+    Roboto,
+    Helvetica,
+    Arial,
     sans-serif;
   overflow-wrap: anywhere;
   -webkit-tap-highlight-color: transparent;
@@ -108,6 +113,16 @@ label {
   line-height: 1.15;
 }
 
+/* A long name or large text must not push the buttons off the screen. */
+header h1,
+.hero h1,
+.hero h2 {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
+}
+
 .hero p {
   color: var(--muted);
 }
@@ -159,4 +174,15 @@ label {
 .note.success {
   color: var(--success-text);
   background: color-mix(in srgb, var(--success) 14%, var(--background));
+}
+
+@media (max-height: 520px) {
+  .hero .avatar {
+    display: none;
+  }
+
+  .hero h1,
+  .hero h2 {
+    font-size: 1.375rem;
+  }
 }

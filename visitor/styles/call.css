@@ -79,16 +79,19 @@ video {
 
 .control {
   flex-direction: column;
+  flex: 0 1 88px;
   gap: 6px;
-  padding: 8px;
+  min-width: 0;
+  padding: 8px 4px;
   font-size: 0.8125rem;
 }
 
 .control span {
   display: grid;
   place-items: center;
-  width: 72px;
-  height: 72px;
+  width: 100%;
+  max-width: 72px;
+  aspect-ratio: 1;
   border-radius: 50%;
   background: var(--glass);
 }

@@ -7,8 +7,9 @@ header {
 }
 
 header h1 {
-  padding: 14px 0;
+  margin: 16px 0;
   font-size: 1.375rem;
+  -webkit-line-clamp: 2;
 }
 
 .back {
