@@ -11,7 +11,7 @@ import type { Tab } from "./types";
 type ShownTab = Tab & { icon: IconName };
 
 interface ButtonProps {
-  name: TabName;
+  label: string;
   tab: ShownTab;
   selected: boolean;
   wide: boolean;
@@ -20,11 +20,10 @@ interface ButtonProps {
 
 const noBadge = () => 0;
 
-function TabButton({ name, tab: { icon, useBadge = noBadge }, selected, wide, onPress }: ButtonProps) {
+function TabButton({ label, tab: { icon, useBadge = noBadge }, selected, wide, onPress }: ButtonProps) {
   const { t } = useTranslation();
   const count = useBadge();
   const badge = count > 99 ? "99+" : count;
-  const label = t(`tabs.${name}`);
   const layout = wide ? "min-h-12 flex-row gap-3 rounded-xl px-3" : "min-h-14 flex-1 justify-center gap-0.5";
   return (
     <Pressable
@@ -64,7 +63,7 @@ function TabButton({ name, tab: { icon, useBadge = noBadge }, selected, wide, on
 
 /** Drawn here because each tab's count comes from a hook, which the stock bar's options cannot call. */
 export function TabBar(props: BottomTabBarProps & { tabs: Record<TabName, ShownTab>; wide: boolean }) {
-  const { state, navigation, insets, tabs, wide } = props;
+  const { state, descriptors, navigation, insets, tabs, wide } = props;
   const standing = useActiveStanding();
 
   function open(name: string) {
@@ -82,7 +81,7 @@ export function TabBar(props: BottomTabBarProps & { tabs: Record<TabName, ShownT
           {state.routes.map(({ key, name }, index) => (
             <TabButton
               key={key}
-              name={name as TabName}
+              label={descriptors[key]?.options.title ?? name}
               tab={tabs[name as TabName]}
               selected={index === state.index}
               wide={wide}

@@ -32,6 +32,7 @@ export function Tabs() {
   const wide = useWideLayout();
   const standing = useActiveStanding();
   useKeepStandingCurrent();
+  const titleOf = (name: TabName) => t(`tabs.${name === "Units" && standing?.site.type === "hotel" ? "Rooms" : name}`);
   // Which tabs exist depends on the account, and a link to one of them must find it there.
   if (!useMe()) return <SiteScope>{null}</SiteScope>;
   return (
@@ -41,7 +42,7 @@ export function Tabs() {
       screenLayout={({ route, children }) => <SiteScope siteless={tabs[route.name].siteless}>{children}</SiteScope>}
     >
       {tabsFor(standing).map((name) => (
-        <Screen key={name} name={name} component={tabs[name].component} options={{ title: t(`tabs.${name}`) }} />
+        <Screen key={name} name={name} component={tabs[name].component} options={{ title: titleOf(name) }} />
       ))}
     </Navigator>
   );

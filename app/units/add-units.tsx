@@ -16,18 +16,19 @@ export function AddUnits({ route: { params } }: ScreenProps<"AddUnits">) {
   const { type } = useStanding().site;
   const [way, setWay] = useState<(typeof ways)[number]>("one");
   const [result, setResult] = useState<ImportResult>();
+  const service = params?.kind === "serviceUnit";
   const options = ways.map((value) => ({ value, label: t(`add.${value}`) }));
 
   return (
-    <Page title={t(`list.add.${type}`)}>
+    <Page title={t(service ? "add.service" : `list.add.${type}`)}>
       {result ? (
         <ImportOutcome result={result} />
       ) : (
         <>
-          {type !== "home" && (
+          {type !== "home" && !service && (
             <ChoicePills filter label={t("add.how")} options={options} value={way} onChange={(next) => setWay(next)} />
           )}
-          {way === "one" && <OneUnitForm service={params?.kind === "serviceUnit"} />}
+          {way === "one" && <OneUnitForm service={service} />}
           {way === "range" && <RangeForm onImported={setResult} />}
           {way === "file" && <FileForm onImported={setResult} />}
         </>

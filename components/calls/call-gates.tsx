@@ -1,13 +1,16 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { scrolledByKeys, Text } from "@/components/ui";
 import { useGates } from "@/lib/gates/use-gates";
 import { PillButton } from "./call-buttons";
+
+const SHORT_SCREEN = 520;
 
 /** The gates that the person who answered may open, in the call's site. */
 export function CallGates({ siteId }: { siteId: string }) {
   const { t } = useTranslation(["calls", "gates"]);
   const { gates } = useGates(siteId);
+  const { height } = useWindowDimensions();
   if (gates.length === 0) return null;
   return (
     <View role="group" aria-label={t("openGate")} className="gap-2">
@@ -18,7 +21,7 @@ export function CallGates({ siteId }: { siteId: string }) {
       <ScrollView
         {...scrolledByKeys}
         nestedScrollEnabled
-        className="max-h-32"
+        style={{ maxHeight: height < SHORT_SCREEN ? 72 : 128 }}
         contentContainerClassName="flex-row flex-wrap justify-center gap-2"
       >
         {gates.map(({ id, name, state, words, disabled, open }, index) => (

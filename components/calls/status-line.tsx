@@ -7,6 +7,8 @@ import type { Media } from "@shared/sites/types";
 import { Text } from "@/components/ui";
 import { useCallStore } from "@/lib/calls/active-call";
 import { endingText, statusText, timerText } from "@/lib/calls/words";
+import { isOnlyGuest } from "@/lib/home/tabs";
+import { useStandingIn } from "@/lib/session/me";
 import { useUserId } from "@/lib/session/store";
 
 function useNow() {
@@ -41,7 +43,10 @@ export function RingStatus({ media, endsAt }: { media: Media; endsAt: number }) 
 
 export function StatusLine({ view }: { view: CallView }) {
   const userId = useUserId();
-  const missed = useCallStore((store) => store.missedCallId === view.callId);
+  const wentNowhere = useCallStore((store) => store.missedCallId === view.callId);
+  const standing = useStandingIn(useCallStore((store) => store.call?.siteId));
+  // A guest knows of no list that the call could pass along.
+  const missed = wentNowhere || (!!standing && isOnlyGuest(standing));
   const ended = view.phase === "ended";
   return (
     <View className="flex-row flex-wrap gap-x-2">

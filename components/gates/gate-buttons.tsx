@@ -20,15 +20,20 @@ const looks: Record<Gate["state"], { icon: IconName; ground: string; ink: ColorT
   disconnected: unavailable,
 };
 
-function GateButton({ gate: { name, state, words, disabled, open } }: { gate: Gate }) {
+function GateButton({ gate: { name, state, words, disabled, open }, alone }: { gate: Gate; alone: boolean }) {
   const { t } = useTranslation("gates");
   const { icon, ground, ink, tone } = looks[state];
   return (
-    <View className="min-w-[140px] flex-1 gap-3 rounded-2xl border border-border bg-surface p-4">
+    <View
+      className={clsx(
+        "min-w-[140px] flex-1 gap-3 rounded-2xl border border-border bg-surface p-4",
+        alone && "flex-row items-center",
+      )}
+    >
       <View className={clsx("h-11 w-11 items-center justify-center rounded-full", ground)}>
         {state === "opening" ? <Spinner color={ink} /> : <Icon name={icon} color={ink} />}
       </View>
-      <View>
+      <View className="shrink">
         <Text variant="strong" numberOfLines={2}>
           {name}
         </Text>
@@ -64,7 +69,7 @@ export function GateButtons() {
           {() => (
             <View className="flex-row flex-wrap gap-3">
               {gates.map((gate) => (
-                <GateButton key={gate.id} gate={gate} />
+                <GateButton key={gate.id} gate={gate} alone={gates.length === 1} />
               ))}
             </View>
           )}

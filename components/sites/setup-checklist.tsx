@@ -43,6 +43,8 @@ function Steps() {
     );
   }
 
+  const people = step("people", "group-add", t(`people.${site.type}`), t(`peopleHint.${site.type}`), addPeople);
+
   return (
     <Section
       label={t("title")}
@@ -63,8 +65,10 @@ function Steps() {
         {step("unit", "add-home", done.unit ? t("unitDone") : t("unit"), t(`unitHint.${site.type}`), () =>
           navigate("AddUnits"),
         )}
+        {/* A hotel's code calls nothing until there is a desk. */}
+        {site.type === "hotel" && people}
         {step("code", "qr-code-2", t("code"), t("codeHint"), () => navigate("QrCode"))}
-        {step("people", "group-add", t(`people.${site.type}`), t(`peopleHint.${site.type}`), addPeople)}
+        {site.type !== "hotel" && people}
       </Card>
     </Section>
   );

@@ -3,20 +3,26 @@ import { Keyboard } from "react-native";
 import { create } from "zustand";
 import { dismissQuestion } from "./confirm";
 
-const useLayers = create(() => ({ open: [] as string[], covered: false }));
+const useLayers = create(() => ({ covered: false }));
 
-/**
- * A modal hides everything outside it, so toasts and questions are drawn in the topmost one.
- * Counts the caller as a layer while it is mounted, and says whether it is that one.
- */
-export function useIsTopLayer() {
-  const id = useId();
-  useEffect(() => {
-    useLayers.setState(({ open }) => ({ open: [...open, id] }));
-    return () => useLayers.setState(({ open }) => ({ open: open.filter((other) => other !== id) }));
-  }, [id]);
-  return useLayers(({ open }) => open.at(-1) === id);
+/** Makes a hook that counts its caller into a stack while it is mounted, and says whether it is the topmost. */
+function stackHook() {
+  const useStack = create(() => ({ open: [] as string[] }));
+  return function useIsTopmost() {
+    const id = useId();
+    useEffect(() => {
+      useStack.setState(({ open }) => ({ open: [...open, id] }));
+      return () => useStack.setState(({ open }) => ({ open: open.filter((other) => other !== id) }));
+    }, [id]);
+    return useStack(({ open }) => open.at(-1) === id);
+  };
 }
+
+/** A modal hides everything outside it, so toasts and questions are drawn in the topmost one. */
+export const useIsTopLayer = stackHook();
+
+/** A sheet under another, or under a question, is hidden from screen readers. */
+export const useIsTopOverlay = stackHook();
 
 export const useIsCovered = () => useLayers((layers) => layers.covered);
 

@@ -101,7 +101,7 @@ export const peopleTexts = {
       manager: "{{inviter}} invites you to be a manager.",
       resident: "{{inviter}} invites you as a resident of {{unit}}.",
       recipient: "{{inviter}} invites you to answer calls for {{unit}}.",
-      guest: "Your stay is in {{unit}}. Accept to call the desk and open doors from this phone.",
+      guest: "Your stay is in room {{unit}}. Accept to call the desk and open doors from this phone.",
     },
     account: "You are signed in as {{email}}.",
     accept: "Accept",

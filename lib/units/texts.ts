@@ -37,6 +37,7 @@ export const unitTexts = {
     serviceUnit: "Visitors see this. For example “Front desk” or “Concierge”.",
   },
   add: {
+    service: "Add a service",
     how: "How to add",
     one: "One",
     range: "By range",

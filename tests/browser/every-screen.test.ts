@@ -34,7 +34,7 @@ async function show(page, path) {
 const hotelsOnly = /^(rooms|reservation)/;
 const notForManagers = /^(sign-in|register|forgot-password|services)$/;
 
-test.for([
+test.each([
   { type: "home", device: {}, foreignWords: /\brooms?\b/i },
   { type: "condominium", device: { colorScheme: "dark" }, foreignWords: /\brooms?\b/i },
   { type: "hotel", device: DESKTOP, foreignWords: /\bcamera\b/i },

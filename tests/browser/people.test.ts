@@ -95,8 +95,8 @@ test("a join code makes a request, which a manager approves, and later moves to 
   await press(saras, "Ask to join");
   await see(saras, "Waiting for approval");
 
-  const martas = await open(marta, "people");
-  await martas.getByRole("radio", { name: "Requests (1)" }).click();
+  const martas = await open(marta, "");
+  await press(martas, /^1 person asks to join/);
   await press(martas, "Select all");
   await expectAccessible(martas);
   await press(martas, "Approve 1");

@@ -60,6 +60,12 @@ test("a family goes from registering to a printed sign, and answers its first vi
   const [download] = await Promise.all([ana.waitForEvent("download"), press(ana, "Save image")]);
   expect(readFileSync(await download.path()).toString("latin1", 1, 4)).toBe("PNG");
 
+  await press(ana, "Back");
+  await press(ana, "Back");
+  await openTab(ana, "Settings");
+  await pressRow(ana, /^QR code/);
+  await see(ana, url);
+
   const visitor = await device();
   await visitor.goto(url);
   await press(visitor, "Call");

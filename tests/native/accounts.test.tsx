@@ -73,7 +73,7 @@ test.each([
   ["manager", "home", null, ["Home", "Calls", "Alerts", "Settings"]],
   ["resident", "condominium", "residence", ["Home", "Calls", "Units", "Alerts", "Settings"]],
   ["manager", "hotel", null, ["Home", "Calls", "Rooms", "Alerts", "Settings"]],
-  ["recipient", "hotel", "serviceUnit", ["Home", "Calls", "Units", "Alerts", "Settings"]],
+  ["recipient", "hotel", "serviceUnit", ["Home", "Calls", "Rooms", "Alerts", "Settings"]],
   ["guest", "hotel", "room", ["Home", "Services", "Alerts", "Settings"]],
 ])("a %s in a %s meets only their own tabs and settings", async (role, type, kind, tabs) => {
   await renderApp(meWith(standingOf(role, type, kind && { id: "unit", label: "12", kind })));

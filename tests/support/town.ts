@@ -35,8 +35,9 @@ const grid = (floors, doors) =>
 async function pastCall(server, caller, unit, { answerer, callerName } = {}) {
   const phone = await answerer?.connect();
   const { callId } = await dial(caller, unit, { callerName });
+  server.clock.skip(6 * SECOND);
   if (phone) await pickUp(phone);
-  server.clock.skip(4 * SECOND);
+  server.clock.skip(18 * SECOND);
   caller.send({ type: "call.end", callId });
   await caller.flush();
   await Promise.all([caller.close(), phone?.close()]);

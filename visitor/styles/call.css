@@ -60,15 +60,15 @@ video {
   top: max(16px, env(safe-area-inset-top));
   right: 16px;
   z-index: 1;
-  width: 100px;
-  height: 140px;
+  width: min(100px, 28vw);
+  aspect-ratio: 5 / 7;
   border: 1px solid var(--call-muted);
   border-radius: 12px;
   transform: scaleX(-1);
 }
 
 .self ~ .hero {
-  padding-top: 110px;
+  padding-top: min(110px, 46vw);
 }
 
 .controls {
@@ -131,7 +131,7 @@ video {
   gap: 0;
   align-items: start;
   align-self: start;
-  max-width: calc(100% - 108px);
+  max-width: calc(100% - min(108px, 30vw));
   margin-top: 16px;
   padding: 10px 14px;
   border-radius: 12px;
@@ -141,6 +141,7 @@ video {
 
 .pictured .hero h1 {
   font-size: 1.25rem;
+  -webkit-line-clamp: 2;
 }
 
 .call.pictured .hero p {
