@@ -58,9 +58,10 @@ function receiveCall(platform: CallPlatform, ring: Ring, cameraOn: boolean) {
     const { state, legId, answeredBy, answeredByName } = event;
     if (state === "ringing") return;
     if (state !== "answered") return session.finish("ended");
-    if (session.isAnswered()) {
-      if (legId && event.iceServers) switchToLeg(legId, event, true);
-    } else if (tappedAnswer && legId === leg?.id) {
+    // The caller has reloaded, perhaps just as Answer was tapped.
+    if (tappedAnswer && legId && event.iceServers) switchToLeg(legId, event, true);
+    if (session.isAnswered()) return;
+    if (tappedAnswer && legId === leg?.id) {
       cancelTurnLimit?.();
       void session.local.openSoundFirst();
       session.markAnswered();
@@ -113,13 +114,17 @@ interface Receiver {
 
 export function listenForCalls(platform: CallPlatform, { cameraOn, onCall }: Receiver): Cancel {
   const live = new Set<string>();
+  let turnedDown: string | undefined;
 
   return platform.socket.listen((event) => {
     if (event.type !== "call.ring" || live.has(event.callId)) return;
+    // The refusal crossed this ring, or was lost with a socket.
+    if (event.callId === turnedDown) return void platform.socket.send({ type: "call.decline", callId: turnedDown });
     const call = receiveCall(platform, event, cameraOn());
     live.add(event.callId);
-    const unsubscribe = call.view.subscribe(({ phase }) => {
+    const unsubscribe = call.view.subscribe(({ phase, ending }) => {
       if (phase !== "ended") return;
+      if (ending === "declined" || ending === "hung_up") turnedDown = event.callId;
       live.delete(event.callId);
       unsubscribe();
     });

@@ -61,7 +61,9 @@ export function createSession(
   }
 
   function showRemote(kind: TrackKind) {
-    const track = side.mainLeg()?.transceiverOf(kind)?.receiver.track;
+    const leg = side.mainLeg();
+    // A phone learns of a track from the other side's description. A stream made before that stays empty for good.
+    const track = leg?.connection.remoteDescription ? leg.transceiverOf(kind)?.receiver.track : undefined;
     // A phone plays what it receives unasked, and a caller may not be heard before Answer.
     if (track && kind === "audio") track.enabled = answered;
     if (track === remoteTracks[kind]) return;

@@ -94,6 +94,15 @@ describe("while it rings", () => {
     expect(answers()).toEqual([answers()[0], answers()[0]]);
   });
 
+  test("a decline that was lost with the socket is sent again, and nothing rings twice", async () => {
+    const { server, call, calls } = await ringing();
+    call.decline();
+    server.drop();
+    await server.reconnect();
+    await server.tell(ring({ legId: "b" }));
+    expect([calls.length, server.sent("call.decline").length]).toEqual([1, 2]);
+  });
+
   test("it stops by itself when the server cannot say so", async () => {
     const { server, timers, view } = await ringing();
     server.drop();
@@ -133,6 +142,13 @@ describe("Answer", () => {
     expect(rtc.requests).toEqual([]);
   });
 
+  test("that crosses the caller's reload goes on with the new leg", async () => {
+    const { call, server, rtc } = await ringing();
+    call.answer();
+    await server.tell(state("answered", { legId: "b", ...ice }), { ...offer(1, "video", "audio"), legId: "b" });
+    expect(rtc.connections[1].sending()).toEqual(["audio", "video"]);
+  });
+
   test("tapped while offline counts if the call still rings on return", async () => {
     const { call, server } = await ringing();
     server.drop();
@@ -166,20 +182,22 @@ test("after a reconnect it takes its leg up again, and after the caller's reload
 
 test("after 1,000 calls of every outcome nothing is left", async () => {
   const { server, calls, stop, leftovers } = await listening();
+  const tell = (...events) => server.tell(...events.map((event) => ({ ...event, callId: `call ${round}` })));
+  let round = 0;
   const answering = (then) => async (call) => {
     call.answer();
-    await server.tell(state("answered", { legId: "a" }));
+    await tell(state("answered", { legId: "a" }));
     await then(call);
   };
   const outcomes = [
     (call) => call.decline(),
     (call) => call.decline({ forEveryone: true }),
-    () => server.tell(cancelled("timeout")),
+    () => tell(cancelled("timeout")),
     answering((call) => call.hangUp()),
-    answering(() => server.tell(state("ended"))),
+    answering(() => tell(state("ended"))),
   ];
-  for (let round = 0; round < 1000; round += 1) {
-    await server.tell(ring(), offer(1, "video"), offer(2, "video", "audio"));
+  for (; round < 1000; round += 1) {
+    await tell(ring(), offer(1, "video"), offer(2, "video", "audio"));
     await outcomes[round % outcomes.length](calls.at(-1));
   }
   stop();

@@ -70,6 +70,14 @@ describe("while it rings", () => {
     expect(rtc.connections.map(({ candidates }) => candidates)).toEqual([["early"], []]);
   });
 
+  test("the other side's picture is taken up only once its description has come", async () => {
+    const { server, view } = await ringing();
+    await server.tell(state("answered", { legId: "a" }));
+    expect(view().remoteVideo).toBeUndefined();
+    await server.tell(answer(1));
+    expect(view().remoteVideo.getTracks()).toMatchObject([{ kind: "video" }]);
+  });
+
   test("the answer closes every other leg", async () => {
     const { server, rtc } = await ringing();
     await server.tell(leg("b"), state("answered", { legId: "b" }));
@@ -226,4 +234,27 @@ test.each([
   await scene.server.tell();
   expect(scene.view().ending).toBe(ending);
   expect(scene.leftovers()).toEqual(NOTHING);
+});
+
+test("after 1,000 calls, each cut short at some step, nothing is left", async () => {
+  const { platform, server, timers, leftovers } = await fakeCallPlatform();
+  const steps = [state("ringing"), leg("a"), leg("b"), answer(1), state("answered", { legId: "a" }), answer(2)];
+  const endings = [
+    (call) => call.hangUp(),
+    () => server.tell(state("missed")),
+    () => server.tell(state("ended")),
+    async (call) => {
+      server.drop();
+      call.hangUp();
+      await server.reconnect();
+    },
+  ];
+  for (let round = 0; round < 1000; round += 1) {
+    const call = placeCall(platform, { unitId: "unit", requestId: "request", media: "video" });
+    await server.tell();
+    for (const step of steps.slice(0, round % (steps.length + 1))) await server.tell(step);
+    await endings[round % endings.length](call);
+  }
+  await timers.pass(60_000);
+  expect(leftovers()).toEqual(NOTHING);
 });
