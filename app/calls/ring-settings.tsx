@@ -5,6 +5,7 @@ import { SECOND } from "@shared/durations";
 import { ReadinessBanner } from "@/components/calls/readiness-banner";
 import { Banner, Card, CardRow, Page, Section, SwitchRow, Text } from "@/components/ui";
 import { useWideLayout } from "@/hooks/use-wide-layout";
+import { allowHeadsets, headsetsNeedPermission } from "@/lib/calls/device/headsets";
 import { hasShortcuts } from "@/lib/calls/device/shortcuts";
 import { showToast } from "@/lib/feedback/toast";
 import { useOnline } from "@/lib/network/online";
@@ -18,10 +19,10 @@ import { mediaFor } from "@shared/sites/types";
 const LATER_SECONDS = 5;
 
 /** Asked again on each return from the system's settings. */
-const useBatteryRestricted = () =>
+const useSystemSetting = (name: string, ask: () => Promise<boolean> | undefined) =>
   useQuery({
-    queryKey: ["battery-restricted"],
-    queryFn: async () => (await backgroundService?.isBatteryRestricted()) ?? false,
+    queryKey: [name],
+    queryFn: async () => (await ask()) ?? false,
     staleTime: 0,
     networkMode: "always",
     meta: { transient: true },
@@ -31,7 +32,8 @@ export function RingSettings() {
   const { t } = useTranslation("ringing");
   const me = useMe();
   const preferences = useRingPreferences();
-  const batteryRestricted = useBatteryRestricted();
+  const batteryRestricted = useSystemSetting("battery-restricted", () => backgroundService?.isBatteryRestricted());
+  const headsetsBlocked = useSystemSetting("headsets-blocked", headsetsNeedPermission);
   const showsKeys = useWideLayout() && hasShortcuts;
   const online = useOnline();
   const allIsWell = useRingWarnings().length === 0 && online;
@@ -79,6 +81,14 @@ export function RingSettings() {
               title={t("battery.title")}
               detail={t("battery.hint")}
               onPress={() => void backgroundService?.openBatterySettings()}
+            />
+          )}
+          {headsetsBlocked && (
+            <CardRow
+              icon="bluetooth-audio"
+              title={t("headsets.title")}
+              detail={t("headsets.hint")}
+              onPress={allowHeadsets}
             />
           )}
           <SwitchRow icon="light-mode" {...switchOf("keepAwake")} />

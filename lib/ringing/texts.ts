@@ -52,6 +52,7 @@ export const ringingTexts = {
   options: "Options",
   stayReady: { title: "Stay ready", hint: "Ring with the app off screen. Uses more battery." },
   battery: { title: "Lift battery limits", hint: "Android may cut the connection while the phone lies still" },
+  headsets: { title: "Use Bluetooth headsets", hint: "Android asks you to allow nearby devices" },
   keepAwake: { title: "Keep the screen awake", hint: "For a tablet on the wall, or a front desk" },
   cameraOn: { title: "Start calls with my camera on", hint: "You can also switch it while a call rings" },
   keys: "In a call, Alt+A answers, Alt+X declines or ends, Alt+M mutes, and Alt+G opens the first gate.",

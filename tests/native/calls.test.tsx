@@ -290,3 +290,15 @@ test("Home warns of refused notifications, and the settings ring a test and keep
   expect(ringtoneSounds()).toBe(false);
   expect(server.frames.filter(({ type }) => type.startsWith("call."))).toEqual([]);
 });
+
+test("only Android offers to ask for the permission that Bluetooth headsets need", async () => {
+  jest.spyOn(Platform, "Version", "get").mockReturnValue(34);
+  jest.spyOn(PermissionsAndroid, "request").mockResolvedValue("granted");
+  PermissionsAndroid.check.mockResolvedValue(false);
+  await renderApp(meWith(standingOf()));
+  await goTo("RingSettings");
+  await pass(0);
+  if (!onAndroid) return expect(screen.queryByText("Use Bluetooth headsets")).toBeNull();
+  await press(/Use Bluetooth headsets/);
+  expect(PermissionsAndroid.request).toHaveBeenCalledWith("android.permission.BLUETOOTH_CONNECT");
+});
