@@ -1,14 +1,13 @@
 import { authenticate, confirmSession } from "./accounts";
 import type { Platform } from "./platform/platform";
 import type { Doorkeeper } from "./platform/sockets/frames";
-import { openLink } from "./visits";
+import { identifyVisitor, openLink } from "./visits";
 
 /** A socket belongs to a signed-in user, or to a visitor who holds a link. */
 export const createDoorkeeper = (platform: Platform): Doorkeeper => ({
   async identify({ token, linkToken = "" }) {
     if (token) return { kind: "user", ...(await authenticate(platform, token)) };
-    const link = await openLink(platform, linkToken);
-    return { kind: "visitor", linkId: link.id, linkToken };
+    return identifyVisitor(platform, linkToken);
   },
   async confirm(identity) {
     if (identity.kind === "user") await confirmSession(platform.db, identity);

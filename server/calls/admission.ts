@@ -5,7 +5,7 @@ import { addressKey } from "../platform/addresses";
 import { Refusal } from "../platform/errors";
 import type { Platform } from "../platform/platform";
 import type { Client } from "../platform/sockets/client";
-import { linkReaches, openLink, type Link } from "../visits";
+import { linkHeldBy, linkReaches, type Link } from "../visits";
 import { describeMember } from "./callers";
 import type { Provenance } from "./store";
 
@@ -23,7 +23,6 @@ export interface Admitted {
 
 /** Decides whether a socket may call a unit, and how its caller appears there. */
 export function createAdmission(platform: Platform) {
-  const links = new WeakMap<Client, Link>();
   const toOneUnit = platform.limiter({
     name: "calls-to-unit",
     times: 5,
@@ -36,13 +35,6 @@ export function createAdmission(platform: Platform) {
     seconds: 60,
     message: "At most 30 calls a minute can be made from one address. Please wait a moment",
   });
-
-  /** What a link reaches never changes, and the hub confirms before each frame that it is still good. */
-  async function linkOf(client: Client, token: string) {
-    const link = links.get(client) ?? (await openLink(platform, token));
-    links.set(client, link);
-    return link;
-  }
 
   async function admitVisitor(link: Link, address: string, unit: CalledUnit, claimedName?: string): Promise<Admitted> {
     if (!linkReaches(link, unit)) throw new Refusal("forbidden", "This link cannot call that unit");
@@ -62,14 +54,10 @@ export function createAdmission(platform: Platform) {
   }
 
   return {
-    /** Reads a visitor's link ahead of their call, which then has one query less to wait for. */
-    async expect(client: Client) {
-      if (client.identity.kind === "visitor") await linkOf(client, client.identity.linkToken);
-    },
     async admit(client: Client, unit: CalledUnit, claimedName?: string) {
       const { identity, address } = client;
       if (identity.kind === "user") return admitMember(identity.userId, unit);
-      return admitVisitor(await linkOf(client, identity.linkToken), addressKey(address), unit, claimedName);
+      return admitVisitor(linkHeldBy(identity), addressKey(address), unit, claimedName);
     },
   };
 }

@@ -41,7 +41,7 @@ export const callsFeature: FeatureFactory = async (platform) => {
   return {
     routes: callRoutes(platform),
     frames: callFrames(platform, engine, admission),
-    onAuthenticated: (client) => Promise.all([presence.opened(client), admission.expect(client)]),
+    onAuthenticated: presence.opened,
     onReady: (client) => tellPresentCall(platform, engine, client),
     async onClosed(client) {
       if (stopping) return;

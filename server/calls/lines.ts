@@ -1,4 +1,4 @@
-import { and, eq, exists, isNotNull, lt, ne, or, sql } from "drizzle-orm";
+import { and, eq, exists, isNotNull, sql } from "drizzle-orm";
 import { SECOND } from "@shared/durations";
 import { sessions, users } from "../accounts/tables";
 import { anyId, prepared, slot } from "../platform/database/prepared";
@@ -7,7 +7,8 @@ import type { Platform } from "../platform/platform";
 import { prepareRoster } from "../recipients";
 import type { Call, Device } from "./routing/call";
 import { lineStateOf, type Candidate, type Line, type LineState } from "./routing/situation";
-import { busyLines, liveCalls, presences } from "./tables";
+import { oldestHoldingFor } from "./store";
+import { busyLines, presences } from "./tables";
 
 /** A phone that changes network, or a server that restarts, must not cost anyone their turn. */
 export const STILL_REACHABLE_MS = 30 * SECOND;
@@ -23,24 +24,15 @@ interface StoredLine {
 /** The line of the outer query's user, as the call in the slot `callId` finds it. */
 function storedLine(db: Db) {
   const callId = slot("callId", "uuid");
-  const one = { one: sql`1` };
-  const inAnotherCall = and(eq(busyLines.userId, users.id), ne(busyLines.callId, callId));
-  const awaitedByEarlierCall = and(
-    isNotNull(liveCalls.holdsFor),
-    lt(liveCalls.id, callId),
-    sql`${users.id} = any(${liveCalls.holdsFor})`,
-  );
+  const presentCall = db.select({ id: busyLines.callId }).from(busyLines).where(eq(busyLines.userId, users.id));
+  const busy = sql`(${presentCall} <> ${callId} or ${oldestHoldingFor(db, users.id)} < ${callId}) is true`;
   const withToken = and(eq(sessions.userId, users.id), isNotNull(sessions.pushToken));
-  const busy = or(
-    exists(db.select(one).from(busyLines).where(inAnotherCall)),
-    exists(db.select(one).from(liveCalls).where(awaitedByEarlierCall)),
-  );
   const sockets = sql`select json_agg(json_build_object(
       'socketId', ${presences.socketId}, 'sessionId', ${presences.sessionId},
       'isLocal', ${presences.isLocal}, 'closedAt', ${presences.closedAt}
     ) order by ${presences.arrival} desc) from ${presences} where ${eq(presences.userId, users.id)}`;
   return sql<StoredLine>`json_build_object(
-    'busy', ${busy}, 'hasPushToken', ${exists(db.select(one).from(sessions).where(withToken))}, 'sockets', (${sockets})
+    'busy', ${busy}, 'hasPushToken', ${exists(db.select().from(sessions).where(withToken))}, 'sockets', (${sockets})
   )`;
 }
 

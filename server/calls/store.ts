@@ -1,4 +1,4 @@
-import { and, arrayOverlaps, eq, isNotNull, lte, or, sql, type SQL } from "drizzle-orm";
+import { and, arrayOverlaps, eq, isNotNull, lte, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { users } from "../accounts/tables";
 import { anyId, slot } from "../platform/database/prepared";
 import type { Db } from "../platform/database/types";
@@ -121,6 +121,15 @@ function prepareWrites(db: Db) {
   };
 }
 
+/** Asking for the first in order keeps PostgreSQL on the index, even with a plan made while no call was under way. */
+export const oldestHoldingFor = (db: Db, userId: SQLWrapper) =>
+  db
+    .select({ id: liveCalls.id })
+    .from(liveCalls)
+    .where(and(isNotNull(liveCalls.holdsFor), sql`${userId} = any(${liveCalls.holdsFor})`))
+    .orderBy(liveCalls.id)
+    .limit(1);
+
 export function createCallStore(db: Db) {
   const writes = prepareWrites(db);
   const byId = db
@@ -134,13 +143,7 @@ export function createCallStore(db: Db) {
     .innerJoin(liveCalls, eq(liveCalls.id, busyLines.callId))
     .where(eq(busyLines.userId, slot("userId", "uuid")))
     .prepare("calls_by_line");
-  const oldestHolding = db
-    .select({ id: liveCalls.id })
-    .from(liveCalls)
-    .where(and(isNotNull(liveCalls.holdsFor), sql`${slot("userId", "uuid")} = any(${liveCalls.holdsFor})`))
-    .orderBy(liveCalls.id)
-    .limit(1)
-    .prepare("calls_oldest_holding");
+  const oldestHolding = oldestHoldingFor(db, slot("userId", "uuid")).prepare("calls_oldest_holding");
 
   const list = (which: SQL | undefined) =>
     db

@@ -2,8 +2,9 @@ import { and, eq, not } from "drizzle-orm";
 import type { SiteType, UnitKind } from "@shared/sites/types";
 import { findInvitationLink } from "../invitations";
 import { prepared, slot } from "../platform/database/prepared";
-import { deadLink } from "../platform/errors";
+import { deadLink, found } from "../platform/errors";
 import type { Platform } from "../platform/platform";
+import type { Identity } from "../platform/sockets/client";
 import { qrCodes } from "../qr-codes/tables";
 import { sites } from "../sites/tables";
 
@@ -39,6 +40,20 @@ export async function openLink(platform: Platform, token: string): Promise<Link>
   if (!link) throw deadLink();
   return link;
 }
+
+type Visitor = Extract<Identity, { kind: "visitor" }>;
+
+const linksHeld = new WeakMap<Visitor, Link>();
+
+export async function identifyVisitor(platform: Platform, linkToken: string) {
+  const link = await openLink(platform, linkToken);
+  const visitor: Visitor = { kind: "visitor", linkId: link.id, linkToken };
+  linksHeld.set(visitor, link);
+  return visitor;
+}
+
+/** What a link reaches never changes, and the hub confirms before each frame that it is still good. */
+export const linkHeldBy = (visitor: Visitor) => found(linksHeld.get(visitor), "link");
 
 /** Service units stay within reach of every link, for when nobody answers. A site's code never reaches a room. */
 export const linkReaches = (link: Link, unit: { id: string; siteId: string; kind: UnitKind }) =>
