@@ -53,6 +53,10 @@ export async function openSocket(baseUrl, options = {}) {
     /** Resolves to the close code. */
     closed,
     all: (type) => received.filter((event) => event.type === type),
+    /** Drops what it has kept, which a long run must. */
+    forget() {
+      received.length = unread.length = 0;
+    },
     /** Resolves once the server has handled all that this socket sent, and all that it sent before has arrived. */
     async flush() {
       send({ type: "ping" });
