@@ -3,6 +3,7 @@ import { and, desc, eq, gt, inArray, lt, ne, or, type SQL } from "drizzle-orm";
 import type { Problem } from "@shared/api/errors";
 import { DAY } from "@shared/durations";
 import { limits } from "@shared/limits";
+import { reviewCallOf } from "../calls";
 import { prepared, slot } from "../platform/database/prepared";
 import { onlyRow } from "../platform/database/rows";
 import type { Db } from "../platform/database/types";
@@ -52,8 +53,11 @@ async function tokensFor(platform: Platform, { id, userId }: Session, refreshTok
   return { accessToken, refreshToken, user: await loadUser(platform.db, userId) };
 }
 
-function dismissSessions({ sockets }: Platform, ended: Session[], problem = signedOut) {
-  for (const { id, userId } of ended) sockets.dismiss({ userId, sessionIds: [id] }, problem);
+function dismissSessions(platform: Platform, ended: Session[], problem = signedOut) {
+  for (const { id, userId } of ended) {
+    platform.sockets.dismiss({ userId, sessionIds: [id] }, problem);
+    reviewCallOf(platform, userId);
+  }
 }
 
 async function endSessions(platform: Platform, which: SQL) {

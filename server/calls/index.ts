@@ -1,6 +1,6 @@
 import type { FeatureFactory } from "../platform/feature";
 import { createAdmission } from "./admission";
-import { gateOpened, rosterChanged } from "./channels";
+import { gateOpened, rosterChanged, signedOut } from "./channels";
 import { leaveCalls, tellPresentCall, unlessRevoked } from "./connections";
 import { createEngine, REVIEW } from "./engine";
 import { callFrames } from "./frames";
@@ -10,7 +10,7 @@ import { callRoutes } from "./routes";
 import { createSweep, SWEEP_MS } from "./sweep";
 import { watchServers } from "./takeover";
 
-export { reviewLiveCalls, tellCallerGateOpened } from "./channels";
+export { reviewCallOf, reviewLiveCalls, tellCallerGateOpened } from "./channels";
 export { loadLineStates } from "./lines";
 export { skipReasonOf } from "./routing/situation";
 
@@ -30,6 +30,11 @@ export const callsFeature: FeatureFactory = async (platform) => {
     for (const { id } of await engine.store.inSite(siteId)) {
       await tasks.run(() => engine.advance(id, unlessRevoked(platform, REVIEW)));
     }
+  });
+
+  bus.subscribe(signedOut, async ({ userId }) => {
+    const call = await engine.store.loadFor(userId);
+    if (call) await engine.advance(call.id, unlessRevoked(platform, REVIEW));
   });
 
   bus.subscribe(gateOpened, async ({ siteId, userId }) => {

@@ -2,6 +2,7 @@ import { SECOND } from "@shared/durations";
 import type { FrameOf } from "@shared/socket/frames";
 import { channel } from "../platform/bus/bus";
 import type { Platform } from "../platform/platform";
+import { createLimiters } from "../platform/rate-limits";
 import type { Client } from "../platform/sockets/client";
 import { iceSettingsFor } from "./ice";
 import { endsOf, hasSocket, isOver, type Call } from "./routing/call";
@@ -25,6 +26,13 @@ interface Entry {
 /** The version of each call that this server's sockets were last told. It also steers signals, with no database. */
 export function createSwitchboard({ bus, serverId, sockets, settings, clock }: Platform) {
   const entries = new Map<string, Entry>();
+  // Without it a caller could send more than a slow phone reads, and have that phone's socket dropped.
+  const signalBytes = createLimiters(settings)({
+    name: "signals",
+    times: 512 * 1024,
+    seconds: 10,
+    message: "A call may send one device at most 512 KB of signals in 10 seconds",
+  });
 
   function tellSocket(client: Client, told: Call | undefined, call: Call) {
     const telling = { now: clock.now().getTime(), ice: iceSettingsFor(settings, call) };
@@ -60,11 +68,13 @@ export function createSwitchboard({ bus, serverId, sockets, settings, clock }: P
     /** Tells a socket the whole of a call again. */
     retell: (client: Client, call: Call) => tellSocket(client, undefined, entries.get(call.id)?.call ?? call),
 
-    relay(client: Client, signal: FrameOf<"call.signal">) {
+    async relay(client: Client, signal: FrameOf<"call.signal">) {
       const entry = entries.get(signal.callId);
       const path = pathOf(entry?.call, client.id, signal);
-      if (path?.afterAnswer === false) sockets.tellSocket(path.socketId, signal);
-      else if (path && entry && entry.held.length < MAX_HELD_SIGNALS) entry.held.push(signal);
+      if (!entry || !path) return;
+      if (path.afterAnswer) return void (entry.held.length < MAX_HELD_SIGNALS && entry.held.push(signal));
+      await signalBytes.take(`${signal.callId} ${path.socketId}`, JSON.stringify(signal).length);
+      sockets.tellSocket(path.socketId, signal);
     },
 
     /** The calls under way in which this server's sockets take part. */

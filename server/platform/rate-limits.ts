@@ -12,8 +12,8 @@ export interface RateLimit {
 }
 
 export interface Limiter {
-  /** Counts one use, and refuses the one past the limit. */
-  take(key: string): Promise<void>;
+  /** Counts one use, or several, and refuses what goes past the limit. */
+  take(key: string, uses?: number): Promise<void>;
   /** Runs an attempt, which counts as a use only if it is turned down. */
   takeIfRefused<Result>(key: string, attempt: () => Promise<Result>): Promise<Result>;
 }
@@ -32,7 +32,7 @@ export const createLimiters =
       ? new RateLimiterRedis({ ...options, storeClient: redis, insuranceLimiter: ownCounter })
       : ownCounter;
     const underWay = new Map<string, Set<Promise<unknown>>>();
-    const fits = async (key: string) => (await counter.penalty(key)).consumedPoints <= points;
+    const fits = async (key: string, uses = 1) => (await counter.penalty(key, uses)).consumedPoints <= points;
 
     async function settle<Result>(key: string, attempt: () => Promise<Result>) {
       let failed = false;
@@ -47,8 +47,8 @@ export const createLimiters =
     }
 
     return {
-      async take(key) {
-        if (!(await fits(key))) throw new Refusal("rate_limited", message);
+      async take(key, uses) {
+        if (!(await fits(key, uses))) throw new Refusal("rate_limited", message);
       },
 
       // An attempt counts while it runs, so a burst cannot slip past. Others wait to see whether it fails.

@@ -147,17 +147,19 @@ describe("a client that stops reading", () => {
     }
   }
 
-  test("is dropped while others send to it, and the call's other side carries on", async () => {
+  test("cannot be flooded off a call by its caller", async () => {
     const { unit, phones, visitor } = await doorstepOf(server, "Ana");
     const { callId } = await dial(visitor, unit);
     const { legId } = await phones[0].next("call.ring");
     phones[0].raw.pause();
     const description = { type: "offer", sdp: "x".repeat(60 * KB) };
-    await pourUntil(
-      () => visitor.all("call.leg").some(({ open }) => !open),
-      60 * KB,
-      () => (visitor.send({ type: "call.signal", callId, legId, description }), visitor.flush()),
-    );
+    for (let sent = 0; sent < 200; sent += 1) visitor.send({ type: "call.signal", callId, legId, description });
+    expect((await visitor.next("error", { code: "rate_limited" })).message).toContain("512 KB");
+    await visitor.flush();
+
+    phones[0].raw.resume();
+    phones[0].send({ type: "call.answer", callId });
+    await visitor.next("call.state", { state: "answered", legId });
   });
 
   test.each(["phone", "gate device"])("is dropped when it is a %s that asks for pongs", async (kind) => {

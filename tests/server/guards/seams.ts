@@ -73,6 +73,27 @@ export function seamTests(server) {
     expect(performance.now() - signedOutAt).toBeLessThan(10_000);
   });
 
+  test("a sign-out ends the device's call, even if it has no socket", async () => {
+    const { unit, people, phones, visitor } = await doorstepOf(server, "Ana");
+    await dial(visitor, unit);
+    await pickUp(phones[0]);
+    await phones[0].close();
+    await visitor.next("call.peer", { connected: false });
+    await people[0].post("/auth/logout");
+    expect(await visitor.next("call.state", { state: "ended" })).toMatchObject({ media: "video" });
+  });
+
+  test("a socket that stops reading is dropped once a megabyte waits for it", async () => {
+    const ana = await server.register();
+    const socket = await ana.connect();
+    const { sockets } = server.platform();
+    const [client] = [...sockets.local.values()].filter(({ identity }) => identity.userId === ana.id);
+    socket.raw.pause();
+    const filler = { type: "error", code: "invalid", message: "x".repeat(60_000) };
+    for (let sent = 0; sent < 1000; sent += 1) client.tell(filler);
+    await expect.poll(() => sockets.local.has(client.id)).toBe(false);
+  });
+
   test("revoking an invitation ends its call, even if the visitor has no socket", async () => {
     const { site, unit, people, phones } = await doorstepOf(server, "Ana");
     const [ana] = people;
