@@ -16,7 +16,7 @@ interface ReadOptions {
 
 type Read = ReadOptions & Pick<LooseParts, "params" | "query">;
 
-export const keyOf = (topic: Topic, { path }: Endpoint, { params, query }: Read = {}) => [
+const keyOf = (topic: Topic, { path }: Endpoint, { params, query }: Read = {}) => [
   topic,
   path,
   { ...params, ...query },

@@ -28,5 +28,3 @@ export function createMailer({ smtpUrl, mailFrom }: Settings, publicUrl: string,
     close: () => transport?.close(),
   };
 }
-
-export type Mailer = ReturnType<typeof createMailer>;

@@ -37,6 +37,5 @@ export const standingSchema = z.object({
   }),
 });
 
-export type Membership = z.input<typeof membershipSchema>;
 export type Standing = z.input<typeof standingSchema>;
 export type DecodedStanding = z.output<typeof standingSchema>;

@@ -10,7 +10,7 @@ const typedPassword = z
 const newPassword = typedPassword.min(8, "Use at least 8 characters");
 const secret = z.string("This is required").min(1, "This is required").max(200, "This is too long");
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id,
   email: z.string(),
   displayName: z.string(),
@@ -21,7 +21,6 @@ export const userSchema = z.object({
 
 const signedIn = z.object({ accessToken: z.string(), refreshToken: z.string(), user: userSchema });
 
-export type User = z.input<typeof userSchema>;
 export type SignedIn = z.input<typeof signedIn>;
 
 export const accountsApi = {

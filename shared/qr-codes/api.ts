@@ -14,8 +14,6 @@ const qrCodeSchema = z.object({
   revoked: z.boolean(),
 });
 
-export type QrCode = z.input<typeof qrCodeSchema>;
-
 export const qrCodesApi = {
   create: endpoint({
     method: "POST",

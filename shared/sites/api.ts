@@ -6,13 +6,13 @@ import { siteTypes } from "./types";
 
 const UNKNOWN_ZONE = "Choose a time zone from the list";
 
-export const siteFields = z.object({
+const siteFields = z.object({
   name: line(80),
   type: z.enum(siteTypes, "Choose home, condominium or hotel"),
   timezone: z.string(UNKNOWN_ZONE).trim().refine(isTimeZone, UNKNOWN_ZONE),
 });
 
-export const siteChanges = siteFields
+const siteChanges = siteFields
   .omit({ type: true })
   .extend({ standInsRing: z.boolean("Choose on or off") })
   .partial();

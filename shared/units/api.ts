@@ -15,9 +15,7 @@ export const unitFields = z.object({
   kind: unitKind.optional(),
 });
 
-export const unitChanges = z
-  .object({ label: unitFields.shape.label, qrCallsPaused: z.boolean("Choose on or off") })
-  .partial();
+const unitChanges = z.object({ label: unitFields.shape.label, qrCallsPaused: z.boolean("Choose on or off") }).partial();
 
 const unitSchema = z.object({
   id,

@@ -63,5 +63,3 @@ export function createSocketDirectory(bus: Bus) {
     },
   };
 }
-
-export type SocketDirectory = ReturnType<typeof createSocketDirectory>;
