@@ -5,10 +5,9 @@ import { standingIn } from "../access";
 import { revokeInvitationsMadeBy, revokeInvitationsOfUnit } from "../invitations";
 import { Refusal } from "../platform/errors";
 import { revokeUnitCodes } from "../qr-codes";
-import { qrCodes } from "../qr-codes/tables";
 import { dropRecipient } from "../recipients";
 import { recipientOrders } from "../recipients/tables";
-import { sites } from "../sites/tables";
+import { deleteSite } from "../sites";
 import { reservations } from "../stays/tables";
 import { units } from "../units/tables";
 import type { MembershipRow } from "./arrivals";
@@ -99,17 +98,6 @@ async function hasOtherMembers({ db, site, clock }: SiteChange, userId: string) 
 export const lastManagerRefusal = ({ site }: SiteChange) =>
   new Refusal("conflict", `You are the only manager of ${site.name}. Hand it over or delete it first`);
 
-async function takeSiteAlong(change: SiteChange) {
-  const { db, site } = change;
-  const everyone = await db.select().from(memberships).where(eq(memberships.siteId, site.id));
-  for (const { userId } of everyone) change.userIds.add(userId);
-  const codes = await db.select({ id: qrCodes.id }).from(qrCodes).where(eq(qrCodes.siteId, site.id));
-  const membershipIds = everyone.flatMap(({ id, role, active }) => (active && role !== "guest" ? id : []));
-  change.revokedLinkIds.push(...codes.map(({ id }) => id), ...(await revokeInvitationsMadeBy(db, membershipIds)));
-  await db.delete(sites).where(eq(sites.id, site.id));
-  change.siteDeleted = true;
-}
-
 /** Ends every place that the person holds in the site. False when they hold none. */
 export async function leaveSite(change: SiteChange, userId: string) {
   const held = await change.db
@@ -119,7 +107,7 @@ export async function leaveSite(change: SiteChange, userId: string) {
 
   if (held.some(({ role }) => role === "manager") && !(await hasOtherManager(change, userId))) {
     if (await hasOtherMembers(change, userId)) throw lastManagerRefusal(change);
-    await takeSiteAlong(change);
+    await deleteSite(change);
   } else {
     for (const membership of held) await endMembership(change, membership);
   }

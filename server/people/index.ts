@@ -12,7 +12,7 @@ export { mailClaims } from "./claim-mail";
 export { issueClaims, loadUnitInvites, withdrawStayClaims } from "./claims";
 export { endMembership } from "./departures";
 export { loadPeople } from "./directory";
-export { changeUnit, type UnitChange } from "./site-change";
+export { changeSite, changeUnit, type SiteChange, type UnitChange } from "./site-change";
 
 export const peopleFeature: FeatureFactory = (platform) => {
   const guard = createCodeGuard(platform);

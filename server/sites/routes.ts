@@ -3,6 +3,7 @@ import { sitesApi } from "@shared/sites/api";
 import { TRIAL_MS } from "@shared/subscriptions/plans";
 import { announceChange, authorize } from "../access";
 import { reviewLiveCalls } from "../calls";
+import { changeSite } from "../people";
 import { memberships } from "../people/tables";
 import { onlyRow } from "../platform/database/rows";
 import { found } from "../platform/errors";
@@ -71,7 +72,7 @@ export function siteRoutes(platform: Platform) {
 
     route(sitesApi.remove, async ({ actor, params }) => {
       await authorize(platform, actor.userId, "site.manage", params.id);
-      await deleteSite(platform, params.id);
+      await changeSite(platform, params.id, deleteSite);
     }),
   ];
 }
