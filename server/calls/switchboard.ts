@@ -33,6 +33,8 @@ export function createSwitchboard({ bus, serverId, sockets, settings, clock }: P
     seconds: 10,
     message: "A call may send one device at most 512 KB of signals in 10 seconds",
   });
+  // Apart from the entries, most of which are over, since every socket that closes looks through these.
+  const ownCalls = new Map<string, Call>();
 
   function tellSocket(client: Client, told: Call | undefined, call: Call) {
     const telling = { now: clock.now().getTime(), ice: iceSettingsFor(settings, call) };
@@ -45,6 +47,8 @@ export function createSwitchboard({ bus, serverId, sockets, settings, clock }: P
     if (told && told.version >= call.version) return;
     const waiting = held.filter(({ legId }) => call.legs.some(({ id }) => id === legId));
     entries.set(call.id, { call, toldAt: clock.now().getTime(), held: call.turn ? waiting : [] });
+    if (!isOver(call) && serversOf(call).includes(serverId)) ownCalls.set(call.id, call);
+    else ownCalls.delete(call.id);
 
     const ends = [...(told?.legs ?? []), ...endsOf(call)];
     for (const socketId of new Set(ends.map((end) => end.socketId))) {
@@ -55,8 +59,6 @@ export function createSwitchboard({ bus, serverId, sockets, settings, clock }: P
   }
 
   bus.subscribe(callChanged, tellOwnSockets);
-
-  const concernsUs = (call: Call) => !isOver(call) && serversOf(call).includes(serverId);
 
   return {
     tellOwnSockets,
@@ -78,13 +80,12 @@ export function createSwitchboard({ bus, serverId, sockets, settings, clock }: P
     },
 
     /** The calls under way in which this server's sockets take part. */
-    ownCalls: () => [...entries.values()].map(({ call }) => call).filter(concernsUs),
-    callsOf: (socketId: string) =>
-      [...entries.values()].flatMap(({ call }) => (!isOver(call) && hasSocket(call, socketId) ? call : [])),
+    ownCalls: () => [...ownCalls.values()],
+    callsOf: (socketId: string) => [...ownCalls.values()].filter((call) => hasSocket(call, socketId)),
     known: (callId: string) => entries.get(callId)?.call,
     forgetOld() {
       const before = clock.now().getTime() - REMEMBERED_MS;
-      for (const [id, { call, toldAt }] of entries) if (toldAt <= before && !concernsUs(call)) entries.delete(id);
+      for (const [id, { toldAt }] of entries) if (toldAt <= before && !ownCalls.has(id)) entries.delete(id);
     },
     size: () => entries.size,
   };
