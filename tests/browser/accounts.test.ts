@@ -38,6 +38,8 @@ async function managerInApp(path?) {
 test("requests that get a 401 together share one refresh, whose lost reply signs nobody out", async () => {
   const { page } = await managerInApp();
   await cached(page, "Test home");
+  // An open app would notice the hour pass, and might refresh before anything is counted.
+  await page.goto(`${server.url}/health`);
   await server.clock.advance(HOUR);
   // Long enough for the stored lists to be stale, and too short for the app to doubt its token.
   await page.clock.setSystemTime(Date.now() + 5 * MINUTE);
@@ -52,9 +54,10 @@ test("requests that get a 401 together share one refresh, whose lost reply signs
     await route.fetch();
     await route.abort();
   });
-  await page.reload();
+  const loaded = page.waitForResponse((response) => response.url().endsWith("/me") && response.ok());
+  await page.goto(`${server.url}/app/`);
 
-  await page.waitForResponse((response) => response.url().endsWith("/me") && response.ok());
+  await loaded;
   await see(page, "Test home");
   expect(refreshes).toBe(2);
 });
