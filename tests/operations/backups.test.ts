@@ -107,7 +107,7 @@ test.each(readdirSync(fixtures).filter((name) => name.endsWith(".gz")))("%s open
   expect((await database.client.query("show server_version")).rows[0].server_version).toMatch(/^19\./);
   await restoreBackup(database.db, join(fixtures, name), {});
   const server = await startTestServer({ database });
-  onTestFinished(server.stop);
+  onTestFinished(() => server.stop());
 
   const resident = await signIn(server.url, "zoe@example.com");
   const manager = await signIn(server.url, MANAGER_EMAIL);

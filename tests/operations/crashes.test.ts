@@ -13,7 +13,7 @@ async function labelsOf(manager, site, cursor = "") {
 
 test(`${ROUNDS} rounds of kill -9 under writes lose nothing acknowledged`, { timeout: ROUNDS * MINUTE }, async () => {
   const server = await startServerProcess();
-  onTestFinished(server.stop);
+  onTestFinished(() => server.stop());
   const manager = await server.register();
   const site = await createSite(manager, "condominium");
   const acknowledged = [];

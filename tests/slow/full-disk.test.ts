@@ -28,7 +28,7 @@ async function smallDisk() {
 test("a full disk gives a clear error, and nothing is damaged", async () => {
   const disk = await smallDisk();
   const server = await startServerProcess({ env: { DATA_DIR: disk.root } });
-  onTestFinished(server.stop);
+  onTestFinished(() => server.stop());
   const manager = await server.register();
   const site = await createSite(manager, "condominium");
   const saved = [await addUnit(manager, site, "Before")];

@@ -34,7 +34,7 @@ test.each([
 
   const command = [join(modules, ".bin", "residential-intercom")];
   const server = await startServerProcess({ command, env: { DATA_DIR: join(folder, "data") } });
-  onTestFinished(server.stop);
+  onTestFinished(() => server.stop());
   const { unit, qrCode, phones, visitor } = await doorstepOf(server, "Ana");
   for (const path of ["/app/", `/v/${qrCode.token}`]) {
     const [, script] = /<script[^>]* src="([^"]+)"/.exec(await (await fetch(server.url + path)).text());
