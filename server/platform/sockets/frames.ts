@@ -38,6 +38,8 @@ export function createFrameReceiver({ log, sockets }: Platform, features: Featur
     if (socket.readyState !== socket.OPEN) return;
     const client = Object.assign(socket, { identity });
     sockets.add(client);
+    // A revocation between the reading above and this moment found no socket to close.
+    await doorkeeper.confirm(identity);
     for (const feature of features) await feature.onAuthenticated?.(client);
     client.tell({ type: "ready" });
     for (const feature of features) await feature.onReady?.(client);
