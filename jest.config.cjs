@@ -17,4 +17,4 @@ function projectFor(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(projectFor), testTimeout: 120_000 };
+module.exports = { projects: ["ios", "android"].map(projectFor), maxWorkers: 2, testTimeout: 120_000 };

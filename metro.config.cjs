@@ -1,7 +1,11 @@
+const { availableParallelism } = require("node:os");
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
 const config = getDefaultConfig(__dirname);
+
+// Metro would leave a core idle, which on two cores doubles the first build.
+config.maxWorkers = Math.min(availableParallelism(), 8);
 
 // The app shows recent and coming dates only, so it leaves out a century of time zone history.
 const slimmerBuilds = { "moment-timezone": "moment-timezone/builds/moment-timezone-with-data-10-year-range.js" };

@@ -17,6 +17,8 @@ export default defineConfig({
     expect: { poll: { timeout: 30_000 } },
     // Vitest would leave a core idle, which on two cores is half of them.
     maxWorkers: Math.min(availableParallelism(), 8),
+    // Each file makes its own server, so a worker need not load the libraries again for the next.
+    isolate: false,
     projects: [
       project("rules", "rules"),
       project("server", "server"),

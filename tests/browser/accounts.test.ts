@@ -166,6 +166,7 @@ test("the tabs follow the site that is showing, which a reload remembers", async
   await press(page, "Test home, switch site");
   await page.getByRole("radio", { name: "Test hotel" }).click();
   await openTab(page, "Rooms");
+  await page.waitForURL(/rooms$/);
   await page.reload();
   await page.getByRole("tab", { name: "Rooms", selected: true }).waitFor();
 });
