@@ -26,7 +26,8 @@ export default defineConfig({
         env: { TEST_DATABASE: "postgres" },
         globalSetup: "tests/support/postgres-for-all.ts",
       }),
-      project("operations", "operations"),
+      // One of these watches node:fs, which needs modules of its own.
+      project("operations", "operations", { isolate: true }),
       project("browser", "browser"),
     ],
   },
