@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import type { IssuedClaim } from "@shared/people/api";
-import { Button } from "@/components/ui";
+import { Banner, Button } from "@/components/ui";
 import { useMe } from "@/lib/session/me";
 import { ClaimPanel } from "./claim-panel";
 
@@ -13,12 +13,13 @@ interface Props {
 
 export function IssuedInvite({ claim, email, siteName, onDone }: Props) {
   const { t } = useTranslation(["people", "common"]);
-  const mailed = useMe()?.server.mail && email;
+  const heldBack = useMe()?.server.mail && !!email && !claim.mailed;
   return (
     <>
+      {heldBack && <Banner tone="warning" title={t("invite.heldBack")} message={t("invite.heldBackHint")} />}
       <ClaimPanel
         claim={claim}
-        note={mailed ? t("invite.mailed", { email }) : t("invite.notMailed")}
+        note={claim.mailed && email ? t("invite.mailed", { email }) : t("invite.notMailed")}
         message={t("invite.message", { site: siteName })}
       />
       <Button worksOffline variant="secondary" label={t("common:done")} onPress={onDone} />

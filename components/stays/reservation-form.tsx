@@ -31,8 +31,8 @@ export function ReservationForm({ stay, room }: Props) {
   const [draft] = useState(() => draftOf(stay, room?.id, site.timezone));
   const [claim, setClaim] = useState<IssuedClaim>();
 
-  function finish({ claimCode, claimUrl }: EditedReservation) {
-    if (claimCode && claimUrl) return setClaim({ claimCode, claimUrl });
+  function finish({ claimCode, claimUrl, mailed = false }: EditedReservation) {
+    if (claimCode && claimUrl) return setClaim({ claimCode, claimUrl, mailed });
     showToast(t("editor.saved"));
     navigation.goBack();
   }

@@ -7,13 +7,13 @@ import { Banner, Button, EmptyState } from "@/components/ui";
 import { showFailure } from "@/lib/feedback/toast";
 import { printHtml } from "@/lib/qr-codes/print";
 import { sheetsHtml, slipCard } from "@/lib/qr-codes/printed-pages";
-import { useMe, useStanding } from "@/lib/session/me";
+import { useStanding } from "@/lib/session/me";
 
 export function ImportOutcome({ result: { created, unchanged, invited } }: { result: ImportResult }) {
   const { t } = useTranslation(["units", "common"]);
   const navigation = useNavigation();
   const { name } = useStanding().site;
-  const mailed = useMe()?.server.mail;
+  const mailed = invited?.every((claim) => claim.mailed);
   const printSlips = useMutation({
     mutationFn: async () => printHtml(await sheetsHtml((invited ?? []).map((slip) => slipCard(name, slip)))),
     onError: (error) => showFailure(error),

@@ -22,6 +22,8 @@ export const peopleTexts = {
     ready: "Share this invite",
     mailed: "Mailed to {{email}}. It works once, within 7 days, for whoever opens it.",
     notMailed: "Pass this on yourself. It works once, within 7 days, for whoever opens it.",
+    heldBack: "Not mailed",
+    heldBackHint: "The daily limit on invite mails is reached. The link below works.",
     message: "Here is your invite to the intercom of {{site}}:",
     qr: "QR code of the invite",
     first: "Create an invite",

@@ -82,7 +82,7 @@ export const unitTexts = {
     invited_one: "1 person is invited",
     invited_other: "{{count, number}} people are invited",
     mailed: "Their invitations are being sent by email.",
-    notMailed: "This server sends no email. Print their slips before you leave: these codes are shown only now.",
+    notMailed: "Not all were mailed. Print their slips before you leave: these codes are shown only now.",
     printSlips: "Print their slips",
     printSheets: "Print sheets",
   },

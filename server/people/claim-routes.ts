@@ -8,7 +8,7 @@ import { route } from "../platform/http/route";
 import type { Platform } from "../platform/platform";
 import { listedUserIds } from "../recipients";
 import { admitGuest, admitToUnit, makeManager, presentMembership } from "./arrivals";
-import { mailClaims } from "./claim-mail";
+import { mailClaim } from "./claim-mail";
 import { describeClaim, issueClaims, selectInvites } from "./claims";
 import type { CodeGuard } from "./code-guard";
 import { changeSite, type SiteChange } from "./site-change";
@@ -98,16 +98,14 @@ export function claimRoutes(platform: Platform, guarded: CodeGuard) {
           .where(and(eq(claims.siteId, params.id), eq(claims.role, "manager"), eq(claims.email, email)));
         return issueClaims(change, { siteId: params.id, makerId: actor.userId }, [{ role: "manager", email }]);
       });
-      mailClaims(platform, issued);
-      return onlyRow(issued);
+      return mailClaim(platform, onlyRow(issued));
     }),
 
     route(peopleApi.renewInvite, async ({ actor, params }) => {
       const issued = await replacing(actor.userId, params.id, (change, { siteId, role, unitId, email }) =>
         issueClaims(change, { siteId, makerId: actor.userId }, [{ role, unitId, email }]),
       );
-      mailClaims(platform, issued);
-      return onlyRow(issued);
+      return mailClaim(platform, onlyRow(issued));
     }),
 
     route(peopleApi.withdrawInvite, ({ actor, params }) => replacing(actor.userId, params.id, async () => {})),

@@ -1,6 +1,5 @@
 import { and, eq, gt, inArray, isNull, lte, or, sql, type SQL } from "drizzle-orm";
 import { DAY } from "@shared/durations";
-import type { IssuedClaim } from "@shared/people/api";
 import { canonicalCode, CLAIM_CODE_LENGTH, groupedCode } from "@shared/people/codes";
 import type { Role } from "@shared/sites/types";
 import { users } from "../accounts/tables";
@@ -15,7 +14,7 @@ import { claims } from "./tables";
 const CLAIM_LIFETIME_MS = 7 * DAY;
 const INSERT_BATCH = 200;
 
-export interface Offer {
+interface Offer {
   role: Role;
   /** For a resident or a recipient. */
   unitId?: string | null;
@@ -27,6 +26,11 @@ export interface Offer {
 interface Maker {
   siteId: string;
   makerId: string;
+}
+
+export interface NewClaim extends Offer, Maker {
+  claimCode: string;
+  claimUrl: string;
 }
 
 const hashCode = (code: string) => hashToken(canonicalCode(code));
@@ -47,11 +51,11 @@ export async function issueClaims<Made extends Offer>(
   offers: Made[],
 ) {
   const expiresAt = new Date(clock.now().getTime() + CLAIM_LIFETIME_MS);
-  const issued: (Made & IssuedClaim)[] = [];
+  const issued: (Made & NewClaim)[] = [];
   for (let start = 0; start < offers.length; start += INSERT_BATCH) {
     const batch = offers.slice(start, start + INSERT_BATCH).map((offer) => {
       const claimCode = groupedCode(newCode(CLAIM_CODE_LENGTH));
-      return { ...offer, claimCode, claimUrl: `${publicUrl}/c/${claimCode}` };
+      return { ...offer, ...maker, claimCode, claimUrl: `${publicUrl}/c/${claimCode}` };
     });
     await withdrawEarlier(db, batch);
     await db.insert(claims).values(

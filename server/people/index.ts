@@ -8,7 +8,7 @@ import { createCodeGuard } from "./code-guard";
 import { joinRoutes } from "./join-routes";
 import { memberRoutes } from "./member-routes";
 
-export { mailClaims } from "./claim-mail";
+export { mailClaim, mailClaims } from "./claim-mail";
 export { issueClaims, loadUnitInvites, withdrawStayClaims } from "./claims";
 export { endMembership } from "./departures";
 export { loadPeople } from "./directory";

@@ -2,7 +2,7 @@ import { and, eq } from "drizzle-orm";
 import { limits } from "@shared/limits";
 import { recipientsApi } from "@shared/recipients/api";
 import { authorizeInUnit, demand } from "../access";
-import { changeUnit, endMembership, issueClaims, loadUnitInvites, mailClaims, type UnitChange } from "../people";
+import { changeUnit, endMembership, issueClaims, loadUnitInvites, mailClaim, type UnitChange } from "../people";
 import { managersOf, memberships } from "../people/tables";
 import { onlyRow } from "../platform/database/rows";
 import { found, Refusal } from "../platform/errors";
@@ -53,8 +53,7 @@ export function listRoutes(platform: Platform) {
         if (taken >= limits.recipientsPerUnit) throw unitIsFull();
         return issueClaims(change, { siteId: unit.siteId, makerId: actor.userId }, [{ ...body, unitId: unit.id }]);
       });
-      mailClaims(platform, issued);
-      return onlyRow(issued);
+      return mailClaim(platform, onlyRow(issued));
     }),
 
     route(recipientsApi.reorder, ({ actor, params, body: { userIds } }) =>

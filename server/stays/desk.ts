@@ -5,7 +5,7 @@ import type { Decoded } from "@shared/api/endpoint";
 import type { staysApi } from "@shared/stays/api";
 import { authorizeUnderLock } from "../access";
 import { demandPointsOfSite } from "../gates";
-import { issueClaims, mailClaims, withdrawStayClaims } from "../people";
+import { issueClaims, mailClaim, withdrawStayClaims } from "../people";
 import { memberships } from "../people/tables";
 import { onlyRow } from "../platform/database/rows";
 import type { Db } from "../platform/database/types";
@@ -45,9 +45,8 @@ export async function bookStay(platform: Platform, userId: string, siteId: strin
     );
     return { stay: await loadStay(tx, clock.now(), row.id), claim: await issueGuestClaim(platform, tx, row, userId) };
   });
-  mailClaims(platform, [claim]);
   announceStays(platform, [stay]);
-  return { ...claim, ...stay };
+  return { ...(await mailClaim(platform, claim)), ...stay };
 }
 
 /** Applies the edit that `decide` makes of the stay as it stands under the site's lock, which a claim takes too. */
@@ -68,9 +67,8 @@ async function editStay(
     const claim = newClaim ? await issueGuestClaim(platform, tx, { ...before, ...changes }, userId) : undefined;
     return { before, claim, after: await loadStay(tx, clock.now(), reservationId) };
   });
-  if (claim) mailClaims(platform, [claim]);
   announceStays(platform, [before]);
-  return { ...claim, ...after };
+  return { ...(claim && (await mailClaim(platform, claim))), ...after };
 }
 
 function demandState(stay: Stay, allowed: Stay["state"][], message: string) {

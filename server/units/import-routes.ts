@@ -21,7 +21,6 @@ import { unitImports, unitIsListed, units } from "./tables";
 const PREVIEW_ROWS = 10;
 const LARGE_IMPORT = 1000;
 const LOOKUPS_AT_ONCE = 250;
-const MAILS_AT_ONCE = 10;
 
 function refuseRace(error: unknown): never {
   if (!violates(error, "units_label_unique")) throw error;
@@ -98,9 +97,8 @@ export function importRoutes(platform: Platform) {
         await setImmediate();
         await db.execute(sql`analyze ${units} (site_id, kind, search_key, sort_key)`);
       }
-      for await (const batch of inBatches(invited, MAILS_AT_ONCE)) mailClaims(platform, batch);
       announceChange(platform, { siteId, everyone: true }, "units", "recipients", "people");
-      return { ...counts, invited: invited.length > 0 ? invited : undefined };
+      return { ...counts, invited: invited.length > 0 ? await mailClaims(platform, invited) : undefined };
     }),
 
     route(unitsApi.importProgress, async ({ actor, params }) => {

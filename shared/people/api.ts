@@ -9,7 +9,12 @@ export const MAX_APPROVALS = 200;
 
 export const unitRole = z.enum(["resident", "recipient"], "Choose resident or recipient");
 export const unitSummarySchema = z.object({ id, label: z.string(), kind: z.enum(unitKinds) });
-export const issuedClaimSchema = z.object({ claimCode: z.string(), claimUrl: z.string() });
+export const issuedClaimSchema = z.object({
+  claimCode: z.string(),
+  claimUrl: z.string(),
+  /** False when the server sends no mail, or a limit on invite mails is reached. The code works either way. */
+  mailed: z.boolean(),
+});
 
 /** A place that has been offered and not yet claimed. */
 export const inviteSchema = z.object({

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { endpoint, listOf, pageQuery } from "../api/endpoint";
 import { email, id, instant, optionalLine } from "../api/fields";
+import { issuedClaimSchema } from "../people/api";
 import { stayStates } from "./state";
 
 export const CHECK_OUT_TOO_EARLY = "Check-out must be after check-in";
@@ -30,9 +31,7 @@ const reservationSchema = z.object({
   state: z.enum(stayStates),
 });
 
-const claim = z.object({ claimCode: z.string(), claimUrl: z.string() });
-
-const editedSchema = reservationSchema.extend(claim.partial().shape);
+const editedSchema = reservationSchema.extend(issuedClaimSchema.partial().shape);
 
 export const roomFilters = ["occupied", "arriving", "leaving", "free"] as const;
 
@@ -70,7 +69,7 @@ export const staysApi = {
         error: CHECK_OUT_TOO_EARLY,
         when: ({ value }) => stayPeriod.safeParse(value).success,
       }),
-    response: reservationSchema.extend(claim.shape),
+    response: reservationSchema.extend(issuedClaimSchema.shape),
     status: 201,
   }),
   list: endpoint({

@@ -37,7 +37,7 @@ export const unitBatch = z.object({
     .max(limits.pageSize, `Choose at most ${limits.pageSize} units`),
 });
 
-const slipSchema = issuedClaimSchema.extend({ unitId: id, label: z.string() });
+const slipSchema = issuedClaimSchema.omit({ mailed: true }).extend({ unitId: id, label: z.string() });
 
 export type Slip = z.input<typeof slipSchema>;
 
@@ -88,7 +88,7 @@ export const unitsApi = {
     upload: "text/csv",
     response: importCounts.extend({
       /** The claims made for the `email` column, whose codes cannot be read again. */
-      invited: z.array(slipSchema.extend({ email: z.string() })).optional(),
+      invited: z.array(slipSchema.extend({ email: z.string(), mailed: z.boolean() })).optional(),
     }),
   }),
   previewImport: endpoint({

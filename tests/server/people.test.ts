@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { afterAll, describe, expect, test } from "vitest";
+import { afterAll, describe, expect, onTestFinished, test } from "vitest";
 import { rowsOf } from "@/server/platform/database/rows";
 import { DAY, HOUR } from "@shared/durations";
 import { startMailbox } from "../support/mailbox";
@@ -107,10 +107,42 @@ describe("mail", () => {
     const site = await ana.post("/sites", { name: "Casa São João Bcc: x@example.com", type: "home", timezone: "UTC" });
     const invite = await inviteTo(ana, await addUnit(ana, site), "recipient", "mailed@example.com");
     await server.settled();
+    expect(invite.mailed).toBe(true);
     const [mail] = mailbox.mailsTo("mailed@example.com");
     expect(mail.to).toHaveLength(1);
     expect(mail.headers).not.toMatch(/^Bcc/im);
     for (const part of ["Ana", "Casa São João", invite.claimUrl, invite.claimCode]) expect(mail.text).toContain(part);
+  });
+
+  test("invite mails stop at the limits of an address, an account and the server, and every link still works", async () => {
+    const env = { SMTP_URL: mailbox.url, RATE_LIMIT_FACTOR: "1", INVITE_MAILS_PER_DAY: "8" };
+    const strict = await startTestServer({ env, database: server.database });
+    onTestFinished(strict.stop);
+    async function imported(count) {
+      const manager = await strict.register();
+      const site = await createSite(manager, "condominium");
+      const rows = Array.from({ length: count }, (_, index) => `${index},${crypto.randomUUID()}@example.com`);
+      const { invited } = await manager.post(`/sites/${site.id}/units/import`, ["label,email", ...rows].join("\n"));
+      await strict.settled();
+      for (const { email, mailed } of invited) expect(mailbox.mailsTo(email)).toHaveLength(mailed ? 1 : 0);
+      return { manager, site, invited, mailed: invited.filter(({ mailed }) => mailed).length };
+    }
+
+    const { unit, people } = await homeOf(strict, "Ana");
+    const repeats = [];
+    for (let round = 0; round < 6; round += 1) {
+      repeats.push((await inviteTo(people[0], unit, "recipient", "again@example.com")).mailed);
+    }
+    expect(repeats).toEqual([true, true, true, true, true, false]);
+
+    const { manager, site, invited, mailed } = await imported(30);
+    expect([invited.length, mailed]).toEqual([30, 8]);
+    expect(mailbox.mailsTo("again@example.com")).toHaveLength(5);
+    const oneMore = await manager.post(`/sites/${site.id}/managers`, { email: "one.more@example.com" });
+    expect(oneMore.mailed).toBe(false);
+    for (const claim of [oneMore, invited.at(-1)]) expect(await claimStatus(await strict.register(), claim)).toBe(200);
+
+    expect((await imported(5)).mailed).toBe(2 * 8 - 6 - 8);
   });
 
   test("a password reset link arrives, and works", async () => {
