@@ -63,7 +63,7 @@ export async function fillIn(page, values) {
 
 /** Fails on any fault that axe calls serious or critical. */
 export async function expectAccessible(page) {
-  await page.evaluate(axeSource);
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axeSource);
   const { violations } = await page.evaluate(async () => {
     const ending = document.getAnimations().filter(({ effect }) => effect.getTiming().iterations !== Infinity);
     await Promise.allSettled(ending.map(({ finished }) => finished));
