@@ -4,6 +4,7 @@ import { profileRoutes } from "./profile-routes";
 import { endIdleSessions } from "./sessions";
 import { signInRoutes } from "./sign-in-routes";
 
+export { readAccessToken } from "./access-tokens";
 export { createResetLink } from "./passwords";
 export { pushToUsers } from "./push-tokens";
 export { authenticate, confirmSession, signedOut } from "./sessions";

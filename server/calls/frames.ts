@@ -39,9 +39,9 @@ export function callFrames(platform: Platform, engine: Engine, admission: Admiss
       const call = await advance(callId, { type: "answer", userId: recipientIdOf(client), device: deviceOf(client) });
       await explainIfLeftOut(client, callId, call);
     },
-    async "call.resume"(client, { callId, legId }) {
+    async "call.resume"(client, { callId, legId, fresh = false }) {
       const userId = recipientIdOf(client);
-      const call = await advance(callId, { type: "resume", userId, device: deviceOf(client), legId });
+      const call = await advance(callId, { type: "resume", userId, device: deviceOf(client), legId, fresh });
       await explainIfLeftOut(client, callId, call);
     },
     "call.decline": (client, { callId, forEveryone = false }) =>

@@ -3,7 +3,7 @@ import type { FeatureFactory } from "../platform/feature";
 import { route } from "../platform/http/route";
 import { loadVisit } from "./visit";
 
-export { dismissLinks, identifyVisitor, linkHeldBy, linkReaches, openLink, type Link } from "./links";
+export { confirmVisitor, dismissLinks, identifyVisitor, linkHeldBy, linkReaches, openLink, type Link } from "./links";
 export { loadVisit };
 
 export const visitsFeature: FeatureFactory = (platform) => ({

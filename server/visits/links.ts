@@ -45,14 +45,15 @@ type Visitor = Extract<Identity, { kind: "visitor" }>;
 
 const linksHeld = new WeakMap<Visitor, Link>();
 
-export async function identifyVisitor(platform: Platform, linkToken: string) {
-  const link = await openLink(platform, linkToken);
-  const visitor: Visitor = { kind: "visitor", linkId: link.id, linkToken };
-  linksHeld.set(visitor, link);
-  return visitor;
+export async function identifyVisitor(platform: Platform, linkToken: string): Promise<Visitor> {
+  return { kind: "visitor", linkId: (await openLink(platform, linkToken)).id, linkToken };
 }
 
-/** What a link reaches never changes, and the hub confirms before each frame that it is still good. */
+export async function confirmVisitor(platform: Platform, visitor: Visitor) {
+  linksHeld.set(visitor, await openLink(platform, visitor.linkToken));
+}
+
+/** The link as it was when last confirmed, which happens before each frame. */
 export const linkHeldBy = (visitor: Visitor) => found(linksHeld.get(visitor), "link");
 
 /** Service units stay within reach of every link, for when nobody answers. A site's code never reaches a room. */

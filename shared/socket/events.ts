@@ -43,6 +43,15 @@ export type Topic =
   | "alerts"
   | "subscriptions";
 
+/** Who calls, and which unit of which site. */
+interface CallHeading {
+  callId: string;
+  caller: Caller;
+  media: Media;
+  site: { id: string; name: string };
+  unit: { id: string; label: string };
+}
+
 /** What the server sends on `/ws`. */
 export type ServerEvent =
   | { type: "ready" }
@@ -50,17 +59,15 @@ export type ServerEvent =
   | { type: "changed"; topics: Topic[] }
   | ({
       type: "call.ring";
-      callId: string;
       /** Sent again for the same call with another `legId`, it replaces the leg and is not a second ring. */
       legId: string;
-      caller: Caller;
-      media: Media;
       remainingMs: number;
-      site: { id: string; name: string };
-      unit: { id: string; label: string };
       /** Whether this leg may connect before Answer. If not, the recipient holds its description until then. */
       preview: boolean;
-    } & IceSettings)
+    } & CallHeading &
+      IceSettings)
+  /** To a new socket of the sign-in that placed (`requestId`) or answered (`legId`) a call under way. */
+  | ({ type: "call.current" } & CallHeading & ({ requestId: string } | { legId: string }))
   | {
       type: "call.leg";
       callId: string;
@@ -88,7 +95,7 @@ export type ServerEvent =
       /** To the caller alone. */
       requestId?: string;
       progress?: CallProgress;
-      /** The answered leg. A new one, with ICE settings, follows a caller's reload. */
+      /** The answered leg. A new one, with ICE settings, follows either side's reload. */
       legId?: string;
       /** To recipients alone. */
       answeredBy?: string;

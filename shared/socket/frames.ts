@@ -41,7 +41,7 @@ export const clientFrameSchema = z.discriminatedUnion("type", [
   frame("call.answer", { callId: id }),
   frame("call.decline", { callId: id, forEveryone: z.boolean().optional() }),
   frame("call.end", { callId: id }),
-  frame("call.resume", { callId: id, legId: id }),
+  frame("call.resume", { callId: id, legId: id, fresh: z.boolean().optional() }),
   frame("call.signal", {
     callId: id,
     legId: id,

@@ -102,6 +102,8 @@ export const ringOf = (call: CallRecord, userId: string) => ringsOf(call).find((
 /** The person whose devices the legs are. */
 export const recipientOf = (call: Call) => call.turn?.userId ?? call.answeredBy;
 
+export const answeredLegOf = (call: Call | undefined) => (call?.state === "answered" ? call.legs[0] : undefined);
+
 export const endsOf = (call: Call): End[] => [...call.legs, call.callerEnd];
 
 export const hasSocket = ({ callerEnd, legs }: Call, socketId: string) =>

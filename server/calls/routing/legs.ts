@@ -22,14 +22,18 @@ export function matchLegsTo(call: Call, allDevices: Device[], situation: Situati
   }
 }
 
+/** One side has lost its peer connection, and a new id has both make another. */
+export function renewLeg(leg: Leg, { newId }: Situation) {
+  leg.formerIds = [leg.id, ...leg.formerIds].slice(0, FORMER_IDS_KEPT);
+  leg.id = newId();
+  leg.resumptions = 0;
+}
+
 export function rebindCaller(call: Call, device: Device, fresh: boolean, situation: Situation) {
   call.callerEnd = { ...device, goneAt: null };
   for (const leg of call.legs) {
     leg.preview &&= keepsAddressSafe(call, leg, situation);
-    if (!fresh) continue;
-    leg.formerIds = [leg.id, ...leg.formerIds].slice(0, FORMER_IDS_KEPT);
-    leg.id = situation.newId();
-    leg.resumptions = 0;
+    if (fresh) renewLeg(leg, situation);
   }
 }
 

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
-import { abandonedAt, endsOf, isOver, LONGEST_CALL_MS, type Call, type Device } from "./call";
+import { abandonedAt, answeredLegOf, endsOf, isOver, LONGEST_CALL_MS, type Call, type Device } from "./call";
 import { effectsBetween, type Effect } from "./effects";
-import { rebindCaller, rebindLeg } from "./legs";
+import { rebindCaller, rebindLeg, renewLeg } from "./legs";
 import type { Situation } from "./situation";
 import { endTurn, finish, reviewTurn, startNextTurn } from "./turns";
 
@@ -11,7 +11,7 @@ export type CallEvent =
   | { type: "answer"; userId: string; device: Device }
   | { type: "decline"; userId: string; forEveryone: boolean }
   | { type: "hangUp"; userId: string | null; device: Device }
-  | { type: "resume"; userId: string; device: Device; legId: string }
+  | { type: "resume"; userId: string; device: Device; legId: string; fresh: boolean }
   | { type: "callerBack"; device: Device; fresh: boolean }
   | { type: "sockets"; gone: string[]; back: string[] }
   | { type: "refuse"; reason: "blocked" | "qrCallsPaused" | "accessEnded" };
@@ -26,11 +26,11 @@ const draftOf = (call: Call): Call => ({
   timeline: call.timeline.map((step) => ({ ...step })),
 });
 
-const answeredLegOf = (call: Call, userId: string | null) =>
-  call.state === "answered" && call.answeredBy === userId ? call.legs[0] : undefined;
+const legAnsweredBy = (call: Call, userId: string | null) =>
+  call.answeredBy === userId ? answeredLegOf(call) : undefined;
 
 function answer(call: Call, { userId, device }: EventOf<"answer">, now: number) {
-  const answered = answeredLegOf(call, userId);
+  const answered = legAnsweredBy(call, userId);
   // The reply to their first answer was lost along with their socket.
   if (answered && answered.goneAt !== null && answered.sessionId === device.sessionId) rebindLeg(answered, device);
 
@@ -55,13 +55,17 @@ function hangUp(call: Call, { userId, device }: EventOf<"hangUp">, now: number) 
   // Many visitors share a link, so a visitor is known by their socket alone.
   const isCaller = userId === null ? device.socketId === call.callerEnd.socketId : userId === call.origin.userId;
   if (isCaller) finish(call, "callerHungUp", now);
-  else if (answeredLegOf(call, userId)?.sessionId === device.sessionId) finish(call, "recipientHungUp", now);
+  else if (legAnsweredBy(call, userId)?.sessionId === device.sessionId) finish(call, "recipientHungUp", now);
   else decline(call, userId, false, now);
 }
 
-function resume(call: Call, { userId, device, legId }: EventOf<"resume">) {
-  const leg = answeredLegOf(call, userId);
-  if (leg && [leg.id, ...leg.formerIds].includes(legId)) rebindLeg(leg, device);
+function resume(call: Call, { userId, device, legId, fresh }: EventOf<"resume">, situation: Situation) {
+  const leg = legAnsweredBy(call, userId);
+  if (!leg || ![leg.id, ...leg.formerIds].includes(legId)) return;
+  // A new peer connection would let another of the person's devices take the conversation over.
+  if (fresh && leg.sessionId !== device.sessionId) return;
+  rebindLeg(leg, device);
+  if (fresh) renewLeg(leg, situation);
 }
 
 function noteSockets(call: Call, { gone, back }: EventOf<"sockets">, now: number) {
@@ -81,7 +85,7 @@ function apply(call: Call, event: CallEvent, situation: Situation) {
     case "hangUp":
       return hangUp(call, event, now);
     case "resume":
-      return resume(call, event);
+      return resume(call, event, situation);
     case "callerBack":
       return rebindCaller(call, event.device, event.fresh, situation);
     case "sockets":

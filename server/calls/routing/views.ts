@@ -1,6 +1,6 @@
 import type { RingResult } from "@shared/calls/api";
 import type { CallProgress, CancelReason, EventOf, IceSettings, ServerEvent } from "@shared/socket/events";
-import { recipientOf, ringOf, ringsOf, type Call, type CallRecord, type End, type Leg } from "./call";
+import { answeredLegOf, recipientOf, ringOf, ringsOf, type Call, type CallRecord, type End, type Leg } from "./call";
 
 interface Telling {
   now: number;
@@ -8,6 +8,8 @@ interface Telling {
 }
 
 const stateOf = ({ id, state, media }: CallRecord) => ({ type: "call.state", callId: id, state, media }) as const;
+
+export const headingOf = ({ id, caller, media, site, unit }: Call) => ({ callId: id, caller, media, site, unit });
 
 const answererOf = ({ answeredBy, answeredByName }: CallRecord) => ({
   answeredBy: answeredBy ?? undefined,
@@ -47,8 +49,6 @@ function progressOf(call: Call): CallProgress | undefined {
   return ringsOf(call).length > 1 ? "next" : "calling";
 }
 
-const answeredLegOf = (call: Call | undefined) => (call?.state === "answered" ? call.legs[0] : undefined);
-
 function peerEvents(call: Call, told: End | undefined, peer: End | undefined): ServerEvent[] {
   if (!peer) return [];
   const connected = peer.goneAt === null;
@@ -79,13 +79,13 @@ function callerEvents(told: Call | undefined, call: Call, { ice }: Telling): Ser
 }
 
 function legEvents(told: Call | undefined, toldLeg: Leg | undefined, call: Call, leg: Leg, { now, ice }: Telling) {
-  const { id: callId, caller, media, site, unit, turn } = call;
+  const { turn } = call;
   const { id: legId, preview } = leg;
   const isNew = toldLeg?.id !== legId;
   const events: ServerEvent[] = [];
   if (turn && isNew) {
     const remainingMs = Math.max(0, turn.endsAt - now);
-    events.push({ type: "call.ring", callId, legId, caller, media, remainingMs, site, unit, preview, ...ice });
+    events.push({ type: "call.ring", ...headingOf(call), legId, remainingMs, preview, ...ice });
   } else if (!turn && (isNew || told?.state !== call.state || toldLeg.resumptions !== leg.resumptions)) {
     events.push({ ...stateForRecipients(call), legId, ...(isNew && ice) });
   }

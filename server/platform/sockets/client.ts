@@ -37,6 +37,8 @@ export class ClientSocket extends WebSocket {
   address = "";
   isLocal = false;
   identity: Identity | undefined;
+  /** Until its session or link is confirmed, it can be dismissed but hears none of its owner's news. */
+  isReady = false;
   awaitsPong = false;
   framesSincePing = 0;
   /** The frames that are waiting or being handled, and the end of the last of them. */

@@ -11,7 +11,7 @@ type Member = ClientSocket & Client;
 type Holder = { linkId: string } | { userId: string; sessionIds?: string[] };
 
 const toSocket = channel<{ socketId: string; event: ServerEvent }>("sockets.toSocket");
-const toUsers = channel<{ userIds: string[]; event: ServerEvent }>("sockets.toUsers");
+const toOwners = channel<{ ownerIds: string[]; event: ServerEvent }>("sockets.toOwners");
 const dismissal = channel<{ holder: Holder; problem: Problem }>("sockets.dismiss");
 
 const ownerOf = (holder: Holder) => ("linkId" in holder ? holder.linkId : holder.userId);
@@ -23,11 +23,11 @@ export function createSocketDirectory(bus: Bus) {
 
   bus.subscribe(toSocket, ({ socketId, event }) => byId.get(socketId)?.tell(event));
 
-  bus.subscribe(toUsers, async ({ userIds, event }) => {
+  bus.subscribe(toOwners, async ({ ownerIds, event }) => {
     const json = JSON.stringify(event);
-    for (const [index, batch] of batchesOf([...new Set(userIds)], WRITES_AT_ONCE).entries()) {
+    for (const [index, batch] of batchesOf([...new Set(ownerIds)], WRITES_AT_ONCE).entries()) {
       if (index > 0) await yieldToRings();
-      for (const userId of batch) byOwner.get(userId)?.forEach((socket) => socket.tellJson(json));
+      for (const ownerId of batch) byOwner.get(ownerId)?.forEach((socket) => socket.isReady && socket.tellJson(json));
     }
   });
 
@@ -42,7 +42,9 @@ export function createSocketDirectory(bus: Bus) {
   return {
     tellSocket: (socketId: string, event: ServerEvent) =>
       bus.publish(toSocket, { socketId, event }, serverOfSocket(socketId)),
-    tellUsers: (userIds: string[], event: ServerEvent) => bus.publish(toUsers, { userIds, event }),
+    tellUsers: (userIds: string[], event: ServerEvent) => bus.publish(toOwners, { ownerIds: userIds, event }),
+    /** To the open pages of one QR code or invitation. */
+    tellLink: (linkId: string, event: ServerEvent) => bus.publish(toOwners, { ownerIds: [linkId], event }),
     /** Sends the problem as an `error`, and closes. */
     dismiss: (holder: Holder, problem: Problem) => bus.publish(dismissal, { holder, problem }),
 

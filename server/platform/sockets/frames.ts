@@ -6,6 +6,7 @@ import type { Platform } from "../platform";
 import type { Client, ClientSocket, Identity } from "./client";
 
 export interface Doorkeeper {
+  /** Whom the frame names. Only `confirm` says that they may come in. */
   identify(auth: FrameOf<"auth">): Promise<Identity>;
   /** Throws once the session or the link is no longer good. */
   confirm(identity: Identity): Promise<void>;
@@ -37,10 +38,11 @@ export function createFrameReceiver({ log, sockets }: Platform, features: Featur
     const identity = await doorkeeper.identify(frame);
     if (socket.readyState !== socket.OPEN) return;
     const client = Object.assign(socket, { identity });
+    // In this order, a revocation either finds the socket to close or is seen by the confirmation.
     sockets.add(client);
-    // A revocation between the reading above and this moment found no socket to close.
     await doorkeeper.confirm(identity);
     for (const feature of features) await feature.onAuthenticated?.(client);
+    client.isReady = true;
     client.tell({ type: "ready" });
     for (const feature of features) await feature.onReady?.(client);
   }

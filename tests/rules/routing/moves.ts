@@ -45,7 +45,10 @@ export const moves = {
   answer: [7, recipientMove(() => ({ type: "answer" }))],
   decline: [8, recipientMove((_, y) => ({ type: "decline", forEveryone: y % 11 === 0 }))],
   recipientHangsUp: [5, recipientMove(() => ({ type: "hangUp" }))],
-  resume: [2, recipientMove(({ legs }) => ({ type: "resume", legId: legs[0]?.id ?? "unknown" }))],
+  resume: [
+    2,
+    recipientMove(({ legs }, y) => ({ type: "resume", legId: legs[0]?.id ?? "unknown", fresh: y % 3 === 0 })),
+  ],
   callerHangsUp: [
     6,
     callerMove(({ origin, callerEnd }) => ({ type: "hangUp", userId: origin.userId, device: callerEnd })),

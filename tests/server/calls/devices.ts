@@ -155,6 +155,27 @@ export function deviceTests(server) {
     expect(await people[0].get(`/calls/${callId}`)).toMatchObject({ endReason: "timeLimit" });
   });
 
+  test("an app that restarts mid-call is told of it and gets a new leg; the person's other devices cannot", async () => {
+    const { unit, people, phones, visitor } = await doorstepOf(server, "Ana");
+    const { callId } = await dial(visitor, unit);
+    const { legId, caller } = await pickUp(phones[0]);
+    const resume = { type: "call.resume", callId, legId, fresh: true };
+    const tablet = await (await people[0].anotherDevice()).connect();
+    tablet.send(resume);
+    await tablet.next("call.cancelled", { reason: "answered_elsewhere" });
+    expect(tablet.all("call.current")).toEqual([]);
+
+    const restarted = await people[0].connect();
+    expect(await restarted.next("call.current")).toMatchObject({ callId, legId, caller, unit: { id: unit.id } });
+    await restarted.next("call.state", { legId });
+    restarted.send(resume);
+    const renewed = await restarted.next("call.state", { state: "answered", iceTransportPolicy: "all" });
+    expect(renewed.legId).not.toBe(legId);
+    await visitor.next("call.leg", { legId, open: false });
+    await visitor.next("call.state", { state: "answered", legId: renewed.legId });
+    await visitor.next("call.leg", { legId: renewed.legId, open: true, restart: undefined });
+  });
+
   test("a caller gone for 10 s is missed; a connected call ends once both have been gone for 60 s", async () => {
     const { unit, people, phones, visitor, anotherVisitor } = await doorstepOf(server, "Ana");
     const stateOf = async ({ callId }) => (await people[0].get(`/calls/${callId}`)).state;

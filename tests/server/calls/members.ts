@@ -33,6 +33,18 @@ export function memberTests(server) {
     expect(anaPhone.all("call.ring")).toEqual([]);
   });
 
+  test("a caller whose app restarts is told of their call, on that device alone, and is free once they end it", async () => {
+    const { ana, flatB, anaPhone, benPhone } = await condominiumOf(server);
+    const { callId, requestId } = await dial(anaPhone, flatB);
+    await pickUp(benPhone);
+    const [tablet, restarted] = [await (await ana.anotherDevice()).connect(), await ana.connect()];
+    await restarted.next("call.current", { callId, requestId });
+    restarted.send({ type: "call.end", callId });
+    expect(await dial(restarted, flatB)).toMatchObject({ state: "ringing", progress: "calling" });
+    await tablet.flush();
+    expect(tablet.all("call.current")).toEqual([]);
+  });
+
   test("a guest calls the desk and no room; staff call a room, and can call a missed one back", async () => {
     const { manager, site, desk, rooms, checkIn } = await hotelOf(server);
     const [staff, guest] = [await manager.connect(), await (await checkIn("Gil")).guest.connect()];

@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { MINUTE } from "@shared/durations";
 import { dial, doorstepOf, from, pickUp } from "../../support/calls";
 import { addPoint, invitationTo } from "../../support/gates";
@@ -59,6 +59,29 @@ export function seamTests(server) {
       page.send({ type: "auth", linkToken });
       await ending;
       expect(await Promise.all([phone.closed, page.closed])).toEqual([1008, 1008]);
+    }
+  });
+
+  test("a socket hears nothing before `ready`, and so a signed-out one hears nothing at all", async () => {
+    const ana = await server.register();
+    const signedOut = await ana.anotherDevice();
+    await signedOut.post("/auth/logout");
+    const { sockets } = server.platform();
+    const { add } = sockets;
+    const spy = vi.spyOn(sockets, "add").mockImplementation((socket) => {
+      add(socket);
+      sockets.tellUsers([ana.id], { type: "changed", topics: ["me"] });
+    });
+    onTestFinished(() => spy.mockRestore());
+
+    for (const [device, answer] of [
+      [ana, "ready"],
+      [signedOut, "error"],
+    ]) {
+      const socket = await openSocket(server.url);
+      socket.send({ type: "auth", token: device.tokens.accessToken });
+      await socket.next(answer);
+      expect(socket.all("changed")).toEqual([]);
     }
   });
 
