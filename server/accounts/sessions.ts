@@ -1,8 +1,7 @@
 import { createHmac } from "node:crypto";
-import { and, desc, eq, gt, inArray, lt, ne, or, type SQL } from "drizzle-orm";
+import { and, eq, gt, lt, ne, or, type SQL } from "drizzle-orm";
 import type { Problem } from "@shared/api/errors";
 import { DAY } from "@shared/durations";
-import { limits } from "@shared/limits";
 import { reviewCallOf } from "../calls";
 import { prepared, slot } from "../platform/database/prepared";
 import { onlyRow } from "../platform/database/rows";
@@ -12,6 +11,7 @@ import type { Platform } from "../platform/platform";
 import type { Actor } from "../platform/sockets/client";
 import { hashToken, newToken } from "../platform/tokens";
 import { readAccessToken, signAccessToken } from "./access-tokens";
+import { makeRoomForDevice, replacedByAnother } from "./device-limit";
 import { sessions } from "./tables";
 import { holdAccount, loadUser, type Credentials } from "./users";
 
@@ -21,11 +21,6 @@ type Session = typeof sessions.$inferSelect;
 const IDLE_LIFETIME_MS = 365 * DAY;
 
 export const signedOut: Problem = { code: "unauthenticated", message: "You have been signed out" };
-
-const tooManyDevices: Problem = {
-  code: "unauthenticated",
-  message: `You have been signed out here: an account can be signed in on at most ${limits.devicesPerUser} devices`,
-};
 
 const idleSince = ({ clock }: Platform) => new Date(clock.now().getTime() - IDLE_LIFETIME_MS);
 
@@ -84,27 +79,18 @@ export async function endOtherSessionsWith(
 export const endIdleSessions = (platform: Platform) =>
   endSessions(platform, lt(sessions.refreshedAt, idleSince(platform)));
 
-/**
- * Holds the account's row, so a sign-in that checked the old password cannot outlive a change of it. Past the limit of
- * devices the longest unused one is signed out: refusing would lock out someone who lost theirs.
- */
-export async function startSession(platform: Platform, account: Credentials) {
-  const refreshToken = newToken();
-  const values = { userId: account.id, refreshHash: hashToken(refreshToken), refreshedAt: platform.clock.now() };
+/** Holds the account's row, so a sign-in that checked the old password cannot outlive a change of it. */
+export async function startSession(platform: Platform, account: Credentials, replaceDevice = false) {
+  const [refreshToken, now] = [newToken(), platform.clock.now()];
+  const values = { userId: account.id, refreshHash: hashToken(refreshToken), refreshedAt: now };
   const { session, displaced } = await platform.db.transaction(async (tx) => {
     await holdAccount(tx, account);
-    const surplus = tx
-      .select({ id: sessions.id })
-      .from(sessions)
-      .where(eq(sessions.userId, account.id))
-      .orderBy(desc(sessions.refreshedAt))
-      .offset(limits.devicesPerUser - 1);
     return {
-      displaced: await tx.delete(sessions).where(inArray(sessions.id, surplus)).returning(),
+      displaced: await makeRoomForDevice(tx, account.id, now, replaceDevice),
       session: onlyRow(await tx.insert(sessions).values(values).returning()),
     };
   });
-  dismissSessions(platform, displaced, tooManyDevices);
+  dismissSessions(platform, displaced, replacedByAnother);
   return tokensFor(platform, session, refreshToken);
 }
 

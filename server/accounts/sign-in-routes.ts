@@ -57,14 +57,15 @@ export function signInRoutes(platform: Platform) {
       return startSession(platform, user);
     }),
 
-    route(accountsApi.login, ({ body, address }) =>
-      guessing(address, body.email, async () => {
+    route(accountsApi.login, async ({ body, address }) => {
+      const account = await guessing(address, body.email, async () => {
         const user = await findUserByEmail(db, body.email);
         const matches = await passwordMatches(user?.passwordHash, body.password);
         if (!user || !matches) throw wrongCredentials();
-        return startSession(platform, user);
-      }),
-    ),
+        return user;
+      });
+      return startSession(platform, account, body.replaceDevice);
+    }),
 
     route(accountsApi.refresh, ({ body }) => refreshSession(platform, body.refreshToken)),
 

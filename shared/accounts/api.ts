@@ -36,9 +36,9 @@ export const accountsApi = {
   login: endpoint({
     method: "POST",
     path: "/auth/login",
-    summary: "Sign in",
+    summary: "Sign in; at the limit of devices, `replaceDevice` signs out the one that is used least",
     public: true,
-    body: z.object({ email, password: typedPassword }),
+    body: z.object({ email, password: typedPassword, replaceDevice: z.boolean().optional() }),
     response: signedIn,
   }),
   refresh: endpoint({

@@ -86,14 +86,12 @@ describe("sizes", () => {
 describe("counts", () => {
   test("an account keeps 10 devices, and right passwords never count as failures, however many come at once", async () => {
     const ana = await server.register();
-    const oldest = await ana.connect();
-    const replies = await together(12, () => signIn("192.0.2.1", ana.email));
-    expect(tally(replies)).toEqual({ 200: 12 });
-    expect((await oldest.next("error")).message).toContain("10 devices");
-    const devices = replies.map(({ body }) => signedInDevice(server.url, body));
-    expect(tally(await Promise.all(devices.map((device) => device.request("GET", "/me"))))).toEqual({
+    const replies = await together(21, () => signIn("192.0.2.1", ana.email));
+    expect(tally(replies)).toEqual({ 200: 9, 409: 12 });
+    expect(await signIn("192.0.2.1", ana.email)).toMatchObject(refusal(409, "10 devices"));
+    const devices = replies.filter(({ status }) => status === 200).map(({ body }) => signedInDevice(server.url, body));
+    expect(tally(await Promise.all([ana, ...devices].map((device) => device.request("GET", "/me"))))).toEqual({
       200: 10,
-      401: 2,
     });
   });
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { createResetLink } from "@/server/accounts";
-import { HOUR, MINUTE } from "@shared/durations";
+import { DAY, HOUR, MINUTE } from "@shared/durations";
 import { PASSWORD, send, signIn } from "../support/rest-client";
 import { sharedServer } from "../support/test-server";
 import { openSocket } from "../support/test-socket";
@@ -93,6 +93,45 @@ describe("sessions", () => {
       expect(await socket.next("error")).toMatchObject({ code: "unauthenticated" });
       expect(await socket.closed).toBe(1008);
     }
+  });
+});
+
+describe("the limit of 10 devices", () => {
+  const signInAgain = ({ email }, fields = {}) =>
+    server.request("POST", "/auth/login", { email, password: PASSWORD, ...fields });
+  const signedOutAmong = async (devices) =>
+    (await Promise.all(devices.map((device) => device.request("GET", "/me")))).flatMap(({ status }, index) =>
+      status === 200 ? [] : index,
+    );
+
+  /** Oldest first: one that stays connected, one with a push token, and eight with neither. */
+  async function tenDevices() {
+    const devices = [await server.register()];
+    while (devices.length < 10) {
+      await server.clock.advance(1);
+      devices.push(await devices[0].anotherDevice());
+    }
+    await devices[0].connect();
+    await devices[1].put("/me/push-token", { token: devices[1].id });
+    return devices;
+  }
+
+  it("refuses an eleventh while all are in use, unless it asks to replace one", async () => {
+    const devices = await tenDevices();
+    const { status, body } = await signInAgain(devices[0]);
+    expect([status, body.error.code]).toEqual([409, "limit_reached"]);
+    expect((await signInAgain(devices[0], { replaceDevice: true, password: "not it" })).status).toBe(401);
+    expect(await signedOutAmong(devices)).toEqual([]);
+    expect((await signInAgain(devices[0], { replaceDevice: true })).status).toBe(200);
+    expect(await signedOutAmong(devices)).toEqual([2]);
+  });
+
+  it("replaces unasked only those that cannot ring and have gone unused for 30 days", async () => {
+    const devices = await tenDevices();
+    await server.clock.advance(30 * DAY);
+    for (let added = 0; added < 8; added += 1) expect((await signInAgain(devices[0])).status).toBe(200);
+    expect((await signInAgain(devices[0])).status).toBe(409);
+    expect(await signedOutAmong(devices)).toEqual([2, 3, 4, 5, 6, 7, 8, 9]);
   });
 });
 

@@ -55,7 +55,7 @@ export function signedInDevice(baseUrl, { user, ...tokens }) {
 }
 
 export const signIn = async (baseUrl, email, password = PASSWORD) =>
-  signedInDevice(baseUrl, await anonymous(baseUrl).post("/auth/login", { email, password }));
+  signedInDevice(baseUrl, await anonymous(baseUrl).post("/auth/login", { email, password, replaceDevice: true }));
 
 export const register = async (baseUrl, displayName = "Ana", email = `${randomUUID()}@example.com`) =>
   signedInDevice(baseUrl, await anonymous(baseUrl).post("/auth/register", { email, password: PASSWORD, displayName }));
