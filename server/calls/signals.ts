@@ -5,6 +5,10 @@ import { hasSocket, isOver, type Call } from "./routing/call";
 type Signal = FrameOf<"call.signal">;
 
 const VIDEO_SECTION = /^[ \t]*m[ \t]*=[ \t]*video/im;
+const CANDIDATE_LINE = /^[ \t]*a[ \t]*=[ \t]*candidate/im;
+
+/** A device that is given an address to try shows its own by trying it. */
+const namesAddress = ({ candidate, description }: Signal) => !!candidate || CANDIDATE_LINE.test(description?.sdp ?? "");
 
 function checkContent({ media }: Call, fromCaller: boolean, { description, still }: Signal) {
   if (description && description.type !== (fromCaller ? "offer" : "answer")) {
@@ -27,7 +31,11 @@ export function pathOf(call: Call | undefined, senderId: string, signal: Signal)
   checkContent(call, fromCaller, signal);
 
   const leg = call.legs.find(({ id }) => id === signal.legId);
-  if (leg && fromCaller) return { socketId: leg.socketId, afterAnswer: false };
-  if (leg?.socketId !== senderId) return undefined;
-  return { socketId: call.callerEnd.socketId, afterAnswer: call.state === "ringing" && !leg.preview };
+  if (!leg || (!fromCaller && leg.socketId !== senderId)) return undefined;
+  const keptApart = call.state === "ringing" && !leg.preview;
+  return {
+    socketId: (fromCaller ? leg : call.callerEnd).socketId,
+    fromCaller,
+    afterAnswer: keptApart && (!fromCaller || namesAddress(signal)),
+  };
 }

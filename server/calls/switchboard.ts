@@ -5,7 +5,7 @@ import type { Platform } from "../platform/platform";
 import { createLimiters } from "../platform/rate-limits";
 import type { Client } from "../platform/sockets/client";
 import { iceSettingsFor } from "./ice";
-import { endsOf, hasSocket, isOver, type Call } from "./routing/call";
+import { answeredLegOf, endsOf, hasSocket, isOver, type Call } from "./routing/call";
 import { eventsFor } from "./routing/views";
 import { pathOf } from "./signals";
 import { serversOf } from "./store";
@@ -14,13 +14,18 @@ const callChanged = channel<Call>("calls.changed");
 
 /** Long enough for an older version, sent by another server, to arrive and be known as old. */
 const REMEMBERED_MS = 10 * SECOND;
-const MAX_HELD_SIGNALS = 100;
+const MAX_HELD_PER_LEG = 200;
+
+interface HeldSignal {
+  signal: FrameOf<"call.signal">;
+  fromCaller: boolean;
+}
 
 interface Entry {
   call: Call;
   toldAt: number;
-  /** What devices that may not connect before Answer have sent all the same. */
-  held: FrameOf<"call.signal">[];
+  /** What would connect a leg that must wait for Answer. */
+  held: HeldSignal[];
 }
 
 /** The version of each call that this server's sockets were last told. It also steers signals, with no database. */
@@ -45,7 +50,7 @@ export function createSwitchboard({ bus, serverId, sockets, settings, clock }: P
   function tellOwnSockets(call: Call) {
     const { call: told, held = [] } = entries.get(call.id) ?? {};
     if (told && told.version >= call.version) return;
-    const waiting = held.filter(({ legId }) => call.legs.some(({ id }) => id === legId));
+    const waiting = held.filter(({ signal }) => call.legs.some(({ id }) => id === signal.legId));
     entries.set(call.id, { call, toldAt: clock.now().getTime(), held: call.turn ? waiting : [] });
     if (!isOver(call) && serversOf(call).includes(serverId)) ownCalls.set(call.id, call);
     else ownCalls.delete(call.id);
@@ -55,7 +60,11 @@ export function createSwitchboard({ bus, serverId, sockets, settings, clock }: P
       const client = sockets.local.get(socketId);
       if (client) tellSocket(client, told, call);
     }
-    if (!call.turn) for (const signal of waiting) sockets.tellSocket(call.callerEnd.socketId, signal);
+    const answered = answeredLegOf(call);
+    if (!answered) return;
+    for (const { signal, fromCaller } of waiting) {
+      sockets.tellSocket((fromCaller ? answered : call.callerEnd).socketId, signal);
+    }
   }
 
   bus.subscribe(callChanged, tellOwnSockets);
@@ -71,12 +80,17 @@ export function createSwitchboard({ bus, serverId, sockets, settings, clock }: P
     retell: (client: Client, call: Call) => tellSocket(client, undefined, entries.get(call.id)?.call ?? call),
 
     async relay(client: Client, signal: FrameOf<"call.signal">) {
+      const addressee = pathOf(entries.get(signal.callId)?.call, client.id, signal)?.socketId;
+      if (!addressee) return;
+      await signalBytes.take(`${signal.callId} ${addressee}`, JSON.stringify(signal).length);
+
+      // Looked up again: had the call been answered meanwhile, a signal that is held now would never leave.
       const entry = entries.get(signal.callId);
       const path = pathOf(entry?.call, client.id, signal);
       if (!entry || !path) return;
-      if (path.afterAnswer) return void (entry.held.length < MAX_HELD_SIGNALS && entry.held.push(signal));
-      await signalBytes.take(`${signal.callId} ${path.socketId}`, JSON.stringify(signal).length);
-      sockets.tellSocket(path.socketId, signal);
+      if (!path.afterAnswer) return sockets.tellSocket(path.socketId, signal);
+      const heldForLeg = entry.held.filter((each) => each.signal.legId === signal.legId);
+      if (heldForLeg.length < MAX_HELD_PER_LEG) entry.held.push({ signal, fromCaller: path.fromCaller });
     },
 
     /** The calls under way in which this server's sockets take part. */

@@ -1,5 +1,6 @@
 import type { IncomingMessage } from "node:http";
 import ipaddr from "ipaddr.js";
+import { isLocalHost } from "@shared/local-hosts";
 
 const forwardedFor = ({ headers }: IncomingMessage) => headers["x-forwarded-for"]?.toString().split(",") ?? [];
 
@@ -25,16 +26,27 @@ const LOCAL_RANGES = new Set(["private", "loopback", "uniqueLocal", "linkLocal"]
 
 const PROXY_HEADERS = ["forwarded", "via", "x-real-ip", "x-forwarded-host", "x-forwarded-proto"];
 
-function cameThroughUntrustedProxy(request: IncomingMessage, trustedProxies: number) {
-  const { headers } = request;
-  const hops = forwardedFor(request).length;
-  if (hops > 0) return hops > trustedProxies;
-  // This server speaks no TLS, so a page that was loaded by HTTPS has a proxy before it, even one that adds nothing.
-  return PROXY_HEADERS.some((name) => name in headers) || !!headers.origin?.startsWith("https:");
+/** This server speaks no TLS, so an HTTPS address has a proxy behind it, and a public one may have. */
+function leadsStraightHere(url: string) {
+  const { protocol, hostname = "" } = URL.canParse(url) ? new URL(url) : {};
+  return protocol === "http:" && isLocalHost(hostname);
+}
+
+/**
+ * A proxy that adds no header looks like a client next door. A stranger can forge any header, but holds only links
+ * that are made from PUBLIC_URL, so that decides. The headers catch a tunnel that PUBLIC_URL does not name.
+ */
+function cameStraight({ headers }: IncomingMessage, publicUrl: string) {
+  const { host = "", origin = publicUrl } = headers;
+  return (
+    !PROXY_HEADERS.some((name) => name in headers) && [publicUrl, `http://${host}`, origin].every(leadsStraightHere)
+  );
 }
 
 /** Whether the client is known to be on a private network. A proxy's own private address does not make it so. */
-export function comesFromLocalNetwork(request: IncomingMessage, trustedProxies: number) {
+export function comesFromLocalNetwork(request: IncomingMessage, trustedProxies: number, publicUrl: string) {
   const address = claimedAddress(request, trustedProxies);
-  return !!address && LOCAL_RANGES.has(address.range()) && !cameThroughUntrustedProxy(request, trustedProxies);
+  if (!address || !LOCAL_RANGES.has(address.range())) return false;
+  const hops = forwardedFor(request).length;
+  return hops > 0 ? hops === trustedProxies : cameStraight(request, publicUrl);
 }

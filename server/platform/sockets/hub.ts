@@ -33,7 +33,7 @@ function pingEach(sockets: ClientSocket[]) {
 
 /** The sockets at `/ws`: their admission, the order of their frames, and their liveness. */
 export function createSocketHub(platform: Platform, features: Feature[], doorkeeper: Doorkeeper) {
-  const { settings, serverId, tasks, networkTasks, sockets, bus, log } = platform;
+  const { settings, publicUrl, serverId, tasks, networkTasks, sockets, bus, log } = platform;
   const options = { noServer: true, maxPayload: limits.socketFrameBytes, closeTimeout: CLOSE_DEADLINE_MS };
   const server = new WebSocketServer({ ...options, WebSocket: ClientSocket });
   const receive = createFrameReceiver(platform, features, doorkeeper);
@@ -90,7 +90,7 @@ export function createSocketHub(platform: Platform, features: Feature[], doorkee
     server.handleUpgrade(request, stream, head, (socket) => {
       socket.id = `${serverId}:${(opened += 1)}`;
       socket.address = clientAddress(request, settings.trustProxy);
-      socket.isLocal = comesFromLocalNetwork(request, settings.trustProxy);
+      socket.isLocal = comesFromLocalNetwork(request, settings.trustProxy, publicUrl);
       socket.on("message", onMessage).on("ping", onPing).on("pong", onPong).on("close", onClose).on("error", ignore);
       networkTasks.after(AUTH_DEADLINE_MS, () => {
         if (socket.identity || socket.backlog > 0) return;

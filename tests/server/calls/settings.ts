@@ -73,6 +73,26 @@ export function settingsTests(shared) {
     expect((await visitor.next("call.leg")).iceServers).toEqual(ring.iceServers);
   });
 
+  test.each([
+    ["https://door.example.com", false],
+    ["http://door.example.com", false],
+    ["https://192.168.1.5", false],
+    ["http://192.168.1.5:8080", true],
+    ["http://intercom.local", true],
+  ])("with no TURN and links to %s, a caller who shows no sign of a proxy gets a preview: %s", async (url, preview) => {
+    const server = await startWith({ PUBLIC_URL: url });
+    const { unit, qrCode, people } = await homeOf(server, "Ana");
+    const phone = await people[0].connect(from("192.168.1.20"));
+    const { callId } = await dial(await server.visit(qrCode.token), unit);
+    await phone.next("call.ring", { preview });
+    phone.send({ type: "call.decline", callId });
+    await phone.flush();
+
+    // A trusted proxy's word that both are local holds whatever the links say.
+    await dial(await server.visit(qrCode.token, from("192.168.1.21")), unit);
+    await phone.next("call.ring", { preview: true });
+  });
+
   test("an address gets 5 calls a minute to a unit and 30 in all; resuming is free, and others still ring", async () => {
     const server = await startWith({ RATE_LIMIT_FACTOR: "1" });
     const { site, unit, people } = await homeOf(server, "Ana");

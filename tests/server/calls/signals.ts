@@ -75,6 +75,18 @@ export function signalTests(server) {
     expect(await heardBy(stranger)).toEqual([signalOn(ring, answer()), signalOn(ring, candidate)]);
   });
 
+  test("nor is the device given the stranger's addresses to try, until Answer", async () => {
+    const { unit, phones, anotherVisitor } = await doorstepOf(server, "Ana");
+    const stranger = await anotherVisitor(from("8.8.4.4"));
+    await dial(stranger, unit);
+    const ring = await phones[0].next("call.ring");
+    const signals = [offer(), candidate, offer(`${PICTURE}a=${candidate.candidate.candidate}\r\n`)];
+    await send(stranger, ring, ...signals);
+    expect(await heardBy(phones[0])).toEqual([signalOn(ring, offer())]);
+    phones[0].send({ type: "call.answer", callId: ring.callId });
+    expect(await heardBy(phones[0])).toEqual(signals.map((content) => signalOn(ring, content)));
+  });
+
   test("a hotel's call is audio only, and video is refused from either side", async () => {
     const { manager, desk, checkIn } = await hotelOf(server);
     const [staff, guest] = [await manager.connect(), await (await checkIn()).guest.connect()];

@@ -201,6 +201,9 @@ export function seamTests(server) {
     ["came through a proxy that is not trusted", from("8.8.4.4"), false],
     ["claims a private address through one", from("10.0.0.7"), false],
     ["came through one that uses Forwarded", { headers: { forwarded: "for=8.8.4.4" } }, false],
+    ["comes from a page on the same network", { origin: "http://192.168.1.5:8080" }, true],
+    ["came through a tunnel with a public name", { headers: { host: "door.example.com" } }, false],
+    ["came from a page with one", { origin: "http://door.example.com" }, false],
     ["came by HTTPS, and so through one that adds nothing", { origin: "https://door.example.com" }, false],
   ])("with no TURN, a call that %s connects before Answer only if that is safe", async (_, options, preview) => {
     const { unit, phones, anotherVisitor } = await doorstepOf(server, "Ana");
