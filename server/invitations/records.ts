@@ -1,4 +1,4 @@
-import { and, eq, inArray, lt, type SQL } from "drizzle-orm";
+import { and, eq, gte, inArray, lt, not, or, type SQL } from "drizzle-orm";
 import { DAY } from "@shared/durations";
 import { invitationState, siteDate } from "@shared/invitations/window";
 import { users } from "../accounts/tables";
@@ -34,6 +34,14 @@ export function stateOf({ invitation, site, place }: InvitationRecord, now: Date
   const creatorLeft = place.role !== "manager" && place.unitId !== invitation.unitId;
   return invitationState({ ...invitation, revoked: invitation.revoked || creatorLeft }, site.timezone, now);
 }
+
+/** `active`, as a filter of `selectInvitations`. */
+export const activeOn = (siteToday: string) =>
+  and(
+    not(invitations.revoked),
+    gte(invitations.endDate, siteToday),
+    or(eq(memberships.role, "manager"), eq(memberships.unitId, invitations.unitId)),
+  );
 
 export async function revokeWhere(db: Db, which: SQL) {
   const revoked = await db

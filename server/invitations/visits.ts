@@ -94,7 +94,10 @@ export function invitedOpenRoute(platform: Platform) {
 
     const [point] = await pointsOfSite(db, record.site.id, [accessPointId]);
     const problem = await refusalOfPress(platform, record, accessPointId);
-    if (!point) throw new Refusal((problem ?? notOnInvitation).code, (problem ?? notOnInvitation).message);
+    if (!point) {
+      const { code, message } = problem ?? notOnInvitation;
+      throw new Refusal(code, message);
+    }
 
     const presser = {
       means: "invitation",

@@ -14,7 +14,10 @@ const invitationFields = {
   startDate: calendarDate,
   endDate: calendarDate,
   ...weekFields,
-  accessPointIds: z.array(id, noAccessPoint).min(1, noAccessPoint),
+  accessPointIds: z
+    .array(id, noAccessPoint)
+    .min(1, noAccessPoint)
+    .overwrite((chosen) => [...new Set(chosen)]),
 };
 
 /** Two fields are compared once both are well formed, whatever else is wrong. */
@@ -69,6 +72,14 @@ export const invitationsApi = {
     summary: "Newest first: one's own, those of the units one lives in, and for a manager all",
     query: pageQuery.extend({ state: z.literal("active").optional() }),
     response: listOf(invitationSchema),
+  }),
+  read: endpoint({ method: "GET", path: "/invitations/:id", summary: "One invitation", response: invitationSchema }),
+  edit: endpoint({
+    method: "PUT",
+    path: "/invitations/:id",
+    summary: "Replace an active invitation's terms, as its creator; its link and its unit stay",
+    body: invitationForm,
+    response: invitationSchema,
   }),
   revoke: endpoint({
     method: "POST",

@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { setSubscription } from "@/server/subscriptions";
 import { DAY, HOUR, MINUTE } from "@shared/durations";
+import { dial } from "../support/calls";
 import { addPoint, gatedSite, grant, invitationTo, permissionsFor, plugIn, press } from "../support/gates";
 import { addUnit, createSite, moveIn } from "../support/scenes";
 import { sharedServer } from "../support/test-server";
@@ -151,6 +152,49 @@ describe("making an invitation", () => {
     for (const other of [manager, partner])
       expect(await listedTo(other)).toEqual([{ ...invitation, token: null, url: null }]);
     for (const other of [cleaner, neighbour]) expect(await listedTo(other)).toEqual([]);
+  });
+});
+
+describe("editing an invitation", () => {
+  it("keeps its link, which follows at once, on an open page too", async () => {
+    const { manager, resident, membership, site, unit, point, invitation, read, open } = await invited();
+    const garage = await addPoint(manager, site, "Garage");
+    await grant(manager, membership, point, garage, "invitations");
+    const [page, phone] = await Promise.all([server.visit(invitation.token), resident.connect()]);
+
+    const terms = invitationTo(garage, { guestName: "Paula Dias" });
+    expect(await resident.put(`/invitations/${invitation.id}`, terms)).toEqual({ ...invitation, ...terms });
+    await page.next("changed");
+    expect((await read()).body.accessPoints).toMatchObject([{ name: "Garage" }]);
+    expect((await open(point)).status).toBe(403);
+    await dial(page, unit);
+    expect((await phone.next("call.ring")).caller.label).toBe("Paula Dias");
+  });
+
+  it("checks every rule again, and changes nothing when one fails", async () => {
+    const { manager, resident, membership, site, point, invitation } = await invited();
+    const edit = (changes?) => resident.request("PUT", `/invitations/${invitation.id}`, invitationTo(point, changes));
+    const notHeld = await addPoint(manager, site, "Garage");
+    for (const changes of [{ endDate: "2019-12-31" }, { weekdays: [] }, { accessPointIds: [point.id, notHeld.id] }]) {
+      const { status, body } = await edit(changes);
+      expect([status, Object.keys(body.error.fields)]).toEqual([400, Object.keys(changes)]);
+    }
+    await setSubscription(server.platform(), site.id, { plan: "plus", renewsAt: new Date(0) });
+    expect((await edit({ guestName: "Unpaid" })).status).toBe(402);
+    await grant(manager, membership, point);
+    expect((await edit({ guestName: "Not allowed" })).status).toBe(403);
+    expect(await resident.get(`/invitations/${invitation.id}`)).toEqual(invitation);
+  });
+
+  it.each(["revoked", "expired"])("never brings back one that is %s", async (state) => {
+    const { resident, point, invitation, read } = await invited();
+    const path = `/invitations/${invitation.id}`;
+    const page = await server.visit(invitation.token);
+    if (state === "revoked") await resident.post(`${path}/revoke`);
+    else await resident.put(path, invitationTo(point, { endDate: "2020-01-02" }));
+    await page.closed;
+    expect((await resident.request("PUT", path, invitationTo(point))).status).toBe(409);
+    expect([(await resident.get(path)).state, await read()]).toMatchObject([state, DEAD_LINK]);
   });
 });
 
