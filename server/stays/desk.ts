@@ -2,6 +2,7 @@ import { eq } from "drizzle-orm";
 import type { Action } from "@shared/access/authority";
 import type { DecodedStanding } from "@shared/access/standing";
 import type { Decoded } from "@shared/api/endpoint";
+import { MINUTE } from "@shared/durations";
 import type { staysApi } from "@shared/stays/api";
 import { authorizeUnderLock } from "../access";
 import { demandPointsOfSite } from "../gates";
@@ -71,6 +72,9 @@ async function editStay(
   return { ...(claim && (await mailClaim(platform, claim))), ...after };
 }
 
+/** A desk sees and types whole minutes, so with seconds a check-out would overlap a check-in of the same minute. */
+const thisMinute = ({ clock }: Platform) => new Date(Math.floor(clock.now().getTime() / MINUTE) * MINUTE);
+
 function demandState(stay: Stay, allowed: Stay["state"][], message: string) {
   if (!allowed.includes(stay.state)) throw new Refusal("conflict", message);
 }
@@ -88,6 +92,14 @@ export const changeStay = (platform: Platform, userId: string, reservationId: st
     return { changes, newClaim: (wanted.guestEmail ?? stay.guestEmail) !== stay.guestEmail };
   });
 
+export const checkInNow = (platform: Platform, userId: string, reservationId: string) =>
+  editStay(platform, { userId, reservationId, action: "stays.manage" }, async (stay, tx, site) => {
+    demandState(stay, ["upcoming"], "Only an upcoming stay can be checked in");
+    const changes = { checkIn: thisMinute(platform) };
+    await demandFreeRoom(tx, site, { ...stay, ...changes });
+    return { changes };
+  });
+
 // Taking access away needs no plan, so these two still work when the subscription has expired.
 
 export const cancelStay = (platform: Platform, userId: string, reservationId: string) =>
@@ -99,7 +111,8 @@ export const cancelStay = (platform: Platform, userId: string, reservationId: st
 export const checkOutNow = (platform: Platform, userId: string, reservationId: string) =>
   editStay(platform, { userId, reservationId, action: "site.manage" }, (stay) => {
     demandState(stay, ["inStay"], "Only a stay under way can be checked out");
-    return { changes: { checkOut: platform.clock.now() } };
+    const minute = thisMinute(platform);
+    return { changes: { checkOut: minute > stay.checkIn ? minute : stay.checkIn } };
   });
 
 export const reissueClaim = (platform: Platform, userId: string, reservationId: string) =>

@@ -75,7 +75,7 @@ export const staysApi = {
   list: endpoint({
     method: "GET",
     path: "/sites/:id/reservations",
-    summary: "Reservations, the latest check-out first; `q` searches guests' emails",
+    summary: "Reservations, the latest check-out first; `q` searches guests' names and emails",
     query: pageQuery.extend({ roomUnitId: id.optional(), q: optionalLine(254).optional() }),
     response: listOf(reservationSchema),
   }),
@@ -91,6 +91,12 @@ export const staysApi = {
     method: "POST",
     path: "/reservations/:id/cancel",
     summary: "Cancel a stay, which frees its room",
+    response: reservationSchema,
+  }),
+  checkIn: endpoint({
+    method: "POST",
+    path: "/reservations/:id/check-in",
+    summary: "Begin an upcoming stay now, if its room is free",
     response: reservationSchema,
   }),
   checkOut: endpoint({

@@ -150,6 +150,40 @@ describe("a stay", () => {
   });
 });
 
+describe("the desk", () => {
+  it("checks an early guest in once the room is free, in the very minute that the last one left", async () => {
+    await server.clock.set("2028-03-01T12:00:40Z");
+    const { manager, book, checkIn, fromNow } = await hotelOf(server);
+    const leaving = await book({ checkOut: fromNow(HOUR) });
+    const { guest, stay } = await checkIn("Gil", { checkIn: fromNow(3 * HOUR) });
+    const admit = () => manager.request("POST", `/reservations/${stay.id}/check-in`);
+    expect(await admit()).toMatchObject({
+      status: 409,
+      body: { error: { message: expect.stringMatching(/overlaps/) } },
+    });
+
+    expect((await manager.post(`/reservations/${leaving.id}/check-out`)).checkOut).toBe("2028-03-01T12:00:00.000Z");
+    expect((await admit()).body).toMatchObject({ state: "inStay", checkIn: "2028-03-01T12:00:00.000Z" });
+    expect(await roomOf(guest)).toBe("101");
+    expect((await admit()).status).toBe(409);
+  });
+
+  it("finds a stay by its guest's name or email, in its own hotel alone", async () => {
+    const { manager, site, rooms, book, checkIn, fromNow } = await hotelOf(server);
+    await (await hotelOf(server)).checkIn("Inês Moreau");
+    await checkIn("Inês Moreau", { guestEmail: "agency@example.com" });
+    await book({ roomUnitId: rooms[1].id, guestEmail: "moreau@example.com", checkOut: fromNow(2 * DAY) });
+    const roomsFor = async (q) =>
+      (await manager.get(`/sites/${site.id}/reservations?q=${q}`)).items.map(({ roomLabel }) => roomLabel);
+    expect(await Promise.all(["MOREAU", "ines", "agency", "%25"].map(roomsFor))).toEqual([
+      ["102", "101"],
+      ["101"],
+      ["101"],
+      [],
+    ]);
+  });
+});
+
 it("lists rooms by who is in, arriving and leaving on the site's own day", async () => {
   // 20:00 in Auckland, where the day ends 4 hours later and UTC's ends in 16.
   await server.clock.set("2028-06-10T08:00:00Z");

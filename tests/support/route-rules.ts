@@ -1,3 +1,4 @@
+import { HOUR } from "@shared/durations";
 import { MEMBERS } from "./cast";
 import { invitationTo } from "./gates";
 
@@ -147,6 +148,8 @@ export const SITE_ROUTES = [
 
   ["POST /units/:id/invitations", KEEPERS, (scene) => ({ id: scene.flat.id, body: invitationTo(scene.point) })],
   ["GET /sites/:id/invitations", MEMBERS, site()],
+  ["GET /invitations/:id", KEEPERS, on("invitation")()],
+  ["PUT /invitations/:id", ["resident"], (scene) => ({ id: scene.invitation.id, body: invitationTo(scene.point) })],
   ["POST /invitations/:id/revoke", KEEPERS, onNew("newInvitation")()],
 
   ["POST /sites/:id/reservations", MANAGER, inSite(async (scene) => ({ body: await scene.booking() }))],
@@ -155,6 +158,7 @@ export const SITE_ROUTES = [
   ["GET /reservations/:id", MANAGER, stay()],
   ["PATCH /reservations/:id", MANAGER, newStay({ accessPointIds: [] })],
   ["POST /reservations/:id/cancel", MANAGER, newStay()],
+  ["POST /reservations/:id/check-in", MANAGER, async (scene) => ({ id: (await scene.newStay(HOUR)).id })],
   ["POST /reservations/:id/check-out", MANAGER, newStay()],
   ["POST /reservations/:id/claim", MANAGER, newStay()],
 
