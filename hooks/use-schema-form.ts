@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { usePreventRemove, useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import {
   get,
@@ -17,6 +16,7 @@ import { reportError } from "@/lib/crash-reports";
 import { confirm } from "@/lib/feedback/confirm";
 import { i18n, translateMessage } from "@/lib/i18n";
 import { refreshTopics } from "@/lib/queries/client";
+import { useLeaveGuard } from "./use-leave-guard";
 
 interface Options<Values extends FieldValues, Result> {
   /** Usually an endpoint's `body`, so that the form and the server check the same rules. */
@@ -41,10 +41,7 @@ export function useSchemaForm<Values extends FieldValues, Result>(options: Optio
   const settled = useRef(false);
 
   const mayLeave = async () => !guarded || !isDirty || settled.current || confirmDiscard();
-  const navigation = useNavigation();
-  usePreventRemove(guarded && isDirty, async ({ data }) => {
-    if (await mayLeave()) navigation.dispatch(data.action);
-  });
+  useLeaveGuard(guarded && isDirty, mayLeave);
 
   async function saveOnce(values: Values) {
     if (saving.current) return;

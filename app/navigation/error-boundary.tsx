@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from "react";
-import { View } from "react-native";
+import { ScrollView } from "react-native";
 import { Button, EmptyState } from "@/components/ui";
 import { reportError } from "@/lib/crash-reports";
 import { i18n } from "@/lib/i18n";
@@ -18,11 +18,11 @@ export class ErrorBoundary extends Component<{ children: ReactNode; onRecovered?
   render() {
     if (!this.state.failed) return this.props.children;
     return (
-      <View className="absolute inset-0 bg-background">
+      <ScrollView className="absolute inset-0 bg-background" contentContainerClassName="grow">
         <EmptyState icon="error-outline" title={i18n.t("crash.title")} hint={i18n.t("crash.hint")}>
           <Button worksOffline label={i18n.t("crash.action")} onPress={this.recover} />
         </EmptyState>
-      </View>
+      </ScrollView>
     );
   }
 }

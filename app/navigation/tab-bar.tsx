@@ -1,18 +1,17 @@
-import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { clsx } from "clsx";
 import * as Haptics from "expo-haptics";
 import { useTranslation } from "react-i18next";
 import { Platform, Pressable, Text, View } from "react-native";
-import { Icon, type IconName } from "@/components/ui";
-import type { TabName } from "@/lib/home/tabs";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon } from "@/components/ui";
+import { MAX_BAR_TEXT_SCALE } from "@/constants/theme";
+import { tabsFor, type TabName } from "@/lib/home/tabs";
 import { StandingContext, useActiveStanding } from "@/lib/session/me";
-import type { Tab } from "./types";
-
-type ShownTab = Tab & { icon: IconName };
+import type { PlacedTab } from "./types";
 
 interface ButtonProps {
   label: string;
-  tab: ShownTab;
+  tab: PlacedTab;
   selected: boolean;
   wide: boolean;
   onPress(): void;
@@ -35,7 +34,7 @@ function TabButton({ label, tab: { icon, useBadge = noBadge }, selected, wide, o
     >
       <Icon name={icon} size={26} color={selected ? "primary" : "muted"} />
       <Text
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
         numberOfLines={1}
         className={clsx(
           "font-semibold",
@@ -61,14 +60,25 @@ function TabButton({ label, tab: { icon, useBadge = noBadge }, selected, wide, o
   );
 }
 
-/** Drawn here because each tab's count comes from a hook, which the stock bar's options cannot call. */
-export function TabBar(props: BottomTabBarProps & { tabs: Record<TabName, ShownTab>; wide: boolean }) {
-  const { state, descriptors, navigation, insets, tabs, wide } = props;
-  const standing = useActiveStanding();
+interface Props {
+  tabs: Record<TabName, PlacedTab>;
+  selected: string | undefined;
+  /** A side bar, in place of one along the bottom. */
+  wide?: boolean;
+  onOpen(name: TabName): void;
+}
 
-  function open(name: string) {
+/** Drawn here because each tab's count comes from a hook, which the stock bar's options cannot call. */
+export function TabBar({ tabs, selected, wide = false, onOpen }: Props) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const standing = useActiveStanding();
+  const names = tabsFor(standing);
+  const current = names.find((name) => name === selected) ?? "Home";
+
+  function open(name: TabName) {
     if (Platform.OS !== "web") void Haptics.selectionAsync();
-    navigation.navigate(name);
+    onOpen(name);
   }
 
   return (
@@ -78,12 +88,12 @@ export function TabBar(props: BottomTabBarProps & { tabs: Record<TabName, ShownT
         style={wide ? { paddingTop: insets.top, paddingLeft: insets.left } : { paddingBottom: insets.bottom }}
       >
         <View role="tablist" className={wide ? "gap-1 p-3" : "flex-row"}>
-          {state.routes.map(({ key, name }, index) => (
+          {names.map((name) => (
             <TabButton
-              key={key}
-              label={descriptors[key]?.options.title ?? name}
-              tab={tabs[name as TabName]}
-              selected={index === state.index}
+              key={name}
+              label={t(`tabs.${name === "Units" && standing?.site.type === "hotel" ? "Rooms" : name}`)}
+              tab={tabs[name]}
+              selected={name === current}
               wide={wide}
               onPress={() => open(name)}
             />

@@ -1,6 +1,4 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useTranslation } from "react-i18next";
-import type { IconName } from "@/components/ui";
 import { useWideLayout } from "@/hooks/use-wide-layout";
 import { tabsFor, type TabName } from "@/lib/home/tabs";
 import { useActiveStanding, useKeepStandingCurrent, useMe } from "@/lib/session/me";
@@ -13,9 +11,9 @@ import { unitsTab } from "../units/screens";
 import type { TabRoutes } from "./routes";
 import { SiteScope } from "./site-scope";
 import { TabBar } from "./tab-bar";
-import type { Tab } from "./types";
+import type { PlacedTab } from "./types";
 
-export const tabs: Record<TabName, Tab & { icon: IconName; path: string; siteless?: true }> = {
+export const tabs: Record<TabName, PlacedTab> = {
   Home: { component: Home, icon: "home", path: "", siteless: true },
   Calls: { ...callsTab, icon: "call", path: "calls" },
   Units: { ...unitsTab, icon: "apartment", path: "directory" },
@@ -28,21 +26,23 @@ export const tabs: Record<TabName, Tab & { icon: IconName; path: string; siteles
 const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs() {
-  const { t } = useTranslation();
   const wide = useWideLayout();
   const standing = useActiveStanding();
   useKeepStandingCurrent();
-  const titleOf = (name: TabName) => t(`tabs.${name === "Units" && standing?.site.type === "hotel" ? "Rooms" : name}`);
   // Which tabs exist depends on the account, and a link to one of them must find it there.
   if (!useMe()) return <SiteScope>{null}</SiteScope>;
   return (
     <Navigator
-      tabBar={(props) => <TabBar {...props} tabs={tabs} wide={wide} />}
-      screenOptions={{ headerShown: false, tabBarPosition: wide ? "left" : "bottom" }}
+      tabBar={({ state, navigation }) =>
+        !wide && (
+          <TabBar tabs={tabs} selected={state.routes[state.index]?.name} onOpen={(name) => navigation.navigate(name)} />
+        )
+      }
+      screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => <SiteScope siteless={tabs[route.name].siteless}>{children}</SiteScope>}
     >
       {tabsFor(standing).map((name) => (
-        <Screen key={name} name={name} component={tabs[name].component} options={{ title: titleOf(name) }} />
+        <Screen key={name} name={name} component={tabs[name].component} />
       ))}
     </Navigator>
   );

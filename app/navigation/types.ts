@@ -1,5 +1,6 @@
 import type { RouteProp } from "@react-navigation/native";
 import type { ComponentType, ReactNode } from "react";
+import type { IconName } from "@/components/ui";
 
 type Routes = ReactNavigation.RootParamList;
 
@@ -22,4 +23,8 @@ export interface Tab {
   component: ComponentType;
   /** A hook that gives the count on the tab. */
   useBadge?(): number;
+}
+
+export interface PlacedTab extends Tab, Pick<Screen, "path" | "siteless"> {
+  icon: IconName;
 }

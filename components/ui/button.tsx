@@ -50,7 +50,7 @@ export function Button(props: ButtonProps) {
     <Pressable
       {...press}
       aria-label={spokenLabel}
-      className={clsx("flex-row gap-2 rounded-xl py-2", look, size, ground, className)}
+      className={clsx("max-w-full flex-row gap-2 rounded-xl py-2", look, size, ground, className)}
     >
       {busy ? <Spinner color={ink} /> : icon && <Icon name={icon} size={20} color={ink} />}
       <Text variant="strong" tone={tone} className="shrink text-center">

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import type { Tone } from "@/constants/theme";
 import { Icon, type IconName } from "./icon";
 import { ListRow, type ListRowProps } from "./list-row";
-import { Text } from "./text";
+import { BarText, Text } from "./text";
 import { tints } from "./tints";
 
 /** Holds rows, with a line between them; or, when `padded`, any content. It has no margin of its own. */
@@ -34,9 +34,13 @@ export function SectionLabel({ label, className }: { label: string; className?: 
 export function Section({ label, action, children }: { label: string; action?: ReactNode; children: ReactNode }) {
   return (
     <View className="gap-2">
-      <View className="flex-row items-center justify-between pl-1">
+      <View className="flex-row items-center justify-between gap-2 pl-1">
         <SectionLabel label={label} className="shrink" />
-        {!!action && <View className="-my-3">{action}</View>}
+        {!!action && (
+          <View className="-my-3">
+            <BarText>{action}</BarText>
+          </View>
+        )}
       </View>
       {children}
     </View>

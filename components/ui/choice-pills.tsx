@@ -3,7 +3,7 @@ import { Pressable, ScrollView, View } from "react-native";
 import { Field, type FieldProps } from "./field";
 import { pressedBySpaceToo } from "./keyboard";
 import { toggled, type Option } from "./options";
-import { Text } from "./text";
+import { BarText, Text } from "./text";
 
 interface PillProps {
   role: "radio" | "checkbox";
@@ -22,9 +22,9 @@ function Pill({ role, label, chosen, even, onPress }: PillProps) {
       aria-label={label}
       aria-checked={chosen}
       {...pressedBySpaceToo(onPress)}
-      className={clsx("min-h-11 max-w-full justify-center active:opacity-60", even && "min-w-11 grow px-0.5")}
+      className={clsx("min-h-11 max-w-full justify-center py-1 active:opacity-60", even && "min-w-11 grow px-0.5")}
     >
-      <View className={clsx("items-center rounded-full border py-2", even ? "px-0.5" : "min-w-11 px-3.5", look)}>
+      <View className={clsx("items-center rounded-[28px] border py-2", even ? "px-0.5" : "min-w-11 px-3.5", look)}>
         <Text variant="detail" tone={chosen ? "on-solid" : "foreground"} className="font-semibold">
           {label}
         </Text>
@@ -65,7 +65,7 @@ export function ChoicePills<Value extends Key>(
       keyboardShouldPersistTaps="handled"
       className="shrink-0 grow-0"
     >
-      {pills}
+      <BarText>{pills}</BarText>
     </ScrollView>
   );
 }

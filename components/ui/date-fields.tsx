@@ -2,24 +2,25 @@ import { clsx } from "clsx";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useLargeText } from "@/hooks/use-large-text";
 import { DATE_FORMAT, inZone, TIME_FORMAT } from "@/lib/dates";
 import { ClockField } from "./clock-field";
+import type { ClockFieldProps } from "./clock-field-props";
 import { FieldNote, type FieldProps } from "./field";
 
 /** In a row of two, a field wraps before its digits are cut off. */
-const LEGIBLE = "min-w-[130px]";
+function LegibleField({ className, ...props }: ClockFieldProps) {
+  return <ClockField {...props} className={clsx(useLargeText() ? "min-w-[240px]" : "min-w-[130px]", className)} />;
+}
 
 /** Its value is "YYYY-MM-DD". */
-export const DateField = (props: FieldProps<string>) => (
-  <ClockField mode="date" {...props} className={clsx(LEGIBLE, props.className)} />
-);
+export const DateField = (props: FieldProps<string>) => <LegibleField mode="date" {...props} />;
 
 /** Its value is "HH:mm". With `endOfDay`, midnight is "24:00". */
 export function TimeField({ endOfDay, value, onChange, ...frame }: FieldProps<string> & { endOfDay?: boolean }) {
   return (
-    <ClockField
+    <LegibleField
       {...frame}
-      className={clsx(LEGIBLE, frame.className)}
       mode="time"
       value={value === "24:00" ? "00:00" : value}
       onChange={(time) => onChange(endOfDay && time === "00:00" ? "24:00" : time)}

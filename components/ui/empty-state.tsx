@@ -13,13 +13,13 @@ interface Props {
 
 export function EmptyState({ icon, title, hint, children }: Props) {
   return (
-    <View className="grow items-center justify-center gap-2 px-8 py-10">
+    <View className="grow items-center justify-center gap-2 px-6 py-10">
       <Icon name={icon} size={48} color="muted" />
-      <Text role="heading" aria-level={2} variant="heading" className="text-center">
+      <Text role="heading" aria-level={2} variant="heading" className="max-w-full text-center">
         {title}
       </Text>
       {!!hint && (
-        <Text tone="muted" className="max-w-sm text-center">
+        <Text tone="muted" className="w-full max-w-sm text-center">
           {hint}
         </Text>
       )}

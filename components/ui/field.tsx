@@ -61,9 +61,9 @@ export function OpenerField({ shown, placeholder, icon = "expand-more", onPress,
         role="button"
         aria-label={t("labelled", { label: frame.label, value: text })}
         onPress={() => onPress()}
-        className={clsx(inputBox(frame.error), "flex-row items-center gap-2 px-3.5 active:opacity-60")}
+        className={clsx(inputBox(frame.error), "flex-row items-center gap-2 px-3.5 py-2 active:opacity-60")}
       >
-        <Text tone={shown ? "foreground" : "muted"} numberOfLines={1} className="flex-1">
+        <Text tone={shown ? "foreground" : "muted"} numberOfLines={2} className="flex-1">
           {text}
         </Text>
         <Icon name={icon} color="muted" />

@@ -18,7 +18,7 @@ export * from "./sheet";
 export * from "./spinner";
 export * from "./submit-button";
 export * from "./tag";
-export * from "./text";
+export { BarText, Text, type TextTone } from "./text";
 export * from "./text-field";
 export * from "./toggle-rows";
 export * from "./upgrade-prompt";

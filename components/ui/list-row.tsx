@@ -1,6 +1,7 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
+import { useLargeText } from "@/hooks/use-large-text";
 import { Icon } from "./icon";
 import { Text, type TextTone } from "./text";
 
@@ -20,32 +21,41 @@ export interface ListRowProps {
   inCard?: boolean;
 }
 
-export function RowText({ title, titleTone, detail }: Pick<ListRowProps, "title" | "titleTone" | "detail">) {
+type RowTextProps = Pick<ListRowProps, "title" | "titleTone" | "detail"> & { children?: ReactNode };
+
+export function RowText({ title, titleTone, detail, children }: RowTextProps) {
+  const large = useLargeText();
   return (
     <View className="flex-1">
-      <Text variant="strong" tone={titleTone} numberOfLines={2}>
+      <Text variant="strong" tone={titleTone} numberOfLines={large ? 4 : 2}>
         {title}
       </Text>
       {!!detail && <Text variant="detail">{detail}</Text>}
+      {!!children && <View className="mt-1 items-start">{children}</View>}
     </View>
   );
 }
 
 export function ListRow({ leading, trailing, actions, onPress, chevron, inCard, ...text }: ListRowProps) {
+  // Large text needs the row's width: what trails goes under it, and so do buttons wider than an icon.
+  const large = useLargeText();
   const layout = clsx("min-h-14 flex-1 flex-row items-center gap-3 py-3", inCard ? "pl-4" : "pl-5", {
+    "min-w-[250px]": large,
     "pr-1": actions,
     "pr-4": !actions,
   });
   const content = (
     <>
       {leading}
-      <RowText {...text} />
-      {trailing}
+      <RowText {...text}>{large && trailing}</RowText>
+      {!large && trailing}
       {(chevron ?? (!!onPress && !trailing && !actions)) && <Icon name="chevron-right" color="muted" />}
     </>
   );
   return (
-    <View className={clsx("flex-row items-center", !inCard && "border-b border-border")}>
+    <View
+      className={clsx("flex-row items-center justify-end", large && "flex-wrap", !inCard && "border-b border-border")}
+    >
       {onPress ? (
         <Pressable role="button" onPress={() => onPress()} className={clsx(layout, "active:bg-border/60")}>
           {content}
@@ -53,7 +63,7 @@ export function ListRow({ leading, trailing, actions, onPress, chevron, inCard, 
       ) : (
         <View className={layout}>{content}</View>
       )}
-      {!!actions && <View className="flex-row items-center gap-1 pr-3">{actions}</View>}
+      {!!actions && <View className="max-w-full flex-row items-center gap-1 py-1.5 pr-3">{actions}</View>}
     </View>
   );
 }

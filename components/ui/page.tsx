@@ -9,7 +9,7 @@ import { useOnline } from "@/lib/network/online";
 import { Banner } from "./banner";
 import { IconButton } from "./button";
 import { scrolledByKeys } from "./keyboard";
-import { Text } from "./text";
+import { BarText, Text } from "./text";
 
 interface Props {
   title: string;
@@ -49,31 +49,35 @@ export function Page({ title, subtitle, heading, actions, scroll = true, footer,
           paddingBottom: inTab ? 0 : insets.bottom,
         }}
       >
-        <View className="border-b border-border">
-          <View
-            className={clsx(column, "min-h-16 flex-row items-center gap-1 py-2 pr-2", hasWayBack ? "pl-1" : "pl-5")}
-          >
-            {hasWayBack && <IconButton worksOffline icon="arrow-back" label={t("back")} onPress={navigation.goBack} />}
-            <View className="flex-1">
-              {heading ?? (
-                <Text role="heading" variant="title" numberOfLines={1}>
-                  {title}
-                </Text>
+        <BarText>
+          <View className="border-b border-border">
+            <View
+              className={clsx(column, "min-h-16 flex-row items-center gap-1 py-2 pr-2", hasWayBack ? "pl-1" : "pl-5")}
+            >
+              {hasWayBack && (
+                <IconButton worksOffline icon="arrow-back" label={t("back")} onPress={navigation.goBack} />
               )}
-              {!!subtitle && (
-                <Text variant="detail" numberOfLines={1}>
-                  {subtitle}
-                </Text>
-              )}
+              <View className="flex-1">
+                {heading ?? (
+                  <Text role="heading" variant="title" numberOfLines={2}>
+                    {title}
+                  </Text>
+                )}
+                {!!subtitle && (
+                  <Text variant="detail" numberOfLines={1}>
+                    {subtitle}
+                  </Text>
+                )}
+              </View>
+              {actions}
             </View>
-            {actions}
           </View>
-        </View>
-        {!online && (
-          <View role="alert" className={clsx(column, "px-4 pb-1 pt-3")}>
-            <Banner tone="warning" icon="cloud-off" message={t("offline.banner")} />
-          </View>
-        )}
+          {!online && (
+            <View role="alert" className={clsx(column, "px-4 pb-1 pt-3")}>
+              <Banner tone="warning" icon="cloud-off" message={t("offline.banner")} />
+            </View>
+          )}
+        </BarText>
         {scroll ? (
           <ScrollView {...scrolledByKeys} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
             <View className={clsx(column, "grow gap-4 p-4")}>{children}</View>
@@ -83,7 +87,9 @@ export function Page({ title, subtitle, heading, actions, scroll = true, footer,
         )}
         {!!footer && (
           <View className="border-t border-border bg-surface">
-            <View className={clsx(column, "gap-2 px-4 py-3")}>{footer}</View>
+            <View className={clsx(column, "gap-2 px-4 py-3")}>
+              <BarText>{footer}</BarText>
+            </View>
           </View>
         )}
       </View>

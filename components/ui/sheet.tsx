@@ -8,7 +8,7 @@ import { useIsCovered } from "@/lib/feedback/layers";
 import { IconButton } from "./button";
 import { FeedbackLayer } from "./feedback-layer";
 import { Overlay } from "./overlay";
-import { Text } from "./text";
+import { BarText, MaxTextScale, Text } from "./text";
 
 interface Props {
   title: string;
@@ -51,18 +51,23 @@ export function Sheet({ title, visible = true, onClose, scroll = true, overCall,
             style={{ paddingBottom: insets.bottom }}
           >
             <View className="flex-row items-center py-2 pl-5 pr-2">
-              <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
-                {title}
-              </Text>
+              <BarText>
+                <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
+                  {title}
+                </Text>
+              </BarText>
               <IconButton worksOffline icon="close" color="muted" label={t("close")} onPress={onClose} />
             </View>
-            {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-4 pb-5 pt-1">
-                {children}
-              </ScrollView>
-            ) : (
-              <View className="flex-1">{children}</View>
-            )}
+            {/* A sheet may be opened from a bar, whose limit is not its own. */}
+            <MaxTextScale value={undefined}>
+              {scroll ? (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-4 pb-5 pt-1">
+                  {children}
+                </ScrollView>
+              ) : (
+                <View className="flex-1">{children}</View>
+              )}
+            </MaxTextScale>
           </View>
         </View>
       </KeyboardAvoidingView>

@@ -6,7 +6,7 @@ import { tints } from "./tints";
 
 export function Tag({ label, tone = "muted" }: { label: string; tone?: Tone | "muted" }) {
   return (
-    <View className={clsx("rounded-full px-2.5 py-1", tints[tone])}>
+    <View className={clsx("max-w-full rounded-full px-2.5 py-1", tints[tone])}>
       <Text variant="label" tone={tone === "muted" ? "foreground" : tone} numberOfLines={1}>
         {label}
       </Text>

@@ -2,6 +2,7 @@ import { clsx } from "clsx";
 import { useState, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View, type TextInputProps } from "react-native";
+import { MAX_BAR_TEXT_SCALE } from "@/constants/theme";
 import { usePalette } from "@/hooks/use-palette";
 import { IconButton } from "./button";
 import { Field, inputBox, type FieldProps } from "./field";
@@ -84,6 +85,7 @@ export function SearchField({ label, value, onChange, className, ...input }: Sea
         placeholderTextColor={colorOf("muted")}
         enterKeyHint="search"
         maxLength={60}
+        maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
         value={value}
         onChangeText={onChange}
         onFocus={() => setFocused(true)}

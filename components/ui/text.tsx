@@ -1,5 +1,7 @@
 import { clsx } from "clsx";
+import { createContext, useContext, type ReactNode } from "react";
 import { Text as NativeText, type TextProps } from "react-native";
+import { MAX_BAR_TEXT_SCALE } from "@/constants/theme";
 
 const variants = {
   display: "text-[30px] font-bold leading-[36px]",
@@ -31,9 +33,23 @@ interface Props extends TextProps {
   tone?: TextTone;
 }
 
+export const MaxTextScale = createContext<number | undefined>(undefined);
+
+/** Around a header, a footer or anything else that never scrolls away: it limits how large the text in it grows. */
+export const BarText = ({ children }: { children: ReactNode }) => (
+  <MaxTextScale value={MAX_BAR_TEXT_SCALE}>{children}</MaxTextScale>
+);
+
 /** Size and colour come from `variant` and `tone`; `className` is for layout. */
 export function Text({ variant = "body", tone, className, ...props }: Props) {
   const quiet = variant === "detail" || variant === "label" || variant === "overline";
   const colour = tones[tone ?? (quiet ? "muted" : "foreground")];
-  return <NativeText className={clsx("min-w-0", variants[variant], colour, className)} {...props} />;
+  const maxScale = useContext(MaxTextScale);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxScale}
+      className={clsx("min-w-0", variants[variant], colour, className)}
+      {...props}
+    />
+  );
 }

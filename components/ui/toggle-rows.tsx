@@ -1,6 +1,7 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
+import { useLargeText } from "@/hooks/use-large-text";
 import { useOnline } from "@/lib/network/online";
 import { Card, IconTile } from "./card";
 import { Field, type FieldProps } from "./field";
@@ -24,6 +25,7 @@ interface Props {
 function ToggleRow({ role, mark, ...props }: Props & { role: "switch" | "checkbox" | "radio"; mark: ReactNode }) {
   const { title, detail, icon, value = false, onChange, worksOffline, spokenLabel = title } = props;
   const disabled = !(useOnline() || worksOffline) || props.disabled;
+  const large = useLargeText();
   return (
     <Pressable
       role={role}
@@ -34,7 +36,7 @@ function ToggleRow({ role, mark, ...props }: Props & { role: "switch" | "checkbo
       {...pressedBySpaceToo(() => onChange(!value), disabled)}
       className={clsx("min-h-14 flex-row items-center gap-3 px-4 py-3 active:bg-border/60", disabled && "opacity-50")}
     >
-      {icon && <IconTile icon={icon} />}
+      {icon && !large && <IconTile icon={icon} />}
       <RowText title={title} detail={detail} />
       {mark}
     </Pressable>

@@ -14,6 +14,7 @@ import {
   socketReady,
 } from "../support/app-driver";
 import { sharedBrowser } from "../support/browser";
+import { DESKTOP } from "../support/chromium";
 import { PASSWORD } from "../support/rest-client";
 import { createSite, homeOf } from "../support/scenes";
 import { sharedServer } from "../support/test-server";
@@ -159,7 +160,7 @@ test("a claim link leads through registering, and a reload on the way, to the pl
   await see(page, "Home · Call recipient, House");
 });
 
-test("the tabs follow the site that is showing, which a reload remembers", async () => {
+test("the tabs follow the site, outlast a reload, and stay beside a desktop's form, which asks before it is left", async () => {
   const { page, ana } = await managerInApp();
   await see(page, "Test home");
   await createSite(ana, "hotel");
@@ -169,4 +170,15 @@ test("the tabs follow the site that is showing, which a reload remembers", async
   await page.waitForURL(/rooms$/);
   await page.reload();
   await page.getByRole("tab", { name: "Rooms", selected: true }).waitFor();
+
+  await page.setViewportSize(DESKTOP.viewport);
+  await press(page, "New reservation");
+  await fillIn(page, { "Guest email": "gil@example.com" });
+  const asked = page.waitForEvent("dialog");
+  await page.close({ runBeforeUnload: true });
+  await (await asked).dismiss();
+  await openTab(page, "Calls");
+  await press(page, "Discard");
+  await page.waitForURL(/calls$/);
+  await page.getByRole("tab", { name: "Calls", selected: true }).waitFor();
 });
