@@ -34,8 +34,7 @@ export default defineConfig({
         env: { TEST_DATABASE: "postgres" },
         globalSetup: "tests/support/postgres-for-all.ts",
       }),
-      // One of these watches node:fs, which needs modules of its own.
-      project("operations", "operations", { isolate: true }),
+      project("operations", "operations"),
       project("browser", "browser"),
     ],
   },

@@ -5,7 +5,7 @@ import { button, expectAccessible, goTo, openApp, openTab, press, see, socketRea
 import { sharedBrowser } from "../support/browser";
 import { dial, pickUp } from "../support/calls";
 import { DESKTOP } from "../support/chromium";
-import { expectNothingLeft, expectPicture, expectSound, mediaStats, recordMedia } from "../support/media-stats";
+import { expectNothingLeft, expectPicture, expectSound, mediaStats } from "../support/media-stats";
 import { addUnit, createSite, homeOf, moveIn } from "../support/scenes";
 import { sharedServer } from "../support/test-server";
 
@@ -14,7 +14,6 @@ const browser = sharedBrowser();
 
 async function deviceOf(person, { options = {}, prepare = async (_page) => {} } = {}) {
   const page = await browser.newPage(options);
-  await recordMedia(page);
   await prepare(page);
   return openApp(page, server, person);
 }

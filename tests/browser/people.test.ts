@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { systemClock } from "@/server/platform/clock";
 import { button, expectAccessible, fillIn, goTo, openApp, press, see, shown } from "../support/app-driver";
 import { sharedBrowser } from "../support/browser";
-import { condominiumOf, listPath, namesOn } from "../support/people-scenes";
+import { condominiumOf, listPath, namesOn } from "../support/people";
 import { PASSWORD } from "../support/rest-client";
 import { addUnit, createSite, homeOf } from "../support/scenes";
 import { sharedServer } from "../support/test-server";

@@ -9,7 +9,7 @@ import { openPostgres } from "@/server/platform/database/postgres";
 import { restoreBackup } from "@/server/platform/database/restore";
 import { packagePath } from "@/server/platform/package-root";
 import { dial } from "../support/calls";
-import { contentsOf, liveIn, MANAGER_EMAIL } from "../support/lived-in";
+import { contentsOf, liveIn, MANAGER_EMAIL } from "../support/backup-data";
 import { startPostgres } from "../support/postgres";
 import { removeFolder, temporaryFolder } from "../support/processes";
 import { signIn } from "../support/rest-client";

@@ -2,14 +2,10 @@ import { expect, onTestFinished, test } from "vitest";
 import { MINUTE } from "@shared/durations";
 import { addUnit, createSite } from "../support/scenes";
 import { startServerProcess } from "../support/server-process";
+import { allLabels } from "../support/units";
 
 const ROUNDS = Number(process.env.CRASH_ROUNDS ?? 3);
 const WRITERS = [1, 2, 3, 4];
-
-async function labelsOf(manager, site, cursor = "") {
-  const { items, nextCursor } = await manager.get(`/sites/${site.id}/units${cursor && `?cursor=${cursor}`}`);
-  return [...items.map(({ label }) => label), ...(nextCursor ? await labelsOf(manager, site, nextCursor) : [])];
-}
 
 test(`${ROUNDS} rounds of kill -9 under writes lose nothing acknowledged`, { timeout: ROUNDS * MINUTE }, async () => {
   const server = await startServerProcess();
@@ -31,7 +27,7 @@ test(`${ROUNDS} rounds of kill -9 under writes lose nothing acknowledged`, { tim
     await Promise.all(WRITERS.map((writer) => write(writer).catch((error) => killed ?? Promise.reject(error))));
     await killed;
     await server.start();
-    const stored = new Set(await labelsOf(manager, site));
+    const stored = new Set(await allLabels(manager, site));
     expect(acknowledged.filter((label) => !stored.has(label))).toEqual([]);
   }
 });

@@ -1,6 +1,7 @@
-import { fsyncSync, statfsSync } from "node:fs";
+import fs from "node:fs";
+import { syncBuiltinESMExports } from "node:module";
 import { sql } from "drizzle-orm";
-import { afterAll, beforeAll, expect, test, vi } from "vitest";
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from "vitest";
 import { openEmbeddedDatabase } from "@/server/platform/database/embedded";
 import { rowsOf } from "@/server/platform/database/rows";
 import { tidy } from "@/server/platform/database/upkeep";
@@ -10,10 +11,16 @@ import { createSite } from "../support/scenes";
 import { seedDataFolder } from "../support/test-database";
 import { startTestServer } from "../support/test-server";
 
-vi.mock("node:fs", async (original) => {
-  const fs = await original();
-  return { ...fs, fsyncSync: vi.fn(fs.fsyncSync), statfsSync: vi.fn(fs.statfsSync) };
-});
+/** Watches a function of node:fs until the test ends, also where it was imported by name. */
+function spyOnFs(name) {
+  const spy = vi.spyOn(fs, name);
+  syncBuiltinESMExports();
+  onTestFinished(() => {
+    spy.mockRestore();
+    syncBuiltinESMExports();
+  });
+  return spy;
+}
 
 const dataDir = temporaryFolder();
 let database;
@@ -32,7 +39,7 @@ afterAll(async () => {
 });
 
 test("a commit reaches the disk before it is acknowledged", async () => {
-  fsyncSync.mockClear();
+  const fsyncSync = spyOnFs("fsyncSync");
   await server.register();
   expect(fsyncSync).toHaveBeenCalled();
 });
@@ -53,7 +60,7 @@ test("with the disk nearly full, writes get a clear refusal and reads go on, unt
   const ana = await server.register();
   const health = async () => (await server.request("GET", "/health")).status;
 
-  statfsSync.mockReturnValue({ bavail: 1, bsize: 4096 });
+  const statfsSync = spyOnFs("statfsSync").mockReturnValue({ bavail: 1, bsize: 4096 });
   await expect.poll(health).toBe(503);
   await expect(createSite(ana)).rejects.toThrow(/507.*disk is full/);
   expect((await ana.get("/me")).memberships).toEqual([]);

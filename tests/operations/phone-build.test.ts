@@ -1,13 +1,14 @@
 import { cpSync, readFileSync, symlinkSync, writeFileSync } from "node:fs";
 import { join, resolve } from "node:path";
-import { expect, test } from "vitest";
-import { launch, temporaryFolder } from "../support/processes";
+import { expect, onTestFinished, test } from "vitest";
+import { launch, removeFolder, temporaryFolder } from "../support/processes";
 
 const env = { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", NODE_NO_WARNINGS: "1" };
 
 /** Generates the Xcode and Gradle projects in a copy of the app's configuration. It takes no phone SDK. */
 async function prebuild(extraFiles = {}) {
   const cwd = temporaryFolder();
+  onTestFinished(() => removeFolder(cwd));
   for (const name of ["package.json", "app.config.ts", "react-native.config.js", "theme.config.cjs", "assets"]) {
     cpSync(name, join(cwd, name), { recursive: true });
   }

@@ -16,16 +16,8 @@ test("the shipped coturn config takes live credentials only, and relays nothing 
   async function relayWith(expiresAt) {
     const { username, credential } = turnCredentials(coturn.env.TURN_SECRET, expiresAt, "call");
     const target = ["-e", "127.0.0.1", "-r", String(peer.address().port), "-p", String(coturn.port), "127.0.0.1"];
-    const client = launch(findProgram("turnutils_uclient"), [
-      "-c",
-      "-n",
-      "1",
-      "-u",
-      username,
-      "-w",
-      credential,
-      ...target,
-    ]);
+    const signIn = ["-u", username, "-w", credential];
+    const client = launch(findProgram("turnutils_uclient"), ["-c", "-n", "1", ...signIn, ...target]);
     return (await client.exited).output;
   }
 

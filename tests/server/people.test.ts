@@ -3,7 +3,7 @@ import { afterAll, describe, expect, onTestFinished, test } from "vitest";
 import { rowsOf } from "@/server/platform/database/rows";
 import { DAY, HOUR } from "@shared/durations";
 import { startMailbox } from "../support/mailbox";
-import { claimStatus, condominiumOf, inviteTo, listPath, namesOn, statusOf } from "../support/people-scenes";
+import { claimStatus, condominiumOf, inviteTo, listPath, namesOn, statusOf } from "../support/people";
 import { addUnit, createSite, homeOf, moveIn } from "../support/scenes";
 import { sharedServer, startTestServer } from "../support/test-server";
 

@@ -5,7 +5,7 @@ import { users } from "@/server/accounts/tables";
 import { appendRecipient } from "@/server/recipients";
 import { recipientOrders } from "@/server/recipients/tables";
 import { DAY, HOUR } from "@shared/durations";
-import { claimStatus, condominiumOf, inviteTo, listPath, namesOn, statusOf } from "../support/people-scenes";
+import { claimStatus, condominiumOf, inviteTo, listPath, namesOn, statusOf } from "../support/people";
 import { addUnit, createSite, homeOf, moveIn } from "../support/scenes";
 import { sharedServer } from "../support/test-server";
 

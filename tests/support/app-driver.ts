@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { expect, onTestFinished } from "vitest";
+import { recordMedia } from "./media-stats";
 
 const axeSource = readFileSync(createRequire(import.meta.url).resolve("axe-core/axe.min.js"), "utf8");
 
@@ -13,10 +14,11 @@ export function failOnPageErrors(page) {
 
 /**
  * Opens the web build at a screen's path, signed in as another device of a test user, or signed out without one.
- * Resolves once the server has accepted its socket, so that it can be rung.
+ * Its media is recorded. Resolves once the server has accepted its socket, so that it can be rung.
  */
 export async function openApp(page, server, person?, path = "") {
   failOnPageErrors(page);
+  await recordMedia(page);
   const url = `${server.url}/app/${path}`;
   if (!person) return page.goto(url).then(() => page);
 

@@ -1,6 +1,8 @@
-import { DAY, HOUR } from "@shared/durations";
+import { HOUR } from "@shared/durations";
 import { dial } from "./calls";
 import { addPoint, grant, invitationTo } from "./gates";
+import { stayIn } from "./hotel";
+import { instantIn } from "./manual-clock";
 import { addUnit, createSite, moveIn } from "./scenes";
 
 /** Those who hold a place. `resident` and `recipient` share a flat; `staff` answers for the desk. */
@@ -25,19 +27,17 @@ export async function registerCast(server) {
 export async function fullSite(server, cast) {
   const { manager, resident } = cast;
   const site = await createSite(manager, "hotel");
-  const fromNow = (ms) => new Date(server.clock.now().getTime() + ms).toISOString();
   let made = 0;
   const newUnit = (kind = "residence") => addUnit(manager, site, `Unit ${(made += 1)}`, kind);
   const [flat, nextDoor, desk] = [await newUnit(), await newUnit(), await newUnit("serviceUnit")];
   const point = await addPoint(manager, site);
 
-  const booking = async (checkInMs = -HOUR, guestEmail = "someone@example.com") => ({
-    roomUnitId: (await newUnit("room")).id,
-    guestEmail,
-    checkIn: fromNow(checkInMs),
-    checkOut: fromNow(DAY),
-    accessPointIds: [point.id],
-  });
+  const booking = async (checkInMs = -HOUR, guestEmail = "someone@example.com") =>
+    stayIn(await newUnit("room"), server.clock, {
+      guestEmail,
+      checkIn: instantIn(server.clock, checkInMs),
+      accessPointIds: [point.id],
+    });
   const newStay = async (...details) => manager.post(`/sites/${site.id}/reservations`, await booking(...details));
   const askToJoin = (person) => person.post("/join-requests", { code: site.joinCode, unitLabel: flat.label });
   const newInvitation = () => resident.post(`/units/${flat.id}/invitations`, invitationTo(point));

@@ -1,5 +1,16 @@
 import { DAY, HOUR } from "@shared/durations";
+import { instantIn } from "./manual-clock";
 import { addUnit, createSite } from "./scenes";
+
+/** The body of a stay that began an hour ago and lasts a day more, unless `changes` say otherwise. */
+export const stayIn = (room, clock, changes = {}) => ({
+  roomUnitId: room.id,
+  guestEmail: "guest@example.com",
+  checkIn: instantIn(clock, -HOUR),
+  checkOut: instantIn(clock, DAY),
+  accessPointIds: [],
+  ...changes,
+});
 
 /** A hotel whose manager answers for the front desk, with the rooms 101 and 102. */
 export async function hotelOf(server, timezone?) {
@@ -7,17 +18,8 @@ export async function hotelOf(server, timezone?) {
   const site = await createSite(manager, "hotel", timezone);
   const desk = await addUnit(manager, site, "Front desk", "serviceUnit");
   const rooms = [await addUnit(manager, site, "101", "room"), await addUnit(manager, site, "102", "room")];
-  const fromNow = (ms) => new Date(server.clock.now().getTime() + ms).toISOString();
-
-  /** A stay in 101 that began an hour ago and lasts a day more, but for what `fields` says. */
-  const booking = (fields = {}) => ({
-    roomUnitId: rooms[0].id,
-    guestEmail: "guest@example.com",
-    checkIn: fromNow(-HOUR),
-    checkOut: fromNow(DAY),
-    accessPointIds: [],
-    ...fields,
-  });
+  const fromNow = (ms) => instantIn(server.clock, ms);
+  const booking = (fields?) => stayIn(rooms[0], server.clock, fields);
   const book = (fields?) => manager.post(`/sites/${site.id}/reservations`, booking(fields));
 
   async function checkIn(name = "Gil", fields?) {

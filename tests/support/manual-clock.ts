@@ -1,3 +1,6 @@
+/** The instant `ms` after the clock's present, as a request writes it. */
+export const instantIn = (clock, ms) => new Date(clock.now().getTime() + ms).toISOString();
+
 /** A clock that stands still until a test moves it. */
 export function manualClock(start = "2027-03-03T12:00:00Z") {
   let now = new Date(start).getTime();

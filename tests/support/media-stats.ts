@@ -3,6 +3,7 @@ import { expect } from "vitest";
 /** Has a page keep every peer connection and captured track that it makes. Call it before the page loads. */
 export const recordMedia = (page) =>
   page.addInitScript(() => {
+    if (window.media) return;
     const media = (window.media = { connections: [], tracks: [], requests: [] });
     window.RTCPeerConnection = new Proxy(RTCPeerConnection, {
       construct(Connection, args) {

@@ -3,6 +3,7 @@ import { cpSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } fr
 import { open } from "node:fs/promises";
 import { join } from "node:path";
 import { waitForLock } from "fs-native-extensions";
+import { listTables } from "@/server/platform/database/backup";
 import { embeddedFolderOf } from "@/server/platform/database/embedded";
 import { knownMigrations, migrate } from "@/server/platform/database/migrations";
 import { startPglite } from "@/server/platform/database/pglite";
@@ -36,11 +37,23 @@ async function template() {
   return { folder, archive };
 }
 
+const spareDatabases = [];
+
+/** Starting one takes a second, so `close` empties it and keeps it for the worker's next file. */
+async function databaseInMemory() {
+  const database =
+    spareDatabases.pop() ?? (await startPglite({ loadDataDir: new Blob([readFileSync((await template()).archive)]) }));
+  async function close() {
+    const tables = (await listTables(database.db)).map(({ table }) => `"${table}"`);
+    await database.client.exec(`truncate ${tables} restart identity`);
+    spareDatabases.push(database);
+  }
+  return { ...database, close };
+}
+
 /** An empty, migrated database: in memory, or on PostgreSQL in the run that asks for it. */
 export async function openTestDatabase() {
-  if (process.env.TEST_DATABASE !== "postgres") {
-    return startPglite({ loadDataDir: new Blob([readFileSync((await template()).archive)]) });
-  }
+  if (process.env.TEST_DATABASE !== "postgres") return databaseInMemory();
   const database = await openPostgres(await createPostgresDatabase(process.env.TEST_POSTGRES_URL), 10);
   await migrate(database.db);
   return database;

@@ -4,6 +4,7 @@ import { HOUR, MINUTE, SECOND } from "@shared/durations";
 import { dial, pickUp } from "./calls";
 import { addPoint, grant, invitationTo } from "./gates";
 import { addUnit, moveIn } from "./scenes";
+import { labelsFile } from "./units";
 
 const timezone = "Europe/Lisbon";
 
@@ -23,7 +24,7 @@ const register = (server, ...names) =>
   Promise.all(names.map((name) => server.register(name, `${name.toLowerCase().replace(" ", ".")}@example.com`)));
 
 async function importUnits(manager, site, labels) {
-  await manager.post(`/sites/${site.id}/units/import`, ["label", ...labels].join("\n"));
+  await manager.post(`/sites/${site.id}/units/import`, labelsFile(labels));
   const { items } = await manager.get(`/sites/${site.id}/units`);
   return Object.fromEntries(items.map((unit) => [unit.label, unit]));
 }

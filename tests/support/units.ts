@@ -12,6 +12,8 @@ export async function allLabels(person, site, query = {}) {
   return labels;
 }
 
+export const labelsFile = (labels) => ["label", ...labels].join("\n");
+
 /** An import file of flats numbered from 1. */
 export const flatsFile = (count, name = "Flat") =>
-  ["label", ...Array.from({ length: count }, (_, index) => `${name} ${index + 1}`)].join("\n");
+  labelsFile(Array.from({ length: count }, (_, index) => `${name} ${index + 1}`));

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { systemClock } from "@/server/platform/clock";
 import { button, openApp, press, see } from "../../support/app-driver";
 import { sharedBrowser } from "../../support/browser";
-import { expectNothingLeft, expectPicture, expectSound, mediaStats, recordMedia } from "../../support/media-stats";
+import { expectNothingLeft, expectPicture, expectSound, mediaStats } from "../../support/media-stats";
 import { homeOf } from "../../support/scenes";
 import { sharedServer } from "../../support/test-server";
 import { openVisitorPage } from "../../support/visitor-driver";
@@ -10,11 +10,7 @@ import { openVisitorPage } from "../../support/visitor-driver";
 const server = sharedServer({ clock: systemClock });
 const browser = sharedBrowser();
 
-async function phoneOf(person) {
-  const page = await browser.newPage();
-  await recordMedia(page);
-  return openApp(page, server, person);
-}
+const phoneOf = async (person) => openApp(await browser.newPage(), server, person);
 
 test("2. A ignores a visitor's call, B rings after 25 s, and the call is answered by B", async () => {
   const { site, qrCode, people } = await homeOf(server, "Ana", "Ben");

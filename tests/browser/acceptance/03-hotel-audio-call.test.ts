@@ -6,17 +6,13 @@ import { dial } from "../../support/calls";
 import { DESKTOP } from "../../support/chromium";
 import { addPoint, plugIn } from "../../support/gates";
 import { hotelOf } from "../../support/hotel";
-import { expectNothingLeft, expectSound, mediaStats, recordMedia } from "../../support/media-stats";
+import { expectNothingLeft, expectSound, mediaStats } from "../../support/media-stats";
 import { sharedServer } from "../../support/test-server";
 
 const server = sharedServer({ clock: systemClock });
 const browser = sharedBrowser();
 
-async function deviceOf(person, options?) {
-  const page = await browser.newPage(options);
-  await recordMedia(page);
-  return openApp(page, server, person);
-}
+const deviceOf = async (person, options?) => openApp(await browser.newPage(options), server, person);
 
 test("3. A hotel guest's call to the front desk is audio only, with no video control", async () => {
   const hotel = await hotelOf(server);

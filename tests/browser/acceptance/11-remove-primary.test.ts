@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { systemClock } from "@/server/platform/clock";
 import { button, openApp, press } from "../../support/app-driver";
 import { sharedBrowser } from "../../support/browser";
-import { listPath } from "../../support/people-scenes";
+import { listPath } from "../../support/people";
 import { homeOf } from "../../support/scenes";
 import { sharedServer } from "../../support/test-server";
 
