@@ -1,5 +1,5 @@
 import type { FeatureFactory } from "../platform/feature";
-import { pruneAccessLog } from "./access-log";
+import { pruneAccessLog, timeOutPending } from "./access-log";
 import { serveCommands } from "./commands";
 import { DEVICE_PATH, startDevices } from "./devices";
 import { openerOf } from "./opener";
@@ -12,6 +12,8 @@ export { simulateDevice, simulatedBehaviours } from "./simulator";
 export { openerOf };
 
 export const gatesFeature: FeatureFactory = async (platform) => {
+  // With no other server, whatever is pending died with the last run.
+  if (!platform.settings.redisUrl) await timeOutPending(platform);
   const devices = await startDevices(platform);
   const commands = serveCommands(platform, devices.links);
   const { frames, testRoute } = memberPresses(platform);

@@ -1,14 +1,16 @@
+import { randomUUID } from "node:crypto";
 import { Counter } from "prom-client";
 import type { Problem } from "@shared/api/errors";
 import type { AccessEvent } from "@shared/gates/api";
 import type { GateResult } from "@shared/socket/events";
 import { Refusal } from "../platform/errors";
 import type { Platform } from "../platform/platform";
-import { logAttempt, type Attempt } from "./access-log";
+import { logPending, logResult, type Attempt, type Presser } from "./access-log";
 import { createCommandSender } from "./commands";
 import type { AccessPointRow } from "./tables";
 
 function createOpener(platform: Platform) {
+  const { clock, tasks } = platform;
   const sender = createCommandSender(platform);
   const underWay = new Map<string, Promise<GateResult>>();
   const attempts = new Counter({
@@ -18,10 +20,10 @@ function createOpener(platform: Platform) {
     registers: [platform.metrics],
   });
 
-  /** As a task, so that whoever pressed learns the true result even if the log cannot be written. */
-  function record(point: AccessPointRow, attempt: Attempt, result: AccessEvent["result"]) {
+  /** The log is written by tasks, so that a gate opens, and whoever pressed learns the truth, even on a full disk. */
+  function record(attempt: Attempt, result: AccessEvent["result"]) {
     attempts.inc({ result });
-    return platform.tasks.run(() => logAttempt(platform, point, attempt, result));
+    return tasks.run(() => logResult(platform, attempt, result));
   }
 
   /**
@@ -29,22 +31,28 @@ function createOpener(platform: Platform) {
    * been answered shares its result, however long its own checks then take.
    */
   function press(accessPointId: string) {
-    const at = platform.clock.now();
+    const arrival = { id: randomUUID(), at: clock.now() };
     const earlier = underWay.get(accessPointId);
 
     return {
-      async open(point: AccessPointRow, presser: Omit<Attempt, "at">) {
+      /** Resolves once the command is on its way. The attempt is stored first, so no crash can hide an opening. */
+      async open(point: AccessPointRow, presser: Presser) {
+        const attempt = { ...arrival, ...presser, point };
+        const logged = tasks.run(() => logPending(platform, attempt));
         const shared = earlier ?? underWay.get(accessPointId);
-        const outcome = shared ?? sender.send(point, at);
-        if (!shared) underWay.set(accessPointId, outcome);
-        const result = await outcome;
-        await record(point, { ...presser, at }, result);
-        if (!shared) underWay.delete(accessPointId);
-        return result;
+        const pulse = shared ?? logged.then(() => sender.send(point, arrival.at));
+        if (!shared) underWay.set(accessPointId, pulse);
+        await logged;
+        const outcome = pulse.then(async (result) => {
+          await record(attempt, result);
+          if (!shared) underWay.delete(accessPointId);
+          return result;
+        });
+        return { outcome };
       },
       /** Logs the attempt, and gives the refusal to throw. */
-      async refuse(point: AccessPointRow, presser: Omit<Attempt, "at">, { code, message }: Problem) {
-        await record(point, { ...presser, at }, "refused");
+      async refuse(point: AccessPointRow, presser: Presser, { code, message }: Problem) {
+        await record({ ...arrival, ...presser, point }, "refused");
         return new Refusal(code, message);
       },
     };

@@ -41,7 +41,7 @@ export function memberPresses(platform: Platform) {
 
     const problem = refusalOf(standing, actionOf[means], { accessPointId }) ?? (client && refusalIfGone(client));
     if (problem) throw await press.refuse(point, presser, problem);
-    return { siteId: point.siteId, outcome: press.open(point, presser) };
+    return { siteId: point.siteId, ...(await press.open(point, presser)) };
   }
 
   const frames: Feature["frames"] = {

@@ -35,7 +35,8 @@ export const accessEvents = pgTable(
     userId: uuid(),
     guestName: text(),
     means: text({ enum: accessMeans }).notNull(),
-    result: text({ enum: accessResults }).notNull(),
+    /** `pending` from before the command leaves until its result is stored, and for good if the server dies between. */
+    result: text({ enum: [...accessResults, "pending"] }).notNull(),
     at: instantColumn().notNull(),
   },
   (table) => [index().on(table.siteId, table.at, table.id), index().on(table.at)],

@@ -105,6 +105,7 @@ export function invitedOpenRoute(platform: Platform) {
       guestName: record.invitation.guestName,
     } as const;
     if (problem) throw await press.refuse(point, presser, problem);
-    return { result: await press.open(point, presser) };
+    const { outcome } = await press.open(point, presser);
+    return { result: await outcome };
   });
 }

@@ -1,4 +1,9 @@
 import { setImmediate } from "node:timers/promises";
+import { inArray, type SQL } from "drizzle-orm";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import type { Db } from "./database/types";
+
+const ROWS_DELETED_AT_ONCE = 500;
 
 export const batchesOf = <Item>(items: Item[], size: number) =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, index) => items.slice(index * size, (index + 1) * size));
@@ -9,4 +14,10 @@ export async function* inBatches<Item>(items: Item[], size = 50) {
     await setImmediate();
     yield batch;
   }
+}
+
+export async function deleteInBatches(db: Db, table: PgTable & { id: PgColumn }, which: SQL) {
+  const batch = db.select({ id: table.id }).from(table).where(which).limit(ROWS_DELETED_AT_ONCE);
+  const deleteBatch = () => db.delete(table).where(inArray(table.id, batch)).returning({ id: table.id });
+  while ((await deleteBatch()).length === ROWS_DELETED_AT_ONCE) await setImmediate();
 }

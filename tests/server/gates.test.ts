@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { WebSocket } from "ws";
 import { simulateDevice } from "@/server/gates";
-import { pruneAccessLog } from "@/server/gates/access-log";
+import { logPending, pruneAccessLog } from "@/server/gates/access-log";
 import { accessPoints } from "@/server/gates/tables";
 import { DAY, SECOND } from "@shared/durations";
 import { addPoint, gatedSite, grant, plugIn, press, relayUrl } from "../support/gates";
@@ -318,6 +318,25 @@ describe("with two servers", () => {
 });
 
 describe("the access log", () => {
+  it("shows an attempt once, when it has its result", async () => {
+    const { manager, point, log } = await gatedSite(server);
+    const device = await bareDevice(point);
+    const result = press(await manager.connect(), point);
+    await once(device.socket, "message");
+    expect(await log()).toEqual([]);
+    device.send({ id: device.commands[0].id, result: {} });
+    expect([await result, await resultsIn(log)]).toEqual(["ok", ["ok"]]);
+  });
+
+  it("shows an attempt whose server died as a timeout, once its 8 s are up", async () => {
+    const { point, log } = await gatedSite(server);
+    await logPending(server.platform(), { id: randomUUID(), at: server.clock.now(), point, means: "app" });
+    await server.clock.advance(8 * SECOND - 1);
+    expect(await log()).toEqual([]);
+    await server.clock.advance(1);
+    expect(await resultsIn(log)).toEqual(["timeout"]);
+  });
+
   it("is paged, loses a deleted account's name, and is kept for a year", async () => {
     const { manager, resident, site, point, log } = await gatedSite(server);
     const socket = await resident.connect();
