@@ -10,6 +10,10 @@ import { openPlatform, type PlatformParts } from "./platform/platform";
 import { publicUrlOf, type Settings } from "./platform/settings";
 import { createSocketHub } from "./platform/sockets/hub";
 
+const UNTRUSTED_PROXY =
+  "PUBLIC_URL is HTTPS, so a proxy stands in front, but TRUST_PROXY is 0. Until it is set, all visitors count as one " +
+  "address: they share its rate limits, and Decline for everyone keeps them all out";
+
 const routeUpgrades =
   (handlers: Map<string, UpgradeHandler>, guard: FloodGuard): UpgradeHandler =>
   (request, stream, head) => {
@@ -36,6 +40,8 @@ export async function startServer(settings: Settings, parts?: PlatformParts) {
       throw error;
     },
   );
+
+  if (platform.publicUrl.startsWith("https:") && settings.trustProxy === 0) platform.log.warn(UNTRUSTED_PROXY);
 
   const features: Feature[] = [];
   for (const createFeature of featureFactories) features.push(await createFeature(platform));

@@ -22,11 +22,11 @@ const tokensOfUsers = prepared((db) =>
     .prepare("push_tokens"),
 );
 
-/** Sends in the background: a slow gateway delays nothing. */
+/** Sends in the background: a slow gateway delays nothing, and one failed request stops no other. */
 export function pushToUsers({ db, push, tasks }: Platform, userIds: string[], message: PushMessage) {
   void tasks.run(async () => {
     const devices = await tokensOfUsers(db).execute({ userIds });
     const tokens = devices.flatMap(({ token }) => token ?? []);
-    for (const batch of batchesOf(tokens, TOKENS_PER_MESSAGE)) await push.send(batch, message);
+    for (const batch of batchesOf(tokens, TOKENS_PER_MESSAGE)) await tasks.run(() => push.send(batch, message));
   });
 }

@@ -3,7 +3,7 @@ import type { FrameHandlers } from "../platform/feature";
 import type { Platform } from "../platform/platform";
 import type { Client } from "../platform/sockets/client";
 import type { Admission } from "./admission";
-import { deviceOf, ownerIdOf, userIdOf } from "./callers";
+import { deviceOf, userIdOf } from "./callers";
 import type { Engine } from "./engine";
 import { ringOf, type Call } from "./routing/call";
 import { cancellationFor, stateForRecipients } from "./routing/views";
@@ -23,7 +23,7 @@ export function callFrames(platform: Platform, engine: Engine, admission: Admiss
   /** A device that asked for a call and was not given it is always told why. */
   async function explainIfLeftOut(client: Client, callId: string, live: Call | undefined) {
     if (live?.legs.some(({ socketId }) => socketId === client.id)) return;
-    const userId = ownerIdOf(client);
+    const userId = recipientIdOf(client);
     const call = live ?? (await store.loadRecord(callId));
     if (!call) return client.tell({ type: "call.cancelled", callId, reason: "ended" });
     if (!ringOf(call, userId)) throw notYourCall();

@@ -165,7 +165,7 @@ export function createCallStore(db: Db) {
     load: async (id: string) => (await byId.execute({ id }))[0]?.call,
     /** The call that keeps this user busy. */
     loadFor: async (userId: string) => (await byLine.execute({ userId }))[0]?.call,
-    async loadRecord(id: string): Promise<(CallRecord & { ownerId: string }) | undefined> {
+    async loadRecord(id: string): Promise<CallRecord | undefined> {
       const [row] = await db
         .select({ record: calls, answeredByName: users.displayName })
         .from(calls)

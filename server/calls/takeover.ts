@@ -2,6 +2,7 @@ import { eq, inArray, ne, sql } from "drizzle-orm";
 import { SECOND } from "@shared/durations";
 import type { Platform } from "../platform/platform";
 import { serverOfSocket } from "../platform/sockets/client";
+import { unlessRevoked } from "./connections";
 import type { Engine } from "./engine";
 import type { Presence } from "./presence";
 import { endsOf } from "./routing/call";
@@ -28,7 +29,9 @@ export async function watchServers(platform: Platform, engine: Engine, presence:
     for (const { id } of await engine.store.onServers(deadIds)) {
       await engine.advance(id, (call) => {
         const socketIds = endsOf(call).map(({ socketId }) => socketId);
-        return { type: "sockets", gone: socketIds.filter((each) => deadIds.includes(serverOfSocket(each))), back: [] };
+        const gone = socketIds.filter((each) => deadIds.includes(serverOfSocket(each)));
+        // The server may have died between storing a revocation and ending the call.
+        return unlessRevoked(platform, { type: "sockets", gone, back: [] })(call);
       });
     }
     await db.delete(servers).where(inArray(servers.id, deadIds));

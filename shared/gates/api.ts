@@ -2,7 +2,7 @@ import { z } from "zod";
 import { endpoint, listOf, pageQuery } from "../api/endpoint";
 import { id, instant, line } from "../api/fields";
 
-const gateResults = ["ok", "fail", "timeout"] as const;
+export const gateResults = ["ok", "fail", "timeout"] as const;
 export const accessResults = [...gateResults, "refused"] as const;
 
 /** How an attempt was made: a press in the app, a manager's test, or an invitation's link. */

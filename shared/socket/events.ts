@@ -1,5 +1,7 @@
 import type { Alert } from "../alerts/api";
 import type { Problem } from "../api/errors";
+import type { callerKinds, callStates } from "../calls/api";
+import type { gateResults } from "../gates/api";
 import type { Media } from "../sites/types";
 import type { ClientFrame, FrameOf } from "./frames";
 
@@ -14,13 +16,13 @@ export interface IceSettings {
   iceTransportPolicy: "all" | "relay";
 }
 
-export type CallState = "ringing" | "answered" | "missed" | "declined" | "ended";
+export type CallState = (typeof callStates)[number];
 export type CallProgress = "calling" | "next" | "holding";
 export type CancelReason = "answered_elsewhere" | "timeout" | "declined" | "ended" | "removed";
-export type GateResult = "ok" | "fail" | "timeout";
+export type GateResult = (typeof gateResults)[number];
 
 export interface Caller {
-  kind: "visitorWeb" | "guest" | "resident" | "staff";
+  kind: (typeof callerKinds)[number];
   /** What the server vouches for: a unit, a room and its guest, an invitation's name, or "Visitor". */
   label: string;
   /** What a visitor typed. Nothing vouches for it. */

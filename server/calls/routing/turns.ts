@@ -71,6 +71,8 @@ export function reviewTurn(call: Call, situation: Situation) {
   call.recipientIds = roster.map(({ userId }) => userId);
   if (!call.turn) return;
   const ringing = roster.find(({ userId }) => userId === call.turn?.userId);
-  if (ringing?.available) matchLegsTo(call, ringing.devices, situation);
+  // A device that merely drops stays reachable for a while. To lose both at once is to have signed out.
+  const signedOut = call.legs.length > 0 && !ringing?.reachable;
+  if (ringing?.available && !signedOut) matchLegsTo(call, ringing.devices, situation);
   else endTurn(call, "removed", now);
 }

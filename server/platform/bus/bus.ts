@@ -1,5 +1,3 @@
-import type { Cancel } from "../clock";
-
 export interface Channel<Message> {
   name: string;
   /** Never set: it only carries the message's type. */
@@ -12,7 +10,7 @@ export const channel = <Message>(name: string): Channel<Message> => ({ name });
 export interface Bus {
   /** To the server named, or else to all of them, this one included. */
   publish<Message>(channel: Channel<Message>, message: Message, serverId?: string): void;
-  subscribe<Message>(channel: Channel<Message>, listener: (message: Message) => unknown): Cancel;
+  subscribe<Message>(channel: Channel<Message>, listener: (message: Message) => unknown): void;
   close(): Promise<void>;
 }
 

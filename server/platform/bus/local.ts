@@ -9,9 +9,7 @@ export function createLocalBus(ownServerId: string, tasks: Tasks): Bus {
       if (serverId === ownServerId) emitter.emit(name, message);
     },
     subscribe({ name }, listener) {
-      const guarded = (message: Parameters<typeof listener>[0]) => void tasks.run(() => listener(message));
-      emitter.on(name, guarded);
-      return () => void emitter.off(name, guarded);
+      emitter.on(name, (message: Parameters<typeof listener>[0]) => void tasks.run(() => listener(message)));
     },
     close: async () => void emitter.removeAllListeners(),
   };

@@ -2,6 +2,7 @@ import { eq } from "drizzle-orm";
 import { expect, onTestFinished, test } from "vitest";
 import { HOUR, MINUTE, SECOND } from "@shared/durations";
 import { busyLines, liveCalls, servers } from "@/server/calls/tables";
+import { qrCodes } from "@/server/qr-codes/tables";
 import { dial, doorstepOf, pickUp, storyOf } from "../../support/calls";
 import { manualClock } from "../../support/manual-clock";
 import { startRedis } from "../../support/redis";
@@ -57,6 +58,16 @@ export function recoveryTests(server) {
     expect(await dial(caller, unit, start)).toMatchObject({ callId, state: "answered", legId });
     phone.send({ type: "call.resume", callId, legId });
     await caller.next("call.leg", { legId, restart: true });
+  });
+
+  test("a revocation that was stored just before the server went down still ends its call", async () => {
+    const { unit, qrCode, people, phones, visitor } = await doorstepOf(server, "Ana");
+    const { callId } = await dial(visitor, unit);
+    await pickUp(phones[0]);
+    await server.restart(() =>
+      server.database.db.update(qrCodes).set({ revoked: true }).where(eq(qrCodes.id, qrCode.id)),
+    );
+    expect(await people[0].get(`/calls/${callId}`)).toMatchObject({ state: "ended", endReason: "accessEnded" });
   });
 
   test("across two servers: one answer of two, signals both ways, and a ring and its end survive a dead bus", async () => {

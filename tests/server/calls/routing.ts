@@ -105,6 +105,16 @@ export function routingTests(server) {
     expect(phones[3].all("call.state")).toEqual([]);
   });
 
+  test("signing out of the last device passes the turn at once; losing its connection does not", async () => {
+    const { unit, people, phones, visitor } = await doorstepOf(server, "Ana", "Ben", "Cy");
+    const { callId } = await dial(visitor, unit);
+    await people[0].post("/auth/logout");
+    const { legId } = await phones[1].next("call.ring");
+    await phones[1].close();
+    await visitor.next("call.leg", { legId, open: false });
+    expect(await storyOf(people[2], callId)).toEqual(["Ana removed", "Ben ringing"]);
+  });
+
   test("while one talks the next rings; with nobody else, callers hold and are served in order of arrival", async () => {
     const { unit, site, people, phones, visitor, anotherVisitor } = await doorstepOf(server, "Ana", "Ben");
     const [ana, ben] = phones;

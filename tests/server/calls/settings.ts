@@ -4,6 +4,7 @@ import { createServer } from "node:http";
 import { text } from "node:stream/consumers";
 import { expect, onTestFinished, test } from "vitest";
 import { SECOND } from "@shared/durations";
+import { createLog } from "@/server/platform/log";
 import { dial, doorstepOf, from, storyOf } from "../../support/calls";
 import { manualClock } from "../../support/manual-clock";
 import { addUnit, homeOf } from "../../support/scenes";
@@ -91,6 +92,14 @@ export function settingsTests(shared) {
     // A trusted proxy's word that both are local holds whatever the links say.
     await dial(await server.visit(qrCode.token, from("192.168.1.21")), unit);
     await phone.next("call.ring", { preview: true });
+  });
+
+  test("an HTTPS address with no trusted proxy, where all visitors would count as one, is warned of", async () => {
+    const lines = [];
+    const log = createLog("warn", { write: (line) => lines.push(line) });
+    for (const TRUST_PROXY of ["0", "1"])
+      await startWith({ PUBLIC_URL: "https://door.example.com", TRUST_PROXY }, { log });
+    expect(lines).toEqual([expect.stringContaining("TRUST_PROXY is 0")]);
   });
 
   test("an address gets 5 calls a minute to a unit and 30 in all; resuming is free, and others still ring", async () => {
