@@ -9,9 +9,8 @@ import { ServerChoice } from "@/components/accounts/server-choice";
 import { SignInNotice } from "@/components/calls/sign-in-notice";
 import { Button, SubmitButton, Text, TextField } from "@/components/ui";
 import { useSchemaForm } from "@/hooks/use-schema-form";
-import { request } from "@/lib/api/request";
+import { signIn } from "@/lib/accounts/sign-in";
 import { useServerAddress } from "@/lib/session/server-address";
-import { beginSession } from "@/lib/session/store";
 
 export function SignIn() {
   const { t } = useTranslation(["accounts", "common"]);
@@ -21,7 +20,7 @@ export function SignIn() {
   const form = useSchemaForm({
     schema: accountsApi.login.body,
     defaults: { email: "", password: "" },
-    save: (body) => request(accountsApi.login, { body }).then(beginSession),
+    save: signIn,
     guarded: false,
   });
 

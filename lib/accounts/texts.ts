@@ -10,6 +10,11 @@ export const accountTexts = {
     forgot: "Forgot your password?",
     register: "Create an account",
   },
+  deviceLimit: {
+    title: "Signed in on {{limit}} devices",
+    message: "That is the most an account can have. Sign out the one that is used least? It will stop ringing.",
+    action: "Sign it out",
+  },
   register: {
     title: "Create an account",
     nameHint: "The people you share a site with see it",

@@ -51,6 +51,21 @@ test("signing in uses the server that was typed, and keeps the tokens in the sec
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain("refreshToken");
 });
 
+test("at the limit of devices, another is signed out only if the person agrees", async () => {
+  await renderApp();
+  const full = { error: { code: "limit_reached", message: "Too many devices" } };
+  server.answer(accountsApi.login, ({ body }) => (body.replaceDevice ? signedIn : full));
+  server.answer(accountsApi.me, meWith());
+
+  await fillIn({ Email: "ana@example.com", Password: "a long password" });
+  await press("Sign in");
+  await press("Cancel");
+  await screen.findByText("Too many devices");
+  await press("Sign in");
+  await press("Sign it out");
+  await screen.findByText("Welcome, Ana");
+});
+
 test("the form's errors and the server's stand beside their fields, and typed text is not lost unasked", async () => {
   await renderApp();
   const taken = "An account with this email already exists";
