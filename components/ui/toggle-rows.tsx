@@ -43,16 +43,19 @@ function ToggleRow({ role, mark, ...props }: Props & { role: "switch" | "checkbo
   );
 }
 
-/** The whole row is the switch, so the mark is only drawn: a control inside a control confuses screen readers. */
-export function SwitchRow(props: Props) {
-  const track = props.value ? "items-end bg-primary-solid" : "items-start bg-muted/60";
-  const mark = (
+/** Only drawn, since what holds it is the switch: a control inside a control confuses screen readers. */
+export function SwitchMark({ value }: { value: boolean | undefined }) {
+  const track = value ? "items-end bg-primary-solid" : "items-start bg-muted/60";
+  return (
     <View className={clsx("w-[50px] rounded-full p-0.5", track)}>
       <View className="h-[26px] w-[26px] rounded-full bg-on-solid" />
     </View>
   );
-  return <ToggleRow role="switch" mark={mark} {...props} />;
 }
+
+export const SwitchRow = (props: Props) => (
+  <ToggleRow role="switch" mark={<SwitchMark value={props.value} />} {...props} />
+);
 
 const marks = {
   checkbox: { on: "check-box", off: "check-box-outline-blank" },

@@ -44,6 +44,8 @@ export const commonTexts = {
     manager: "{{reason}}. Visitors' calls still ring.",
     member: "{{reason}}. Ask a manager to upgrade. Visitors' calls still ring.",
     action: "See plans",
+    guestTitle: "Not available here",
+    guest: "The hotel has not switched this on. Please ask at the desk.",
   },
   noSite: { title: "No site yet", hint: "Join a site or create one first.", action: "Go to Home" },
   crash: { title: "Something went wrong", hint: "Nothing that you saved is lost.", action: "Back to Home" },
