@@ -4,7 +4,6 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { FeedbackLayer } from "@/components/ui/feedback-layer";
 import { usePalette } from "@/hooks/use-palette";
@@ -15,6 +14,7 @@ import { queryClient } from "@/lib/queries/client";
 import { useSession, useUserId } from "@/lib/session/store";
 import { CallOverlay } from "../calls/call-overlay";
 import { ErrorBoundary } from "./error-boundary";
+import { GestureRoot } from "./gesture-root";
 import { linking } from "./linking";
 import { RootStack } from "./root-stack";
 
@@ -51,7 +51,7 @@ function Routes() {
 export function Root() {
   const restored = useSession((state) => state.restored);
   return (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+    <GestureRoot style={StyleSheet.absoluteFill}>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <View className="flex-1 bg-background">
@@ -61,6 +61,6 @@ export function Root() {
           </View>
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
