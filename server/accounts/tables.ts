@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm";
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { idColumn, instantColumn } from "../platform/database/columns";
-import { containing } from "../platform/database/patterns";
+import { holds } from "../platform/database/search";
 
 export const users = pgTable(
   "users",
@@ -9,15 +9,15 @@ export const users = pgTable(
     id: idColumn(),
     email: text().notNull().unique(),
     displayName: text().notNull(),
+    /** The name without case or accents. The function is in a hand-written migration. */
+    searchName: text().generatedAlwaysAs(sql`plain_text(display_name)`),
     passwordHash: text().notNull(),
     createdAt: instantColumn().notNull(),
   },
   (table) => [index().on(table.displayName, table.id)],
 );
 
-/** Ignores case and accents. Its function and its trigram index are in the hand-written migration. */
-export const nameHolds = (search: string) =>
-  sql`plain_text(${users.displayName}) like plain_text(${containing(search.normalize("NFKD"))})`;
+export const nameHolds = (search: string) => holds(users.searchName, sql`plain_text(${search})`);
 
 const ownerColumn = () =>
   uuid()

@@ -1,10 +1,10 @@
-import { and, eq, inArray, like, not, or, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, not, or, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import { id, storedText } from "@shared/api/fields";
 import { searchKeyOf } from "@shared/units/labels";
 import { nameHolds, users } from "../accounts/tables";
 import { newestFirst, PAGE_QUERY_LIMIT, pageOf, readCursor } from "../platform/database/paging";
-import { containing } from "../platform/database/patterns";
+import { fewIdsOf, holds } from "../platform/database/search";
 import type { Db } from "../platform/database/types";
 import { units } from "../units/tables";
 import { unitSummary } from "./claims";
@@ -29,25 +29,20 @@ const selectPeople = (db: Db, which: SQL | undefined) =>
     .leftJoin(units, eq(units.id, memberships.unitId))
     .where(which);
 
-/** With more matches than this, reading the list in order fills a page sooner than sorting them does. */
-const FEW_MATCHES = 300;
-
 /** No index serves a condition on both people and units, so their own indexes first say whether few match. */
 async function matching(db: Db, siteId: string, search: string) {
-  const byUnit = like(units.searchKey, containing(searchKeyOf(search)));
-  const byPerson = or(like(users.email, containing(search.toLowerCase())), nameHolds(search));
-  const members = () => db.select({ id: memberships.id }).from(memberships);
-  const matches = await members()
-    .innerJoin(units, eq(units.id, memberships.unitId))
-    .where(and(eq(units.siteId, siteId), byUnit))
-    .unionAll(
-      members()
-        .innerJoin(users, eq(users.id, memberships.userId))
-        .where(and(eq(memberships.siteId, siteId), byPerson)),
-    )
-    .limit(FEW_MATCHES);
-  const ids = matches.map(({ id }) => id);
-  return ids.length < FEW_MATCHES ? inArray(memberships.id, ids) : or(byUnit, byPerson);
+  const byUnit = holds(units.searchKey, searchKeyOf(search));
+  const byPerson = or(holds(users.email, search.toLowerCase()), nameHolds(search));
+  const unitIds = await fewIdsOf(
+    db
+      .select({ id: units.id })
+      .from(units)
+      .where(and(eq(units.siteId, siteId), byUnit)),
+  );
+  const userIds = unitIds && (await fewIdsOf(db.select({ id: users.id }).from(users).where(byPerson)));
+  return userIds
+    ? or(inArray(memberships.unitId, unitIds), inArray(memberships.userId, userIds))
+    : or(byUnit, byPerson);
 }
 
 /** The first page starts with the managers. Members follow in the order of the units' index, so no page sorts all. */

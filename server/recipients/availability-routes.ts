@@ -1,4 +1,4 @@
-import { and, eq, inArray, notExists } from "drizzle-orm";
+import { and, eq, inArray, not } from "drizzle-orm";
 import { recipientsApi, type Availability } from "@shared/recipients/api";
 import { isQuietAt } from "@shared/recipients/quiet-hours";
 import { announceChange, authorize } from "../access";
@@ -28,11 +28,12 @@ async function loadStandIn(db: Db, userId: string, siteId: string) {
     .limit(1);
   if (senior?.userId !== userId || !senior.rings) return null;
 
-  const ownRows = db.select().from(recipientOrders).where(eq(recipientOrders.unitId, units.id));
+  // The order makes the planner use the index of such units, rather than look through all for a first one.
   const [vacant] = await db
     .select({ id: units.id })
     .from(units)
-    .where(and(eq(units.siteId, siteId), notExists(ownRows)))
+    .where(and(eq(units.siteId, siteId), not(units.hasRecipients)))
+    .orderBy(units.sortKey)
     .limit(1);
   return vacant ? { available: senior.available } : null;
 }

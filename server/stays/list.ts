@@ -1,10 +1,10 @@
-import { and, eq, ilike, inArray, type SQL } from "drizzle-orm";
+import { and, eq, inArray, type SQL } from "drizzle-orm";
 import type { Decoded } from "@shared/api/endpoint";
 import type { staysApi } from "@shared/stays/api";
 import { nameHolds, users } from "../accounts/tables";
 import { memberships } from "../people/tables";
 import { newestFirst, PAGE_QUERY_LIMIT, pageOf } from "../platform/database/paging";
-import { containing } from "../platform/database/patterns";
+import { holds } from "../platform/database/search";
 import type { Db } from "../platform/database/types";
 import { selectStays, withState } from "./reservations";
 import { reservations } from "./tables";
@@ -32,7 +32,7 @@ export async function listStays(db: Db, now: Date, siteId: string, query: Decode
       .from(memberships)
       .innerJoin(users, eq(users.id, memberships.userId))
       .where(nameHolds(search));
-    const byEmail = pageWhere(ilike(reservations.guestEmail, containing(search)));
+    const byEmail = pageWhere(holds(reservations.guestEmail, search.toLowerCase()));
     return inArray(reservations.id, byEmail.unionAll(pageWhere(inArray(reservations.membershipId, named))));
   }
 

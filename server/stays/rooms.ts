@@ -1,10 +1,11 @@
-import { and, eq, gt, gte, inArray, lt, not, notInArray, sql, type SQL } from "drizzle-orm";
+import { and, eq, gt, gte, inArray, lt, not, sql, type SQL } from "drizzle-orm";
 import moment from "moment-timezone";
 import { z } from "zod";
 import type { Decoded } from "@shared/api/endpoint";
 import { storedText } from "@shared/api/fields";
 import type { RoomFilter, staysApi } from "@shared/stays/api";
 import { PAGE_QUERY_LIMIT, pageOf, readCursor } from "../platform/database/paging";
+import { fewIdsOf } from "../platform/database/search";
 import type { Db } from "../platform/database/types";
 import { findUnits } from "../units";
 import { units } from "../units/tables";
@@ -18,25 +19,28 @@ interface Site {
 
 const sortKey = z.tuple([storedText]);
 
-function roomsThatAre(db: Db, filter: RoomFilter, site: Site, now: Date) {
+/** The stays that make a room count as this. */
+function staysOfRoomsThatAre(filter: Exclude<RoomFilter, "free">, site: Site, now: Date) {
   const today = moment.tz(now, site.timezone).startOf("day");
   const [dayStart, dayEnd] = [today.toDate(), today.add(1, "day").toDate()];
-  const roomsOf = (stays: SQL | undefined) =>
-    db
-      .select({ id: reservations.roomUnitId })
-      .from(reservations)
-      .where(and(eq(reservations.siteId, site.id), not(reservations.cancelled), gt(reservations.checkOut, now), stays));
+  const stands = and(not(reservations.cancelled), gt(reservations.checkOut, now));
+  return {
+    occupied: stayInForce(now),
+    arriving: and(stands, gte(reservations.checkIn, dayStart), lt(reservations.checkIn, dayEnd)),
+    leaving: and(stands, lt(reservations.checkOut, dayEnd)),
+  }[filter];
+}
 
-  switch (filter) {
-    case "occupied":
-      return inArray(units.id, roomsOf(stayInForce(now)));
-    case "free":
-      return notInArray(units.id, roomsOf(stayInForce(now)));
-    case "arriving":
-      return inArray(units.id, roomsOf(and(gte(reservations.checkIn, dayStart), lt(reservations.checkIn, dayEnd))));
-    case "leaving":
-      return inArray(units.id, roomsOf(lt(reservations.checkOut, dayEnd)));
-  }
+/** The offset keeps this a look-up for each room in turn, which stops when the page is full. */
+const hasStay = (stays: SQL | undefined) =>
+  sql`exists (select from ${reservations} where ${and(eq(reservations.roomUnitId, units.id), stays)} offset 0)`;
+
+async function roomsThatAre(db: Db, filter: RoomFilter, site: Site, now: Date) {
+  if (filter === "free") return not(hasStay(stayInForce(now)));
+  const stays = staysOfRoomsThatAre(filter, site, now);
+  const ofSite = and(eq(reservations.siteId, site.id), stays);
+  const roomIds = await fewIdsOf(db.select({ id: reservations.roomUnitId }).from(reservations).where(ofSite));
+  return roomIds ? inArray(units.id, roomIds) : hasStay(stays);
 }
 
 /** The first two stays of each room that have not ended. */
@@ -62,7 +66,7 @@ export async function listRooms(db: Db, now: Date, site: Site, query: Decoded<ty
     kinds: ["room"],
     search: query.q,
     after: query.cursor ? readCursor(sortKey, query.cursor)[0] : undefined,
-    only: query.filter && roomsThatAre(db, query.filter, site, now),
+    only: query.filter && (await roomsThatAre(db, query.filter, site, now)),
     limit: PAGE_QUERY_LIMIT,
   });
   const page = pageOf(rooms, (room) => [room.sortKey]);

@@ -1,7 +1,7 @@
-import { and, eq, gt, gte, inArray, like, lt, type SQL } from "drizzle-orm";
+import { and, eq, gt, gte, inArray, lt, type SQL } from "drizzle-orm";
 import type { UnitKind } from "@shared/sites/types";
 import { searchKeyOf } from "@shared/units/labels";
-import { containing } from "../platform/database/patterns";
+import { holds } from "../platform/database/search";
 import type { Db } from "../platform/database/types";
 import { rankOfKind } from "./keys";
 import { unitIsListed, units } from "./tables";
@@ -18,7 +18,7 @@ interface DirectoryQuery {
   limit: number;
 }
 
-const holdsWord = (word: string) => like(units.searchKey, containing(word));
+const holdsWord = (word: string) => holds(units.searchKey, word);
 
 /** A site's units: service units first, then in natural order. */
 export async function findUnits(db: Db, { siteId, kinds, search = "", after, only, limit }: DirectoryQuery) {

@@ -8,11 +8,13 @@ import type { Platform } from "../platform/platform";
 import { revokeUnitCodes } from "../qr-codes";
 import { reservations } from "../stays/tables";
 import { dismissLinks } from "../visits";
+import { lockSite } from "./store";
 import { units } from "./tables";
 
 export async function deleteUnit(platform: Platform, { id: unitId, siteId }: { id: string; siteId: string }) {
   const { db, clock } = platform;
   const { userIds, linkIds } = await db.transaction(async (tx) => {
+    await lockSite(tx, siteId);
     // The lock makes a booking of this room wait, and then fail.
     await tx.select({ id: units.id }).from(units).where(eq(units.id, unitId)).for("update");
     const booked = and(

@@ -1,4 +1,4 @@
-import { eq, inArray } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { z } from "zod";
 import { holdsRole, isManager, isStaff } from "@shared/access/authority";
 import type { DecodedStanding } from "@shared/access/standing";
@@ -14,7 +14,6 @@ import { onlyRow } from "../platform/database/rows";
 import { fieldRefusal, found } from "../platform/errors";
 import { route } from "../platform/http/route";
 import type { Platform } from "../platform/platform";
-import { recipientOrders } from "../recipients/tables";
 import { findUnits } from "./directory";
 import { labelColumns } from "./keys";
 import { deleteUnit } from "./removal";
@@ -30,6 +29,11 @@ function kindsVisibleTo(standing: DecodedStanding): readonly UnitKind[] {
   return livesHere ? ["serviceUnit", "residence"] : ["serviceUnit"];
 }
 
+const withStandInFlag = (unit: typeof units.$inferSelect) => ({
+  ...unit,
+  standInOnly: unit.kind !== "room" && !unit.hasRecipients,
+});
+
 function refuseTakenLabel(error: unknown): never {
   throw violates(error, "units_label_unique")
     ? fieldRefusal("label", "That name is already in use", "conflict")
@@ -38,16 +42,6 @@ function refuseTakenLabel(error: unknown): never {
 
 export function unitRoutes(platform: Platform) {
   const { db, clock } = platform;
-
-  async function withStandInFlags<Row extends { id: string; kind: UnitKind }>(rows: Row[]) {
-    const ids = rows.map(({ id }) => id);
-    const answered = await db
-      .selectDistinct({ unitId: recipientOrders.unitId })
-      .from(recipientOrders)
-      .where(inArray(recipientOrders.unitId, ids));
-    const answeredIds = new Set(answered.map(({ unitId }) => unitId));
-    return rows.map((row) => ({ ...row, standInOnly: row.kind !== "room" && !answeredIds.has(row.id) }));
-  }
 
   return [
     route(unitsApi.create, async ({ actor: { userId }, params, body }) => {
@@ -77,7 +71,7 @@ export function unitRoutes(platform: Platform) {
         limit: PAGE_QUERY_LIMIT,
       });
       const { items, nextCursor } = pageOf(rows, ({ sortKey }) => [sortKey]);
-      if (isManager(standing)) return { items: await withStandInFlags(items), nextCursor };
+      if (isManager(standing)) return { items: items.map(withStandInFlag), nextCursor };
       return { items: items.map(({ id, siteId, label, kind }) => ({ id, siteId, label, kind })), nextCursor };
     }),
 

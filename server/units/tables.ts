@@ -16,16 +16,24 @@ export const units = pgTable(
     kind: text({ enum: unitKinds }).notNull(),
     /** The label without case or extra spaces. */
     labelKey: byteOrderedText().notNull(),
-    /** The label without case or accents. Its trigram index is in the hand-written migration. */
+    /** The label without case or accents. Its search indexes are in hand-written migrations. */
     searchKey: byteOrderedText().notNull(),
     /** Service units first, then labels in natural order. */
     sortKey: byteOrderedText().notNull(),
     qrCallsPaused: boolean().notNull().default(false),
+    /** Whether it has a row in `recipient_orders`. A trigger there keeps this true. */
+    hasRecipients: boolean().notNull().default(false),
     /** The import that added it. No foreign key: that row is deleted to bring all its units into view at once. */
     importId: uuid(),
     createdAt: instantColumn().notNull(),
   },
-  (table) => [unique("units_label_unique").on(table.siteId, table.labelKey), index().on(table.siteId, table.sortKey)],
+  (table) => [
+    unique("units_label_unique").on(table.siteId, table.labelKey),
+    index().on(table.siteId, table.sortKey),
+    index("units_without_recipients_index")
+      .on(table.siteId, table.sortKey)
+      .where(sql`not has_recipients`),
+  ],
 );
 
 /** An import that is under way, or that a server's death cut short. */

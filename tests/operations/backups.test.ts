@@ -113,6 +113,8 @@ test.each(readdirSync(fixtures).filter((name) => name.endsWith(".gz")))("%s open
   const manager = await signIn(server.url, MANAGER_EMAIL);
   const [{ siteId, unitId }] = (await resident.get("/me")).memberships;
   expect((await manager.get(`/sites/${siteId}/calls`)).items).toMatchObject([{ unitLabel: "1A", state: "ended" }]);
+  expect((await manager.get(`/sites/${siteId}/units?q=1a`)).items).toMatchObject([{ id: unitId, standInOnly: false }]);
+  expect((await manager.get(`/sites/${siteId}/people?q=zo`)).items).toMatchObject([{ userId: resident.id }]);
   const { token } = await manager.post(`/sites/${siteId}/qr-codes`, { unitId });
   const phone = await resident.connect();
   const { callId } = await dial(await server.visit(token), { id: unitId });

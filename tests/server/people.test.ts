@@ -218,6 +218,7 @@ describe("the list of people", () => {
     expect(new Set(all.map(({ id }) => id)).size).toBe(93);
     expect([...new Set(all.map(({ unit }) => unit?.label))].slice(0, 4)).toEqual([undefined, "1A", "2", "3"]);
     expect((await marta.get(`${path}?q=ZOE 17`)).items).toHaveLength(3);
+    expect((await marta.get(`${path}?q=MA`)).items).toMatchObject([{ userId: marta.id }]);
     expect((await marta.get(`${path}?q=%25`)).items).toEqual([]);
     expect(await statusOf(marta, "GET", `${path}?cursor=nonsense`)).toBe(400);
   });

@@ -177,8 +177,14 @@ describe("derived rows", () => {
 
     await marta.patch(`/sites/${site.id}`, { standInsRing: false });
     expect(await statusesOn(marta, flat)).toEqual(["switchedOff"]);
-    await claimStatus(await server.register("Rui"), invite);
+    const rui = await server.register("Rui");
+    await claimStatus(rui, invite);
     expect(await marta.get(listPath(flat))).toMatchObject({ items: [{ displayName: "Rui" }], invited: [] });
+
+    await marta.patch(`/sites/${site.id}`, { standInsRing: true });
+    expect((await marta.get(`/sites/${site.id}/availability`)).standIn).toBeNull();
+    await rui.delete("/me");
+    expect((await marta.get(`/sites/${site.id}/availability`)).standIn).toEqual({ available: true });
   });
 
   test("a room rings its guest from check-in until check-out", async () => {

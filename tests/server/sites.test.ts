@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { DAY, HOUR } from "@shared/durations";
 import { addUnit, createSite, homeOf, moveIn } from "../support/scenes";
@@ -136,6 +137,20 @@ describe("the unit list", () => {
     expect(await allLabels(manager, site, { q: "\\" })).toEqual([]);
     expect(await allLabels(manager, site, { kind: "serviceUnit" })).toEqual(["Zelador"]);
     expect((await manager.request("GET", `/sites/${site.id}/units?cursor=nonsense`)).status).toBe(400);
+  });
+
+  test("finds exactly the labels that hold a word, however short and in whatever script", async () => {
+    const { manager, site } = await managed("condominium");
+    const word = (maxLength) => fc.string({ unit: fc.constantFrom(..."ab1%_.\\王小🏠"), minLength: 1, maxLength });
+    const labels = [...new Set(fc.sample(word(6), { seed: 1, numRuns: 45 }))];
+    await manager.post(`/sites/${site.id}/units/import`, ["label", ...labels].join("\n"));
+    await fc.assert(
+      fc.asyncProperty(word(4), async (q) => {
+        const holding = labels.filter((label) => label.includes(q));
+        expect((await allLabels(manager, site, { q })).sort()).toEqual(holding.sort());
+      }),
+      { seed: 2, numRuns: 40 },
+    );
   });
 
   test("shows a resident labels only, and a guest service units only", async () => {

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
 import { violates } from "@/server/platform/database/errors";
 import { reservations } from "@/server/stays/tables";
@@ -201,4 +202,18 @@ it("lists rooms by who is in, arriving and leaving on the site's own day", async
   for (const [filter, labels] of Object.entries(expected)) {
     expect((await list(`?filter=${filter}`)).map(({ label }) => label)).toEqual(labels);
   }
+});
+
+it("a filter that hundreds of rooms pass gives the first of them, in order", async () => {
+  const { manager, site, fromNow } = await hotelOf(server);
+  const numbers = Array.from({ length: 620 }, (_, index) => index + 1000);
+  await manager.post(`/sites/${site.id}/units/import`, ["label", ...numbers].join("\n"));
+  await server.platform().db.execute(sql`
+    insert into reservations (site_id, room_unit_id, guest_email, check_in, check_out, access_point_ids)
+    select site_id, id, 'guest@example.com', ${fromNow(-HOUR)}, ${fromNow(DAY)}, '{}'
+    from units where site_id = ${site.id} and label ~ '^...[02468]$'`);
+  const firstThree = async (filter) =>
+    (await manager.get(`/sites/${site.id}/rooms?filter=${filter}`)).items.slice(0, 3).map(({ label }) => label);
+  expect(await firstThree("occupied")).toEqual(["1000", "1002", "1004"]);
+  expect(await firstThree("free")).toEqual(["101", "102", "1001"]);
 });
