@@ -1,5 +1,8 @@
+const SOURCES = "\\.[jt]sx?$";
+
 function projectFor(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [, babelOptions] = preset.transform[SOURCES];
   return {
     ...preset,
     displayName: platform,
@@ -9,6 +12,7 @@ function projectFor(platform) {
     moduleNameMapper: { "^@shared/(.*)": "<rootDir>/shared/$1", "^@/(.*)": "<rootDir>/$1", ...preset.moduleNameMapper },
     setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/tests/native/support/native-modules.ts"],
+    transform: { ...preset.transform, [SOURCES]: ["<rootDir>/tests/native/support/transform.cjs", babelOptions] },
     transformIgnorePatterns: [
       "/node_modules/(?!.*(react-native|expo|@react-navigation|flash-list|standard-navigation))",
       // Babel cannot transform its own presets and plugins while it loads them.
@@ -17,4 +21,5 @@ function projectFor(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(projectFor), maxWorkers: 2, testTimeout: 120_000 };
+// One process, so that both platforms share what it has compiled.
+module.exports = { projects: ["ios", "android"].map(projectFor), maxWorkers: 1, testTimeout: 120_000 };
