@@ -13,7 +13,8 @@ import { units } from "../units/tables";
 import type { Admission, Admitted } from "./admission";
 import { deviceOf, ownerIdOf } from "./callers";
 import { REVIEW, untilStored, type Engine } from "./engine";
-import { newCall, type Call } from "./routing/call";
+import { hasLostAccess } from "./entitlement";
+import { isOver, newCall, type Call } from "./routing/call";
 import type { CallEvent } from "./routing/route";
 import { stateForCaller } from "./routing/views";
 import { blockedCallers, calls } from "./tables";
@@ -55,7 +56,8 @@ const originOf = ({ identity, address }: Client): Call["origin"] =>
     : { userId: null, linkToken: identity.linkToken, blockKey: addressKey(address) };
 
 /** Handles `call.start`: admits the caller and opens a call, or hands them the call that their request already has. */
-export function createCallStarter({ db, clock }: Platform, engine: Engine, admission: Admission) {
+export function createCallStarter(platform: Platform, engine: Engine, admission: Admission) {
+  const { db, clock, tasks } = platform;
   const targetQuery = prepareTarget(db);
 
   async function rejoin(client: Client, callId: string, fresh = false) {
@@ -63,6 +65,10 @@ export function createCallStarter({ db, clock }: Platform, engine: Engine, admis
     const call = await engine.advance(callId, { type: "callerBack", device: deviceOf(client), fresh });
     if (!call) client.tell(stateForCaller(found(await engine.store.loadRecord(callId), "call")));
     else if (wasBound) engine.switchboard.retell(client, call);
+  }
+
+  async function endIfRevoked(call: Call) {
+    if (await hasLostAccess(platform, call)) await engine.advance(call.id, { type: "refuse", reason: "accessEnded" });
   }
 
   return async function start(client: Client, { unitId, requestId, callerName, fresh }: FrameOf<"call.start">) {
@@ -96,6 +102,8 @@ export function createCallStarter({ db, clock }: Platform, engine: Engine, admis
       const unrouted = newCall(opening, deviceOf(client), now.getTime());
       const call = await engine.open(unrouted, firstEvent(target, admitted), { ownerId, ...admitted.place });
       if (call.turn) stopRingTimer();
+      // A removal since the admission found no call to end. A revoked link closes its socket, which ends the call.
+      if (origin.userId && !isOver(call)) void tasks.run(() => endIfRevoked(call));
     });
   };
 }

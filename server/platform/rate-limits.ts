@@ -3,7 +3,7 @@ import { RateLimiterMemory, RateLimiterRedis } from "rate-limiter-flexible";
 import { Refusal } from "./errors";
 import type { Settings } from "./settings";
 
-export interface RateLimit {
+interface RateLimit {
   name: string;
   times: number;
   seconds: number;

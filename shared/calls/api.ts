@@ -9,7 +9,7 @@ export const callerKinds = ["visitorWeb", "guest", "resident", "staff"] as const
 export const callFilters = ["all", "missed", "answered", "outgoing"] as const;
 
 export const skipReasons = ["switchedOff", "quietHours", "busy", "unreachable", "caller"] as const;
-export const ringResults = ["ringing", "answered", "declined", "timeout", "removed", "callEnded"] as const;
+const ringResults = ["ringing", "answered", "declined", "timeout", "removed", "callEnded"] as const;
 export const endReasons = [
   "noAnswer",
   "nobodyAvailable",

@@ -5,7 +5,7 @@ import type { gateResults } from "../gates/api";
 import type { Media } from "../sites/types";
 import type { ClientFrame, FrameOf } from "./frames";
 
-export interface IceServer {
+interface IceServer {
   urls: string | string[];
   username?: string;
   credential?: string;

@@ -1,11 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { beforeAll, describe, expect, it } from "vitest";
-import { endpointsByArea } from "@shared/api/catalog";
 import { clientFrameSchema } from "@shared/socket/frames";
 import { dial } from "../support/calls";
 import { fullSite, registerCast, ROLES } from "../support/cast";
 import { plugIn, press } from "../support/gates";
-import { ACCOUNT_ROUTES, PUBLIC_ROUTES, secretsOf, SITE_ROUTES } from "../support/route-rules";
+import { ACCOUNT_ROUTES, endpoints, nameOf, PUBLIC_ROUTES, secretsOf, SITE_ROUTES } from "../support/route-rules";
 import { sharedServer } from "../support/test-server";
 
 const server = sharedServer();
@@ -17,8 +16,6 @@ beforeAll(async () => {
   shared = await fullSite(server, cast);
 });
 
-const endpoints = Object.values(endpointsByArea).flatMap((area) => Object.values(area));
-const nameOf = ({ method, path }) => `${method} ${path}`;
 const outcomes = (roles, allowed) =>
   Object.fromEntries(roles.map((role) => [role, allowed.includes(role) ? "allowed" : "refused"]));
 

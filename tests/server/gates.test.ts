@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
-import { describe, expect, it, onTestFinished, vi } from "vitest";
+import { describe, expect, it, onTestFinished } from "vitest";
 import { WebSocket } from "ws";
 import { simulateDevice } from "@/server/gates";
 import { logPending, pruneAccessLog } from "@/server/gates/access-log";
@@ -13,8 +13,7 @@ import { sharedServer, startTestServer } from "../support/test-server";
 const networkClock = manualClock();
 const server = sharedServer({ networkClock });
 
-const statusBecomes = (points, status) =>
-  vi.waitFor(async () => expect((await points())[0].status).toBe(status), 10_000);
+const statusBecomes = (points, status) => expect.poll(async () => (await points())[0].status).toBe(status);
 const resultsIn = async (log) => (await log()).map(({ result }) => result).sort();
 
 /** A bare socket, for what the simulator is too well behaved to do. */

@@ -1,6 +1,10 @@
+import { endpointsByArea } from "@shared/api/catalog";
 import { HOUR } from "@shared/durations";
 import { MEMBERS } from "./cast";
 import { invitationTo } from "./gates";
+
+export const endpoints = Object.values(endpointsByArea).flatMap((area) => Object.values(area));
+export const nameOf = ({ method, path }) => `${method} ${path}`;
 
 /** These need no sign-in: a password, a token or a link is their authority. */
 export const PUBLIC_ROUTES = [

@@ -1,10 +1,10 @@
-/** The labels on every page of a site's unit list. */
-export async function allLabels(person, site, query = {}) {
+/** The labels on every page of a site's list of units, or of rooms. */
+export async function allLabels(person, site, query = {}, list = "units") {
   const labels = [];
   let cursor;
   do {
     const page = await person.get(
-      `/sites/${site.id}/units?${new URLSearchParams({ ...query, ...(cursor && { cursor }) })}`,
+      `/sites/${site.id}/${list}?${new URLSearchParams({ ...query, ...(cursor && { cursor }) })}`,
     );
     labels.push(...page.items.map(({ label }) => label));
     cursor = page.nextCursor;

@@ -1,4 +1,4 @@
-export interface Channel<Message> {
+interface Channel<Message> {
   name: string;
   /** Never set: it only carries the message's type. */
   message?: Message;

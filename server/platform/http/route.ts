@@ -2,7 +2,7 @@ import type { Decoded, Endpoint, ParamsOf } from "@shared/api/endpoint";
 import type { Actor } from "../sockets/client";
 
 /** A request whose parts have passed the endpoint's schemas. */
-export interface CheckedRequest<E extends Endpoint> {
+interface CheckedRequest<E extends Endpoint> {
   params: ParamsOf<E>;
   query: Decoded<E, "query">;
   body: E["upload"] extends string ? Buffer : Decoded<E, "body">;

@@ -163,6 +163,7 @@ export function routingTests(server) {
     const sameNetwork = await anotherVisitor(from("2001:db8:1:2::99"));
     expect(await dial(sameNetwork, unit)).toMatchObject({ state: "missed" });
     expect(await people[1].get(`/sites/${site.id}/calls/summary`)).toMatchObject({ unseenMissed: 1 });
+    await phones[1].flush();
     expect(phones[1].all("call.ring")).toEqual([]);
     expect(await dial(await anotherVisitor(from("198.51.100.7")), unit)).toMatchObject({ state: "ringing" });
     await server.clock.advance(HOUR);

@@ -5,11 +5,8 @@ import { endpointsByArea } from "@shared/api/catalog";
 import { errorStatuses } from "@shared/api/errors";
 import { fullSite, registerCast } from "../../support/cast";
 import { PASSWORD } from "../../support/rest-client";
-import { SITE_ROUTES } from "../../support/route-rules";
+import { endpoints, nameOf, SITE_ROUTES } from "../../support/route-rules";
 import { pathsIn, replacedAt, search, spoilEach, toJson } from "./odd-values";
-
-const endpoints = Object.values(endpointsByArea).flatMap((area) => Object.values(area));
-const nameOf = ({ method, path }) => `${method} ${path}`;
 
 /** Bodies for the routes that the table of authority does not cover, and fuller ones than it needs for some others. */
 const bodiesIn = ({ site, flat, point, manager, recipient, stay }) => ({

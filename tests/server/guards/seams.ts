@@ -1,4 +1,8 @@
+import { Registry } from "prom-client";
 import { expect, onTestFinished, test, vi } from "vitest";
+import { createAdmission } from "@/server/calls/admission";
+import { createEngine } from "@/server/calls/engine";
+import { createCallStarter } from "@/server/calls/start";
 import { MINUTE } from "@shared/durations";
 import { dial, doorstepOf, from, pickUp } from "../../support/calls";
 import { addPoint, invitationTo } from "../../support/gates";
@@ -6,13 +10,9 @@ import { hotelOf } from "../../support/hotel";
 import { anonymous, PASSWORD } from "../../support/rest-client";
 import { addUnit, createSite, moveIn } from "../../support/scenes";
 import { openSocket } from "../../support/test-socket";
+import { allLabels, labelsFile } from "../../support/units";
 
 const ROUNDS = [1, 2, 3, 4, 5];
-
-async function everyItemOf(reader, path, cursor = "") {
-  const { items, nextCursor } = await reader.get(`${path}?cursor=${cursor}`);
-  return nextCursor ? [...items, ...(await everyItemOf(reader, path, nextCursor))] : items;
-}
 
 export function seamTests(server) {
   async function flatOf(resident) {
@@ -160,6 +160,28 @@ export function seamTests(server) {
     expect(phone.all("call.cancelled").length).toBe(phone.all("call.ring").length);
   });
 
+  test("whoever is removed between being let to call and the call being stored loses that call", async () => {
+    const rui = await server.register("Rui");
+    const { manager, site, membership } = await flatOf(rui);
+    const desk = await addUnit(manager, site, "Desk", "serviceUnit");
+    const [phone] = [await rui.connect(), await manager.connect()];
+    const start = createCallStarter(
+      server.platform(),
+      createEngine({ ...server.platform(), metrics: new Registry() }),
+      {
+        async admit(...request) {
+          const admitted = await createAdmission(server.platform()).admit(...request);
+          await manager.delete(`/memberships/${membership.id}`);
+          await server.settled();
+          return admitted;
+        },
+      },
+    );
+    const client = [...server.platform().sockets.local.values()].find(({ identity }) => identity.userId === rui.id);
+    await start(client, { unitId: desk.id, requestId: desk.id });
+    await phone.next("call.state", { state: "missed" });
+  });
+
   test("a guest sees none of the room's calls from before the stay was theirs", async () => {
     const { manager, site, rooms, checkIn } = await hotelOf(server);
     const { guest: first, stay } = await checkIn();
@@ -215,7 +237,7 @@ export function seamTests(server) {
     const manager = await server.register("Marta");
     const site = await createSite(manager, "hotel");
     const labels = Array.from({ length: 52 }, (_, number) => `${"\ufdfa".repeat(57)} ${number}`);
-    await manager.post(`/sites/${site.id}/units/import`, ["label", ...labels].join("\n"));
-    expect((await everyItemOf(manager, `/sites/${site.id}/${list}`)).map(({ label }) => label)).toEqual(labels);
+    await manager.post(`/sites/${site.id}/units/import`, labelsFile(labels));
+    expect(await allLabels(manager, site, {}, list)).toEqual(labels);
   });
 }
