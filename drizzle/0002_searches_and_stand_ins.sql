@@ -27,7 +27,10 @@ CREATE FUNCTION holds(whole text, part text) RETURNS boolean LANGUAGE sql IMMUTA
     AND (length(part) NOT BETWEEN 1 AND 2 OR short_parts(whole) @> ARRAY[part])
 $$;
 --> statement-breakpoint
-CREATE INDEX "units_short_search" ON "units" USING gin (short_parts("search_key")) WITH (fastupdate = off);
+-- A pending list makes an import's inserts cheap. The shortest is merged too quickly to hold up a call.
+CREATE INDEX "units_short_search" ON "units" USING gin (short_parts("search_key")) WITH (gin_pending_list_limit = 64);
+--> statement-breakpoint
+ALTER INDEX "units_search" SET (fastupdate = on, gin_pending_list_limit = 64);
 --> statement-breakpoint
 CREATE INDEX "users_name_short_search" ON "users" USING gin (short_parts("search_name")) WITH (fastupdate = off);
 --> statement-breakpoint
