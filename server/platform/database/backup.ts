@@ -2,8 +2,9 @@
 // rows in batches. It holds no schema: restoring runs the migrations that it was made under, and then the later ones.
 import { createWriteStream } from "node:fs";
 import { rename, rm } from "node:fs/promises";
+import { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
-import { createGzip } from "node:zlib";
+import { constants, createGzip } from "node:zlib";
 import { sql } from "drizzle-orm";
 import { z } from "zod";
 import { OperatorError, reasonOf } from "../errors";
@@ -13,6 +14,7 @@ import type { Db } from "./types";
 
 const FORMAT = "residential-intercom backup";
 const BATCH_ROWS = 1000;
+export const CHUNK_BYTES = 1024 * 1024;
 
 export const backupHeader = z.object({ format: z.literal(FORMAT), migrations: z.int().positive() });
 export const tableHeading = z.object({ table: z.string(), columns: z.array(z.string()) });
@@ -38,7 +40,7 @@ async function* linesOf(tx: Db) {
   for (const heading of await listTables(tx)) {
     yield `${JSON.stringify(heading)}\n`;
     await tx.execute(
-      sql`declare backup cursor for select to_jsonb(stored)::text as json from ${sql.identifier(heading.table)} stored`,
+      sql`declare backup cursor for select row_to_json(stored)::text as json from ${sql.identifier(heading.table)} stored`,
     );
     for (;;) {
       const rows = await rowsOf<{ json: string }>(tx, sql.raw(`fetch ${BATCH_ROWS} from backup`));
@@ -56,7 +58,13 @@ export async function writeBackup(db: Db, file: string) {
     await db.transaction(
       async (tx) => {
         await takeYourTime(tx);
-        await pipeline(linesOf(tx), createGzip(), createWriteStream(draft, { mode: 0o600, flush: true }));
+        // Reading ahead lets the database work while the last batch is compressed.
+        const lines = Readable.from(linesOf(tx), { highWaterMark: 4 });
+        await pipeline(
+          lines,
+          createGzip({ level: constants.Z_BEST_SPEED, chunkSize: CHUNK_BYTES }),
+          createWriteStream(draft, { mode: 0o600, flush: true }),
+        );
       },
       { isolationLevel: "repeatable read", accessMode: "read only" },
     );

@@ -3,7 +3,7 @@ import { pipeline } from "node:stream/promises";
 import { createGunzip } from "node:zlib";
 import { sql } from "drizzle-orm";
 import { OperatorError, reasonOf } from "../errors";
-import { backupHeader, listTables, tableHeading, takeYourTime, type TableHeading } from "./backup";
+import { backupHeader, CHUNK_BYTES, listTables, tableHeading, takeYourTime, type TableHeading } from "./backup";
 import { knownMigrations, migrate } from "./migrations";
 import { rowsOf } from "./rows";
 import type { Db } from "./types";
@@ -36,25 +36,32 @@ async function startAfresh(tx: Db, headerLine: string | void) {
   await migrate(tx, header.migrations);
 }
 
-/** Foreign keys are taken off for the while, so tables may come in any order, and are checked as they go back on. */
-async function withoutForeignKeys(tx: Db, load: () => Promise<void>) {
-  const keys = await rowsOf<{ drop: string; add: string }>(
+/**
+ * Foreign keys are taken off for the while, so tables may come in any order, and are checked as they go back on. So are
+ * plain indexes, which are built far sooner than they are filled.
+ */
+async function withoutKeysAndIndexes(tx: Db, load: () => Promise<void>) {
+  const parts = await rowsOf<{ drop: string; add: string }>(
     tx,
-    sql`select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
-          format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as add
+    sql`select format('drop index %s', indexrelid::regclass) as drop, pg_get_indexdef(indexrelid) as add
+        from pg_index join pg_class on oid = indexrelid
+        where relnamespace = 'public'::regnamespace and not indisunique and not indisexclusion
+        union all
+        select format('alter table %s drop constraint %I', conrelid::regclass, conname),
+          format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid))
         from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`,
   );
-  for (const { drop } of keys) await tx.execute(sql.raw(drop));
+  for (const { drop } of parts) await tx.execute(sql.raw(drop));
   await tx.execute(sql`set constraints all immediate`);
   await load();
-  for (const { add } of keys) await tx.execute(sql.raw(add));
+  for (const { add } of parts) await tx.execute(sql.raw(add));
 }
 
 function insertBatch(tx: Db, { table, columns }: TableHeading, batch: string) {
   const target = sql.identifier(table);
   const names = sql.join(columns.map(sql.identifier), sql`, `);
   return tx.execute(sql`insert into ${target} (${names}) overriding system value
-    select ${names} from jsonb_populate_recordset(null::${target}, ${batch}::text::jsonb)`);
+    select ${names} from json_populate_recordset(null::${target}, ${batch}::text::json)`);
 }
 
 async function advanceSequences(tx: Db) {
@@ -70,7 +77,7 @@ async function advanceSequences(tx: Db) {
 
 async function load(tx: Db, lines: AsyncGenerator<string, void>) {
   await startAfresh(tx, (await lines.next()).value);
-  await withoutForeignKeys(tx, async () => {
+  await withoutKeysAndIndexes(tx, async () => {
     let heading: TableHeading | undefined;
     for await (const line of lines) {
       if (heading && line.startsWith("[")) await insertBatch(tx, heading, line);
@@ -87,7 +94,7 @@ export async function restoreBackup(db: Db, file: string, { replace = false }) {
     await db.transaction(async (tx) => {
       await takeYourTime(tx);
       if (!replace && (await holdsData(tx))) throw new Error("the database already holds data, which --replace erases");
-      const text = createGunzip().setEncoding("utf8");
+      const text = createGunzip({ chunkSize: CHUNK_BYTES }).setEncoding("utf8");
       // A failure to read surfaces in the lines, since it destroys their stream.
       pipeline(createReadStream(file), text).catch(() => {});
       await load(tx, splitLines(text)).finally(() => text.destroy());
