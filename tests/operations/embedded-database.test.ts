@@ -2,7 +2,7 @@ import fs from "node:fs";
 import { syncBuiltinESMExports } from "node:module";
 import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from "vitest";
-import { openEmbeddedDatabase } from "@/server/platform/database/embedded";
+import { embeddedFolderOf, openEmbeddedDatabase } from "@/server/platform/database/embedded";
 import { rowsOf } from "@/server/platform/database/rows";
 import { tidy } from "@/server/platform/database/upkeep";
 import { createLog } from "@/server/platform/log";
@@ -42,6 +42,18 @@ test("a commit reaches the disk before it is acknowledged", async () => {
   const fsyncSync = spyOnFs("fsyncSync");
   await server.register();
   expect(fsyncSync).toHaveBeenCalled();
+});
+
+test("root is kept out of another user's data, which it would leave unreadable", async () => {
+  const foreign = temporaryFolder();
+  onTestFinished(() => removeFolder(foreign));
+  fs.mkdirSync(embeddedFolderOf(foreign));
+  const owner = process.getuid() || 65534;
+  fs.chownSync(embeddedFolderOf(foreign), owner, -1);
+  const getuid = vi.spyOn(process, "getuid").mockReturnValue(0);
+  onTestFinished(() => getuid.mockRestore());
+  await expect(openEmbeddedDatabase(foreign, createLog("silent"))).rejects.toThrow("as the server's user");
+  expect(fs.readdirSync(embeddedFolderOf(foreign))).toEqual([]);
 });
 
 test("a table that churns does not grow", async () => {
