@@ -26,6 +26,8 @@ export interface BadLine {
 }
 
 const SEPARATORS = [",", ";", "\t", "|"];
+// What a table copied from a chat is wrapped in.
+const CODE_FENCE = /^```\w*$/gm;
 const TITLE_LINES = 50;
 const MAX_LINES = 5 * limits.unitsPerSite;
 // A heading is looked for no further than these, or one very wide line could hold up every call.
@@ -45,7 +47,7 @@ export function refuseBadLines(badLines: BadLine[]) {
 /** Excel saves "CSV" as Windows-1252, and "Unicode text" as UTF-16. */
 function textOf(file: Buffer) {
   const encoding = isUtf8(file) ? "utf-8" : /^(fffe|feff)/.test(file.toString("hex", 0, 2)) ? "utf-16" : "windows-1252";
-  return iconv.decode(file, encoding).replace(/\r\n?/g, "\n").trimEnd();
+  return iconv.decode(file, encoding).replace(/\r\n?/g, "\n").replace(CODE_FENCE, "").trimEnd();
 }
 
 const squeezed = (cell: string) => searchKeyOf(cell.trim().slice(0, KEYWORD_LENGTH)).replace(/[\s_".:-]/g, "");

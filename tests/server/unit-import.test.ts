@@ -26,6 +26,7 @@ describe("a file", () => {
     ["semicolons, a BOM and capitals", "\ufeffOwner; LABEL \nAna;1, left\nBen;D’Ávila"],
     ["title rows and blank rows", "Oak Court, 2027;\n;\nlabel;kind\n1, left;\n;\n\nD’Ávila;Residence\n;\n"],
     ["one column, with a comma in it", "Label\n1, left\nD’Ávila\n"],
+    ["a code fence around it", "```csv\nlabel\n1, left\nD’Ávila\n```\n"],
     ["tabs in UTF-16", Buffer.from("\ufefflabel\tnote\r\n1, left\t\r\nD’Ávila\tx", "utf16le")],
     ["Windows-1252", Buffer.from("label;note\r\n1, left;\r\nD\x92\xc1vila;", "latin1")],
     ["a repeated label", "label|note\n1, left|\nD’Ávila|\n1,  LEFT|"],
