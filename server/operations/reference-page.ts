@@ -1,3 +1,4 @@
+import escapeHtml from "escape-html";
 import type { z } from "zod";
 import { endpointsByArea } from "@shared/api/catalog";
 import type { Endpoint } from "@shared/api/endpoint";
@@ -5,8 +6,6 @@ import { clientFrameSchema } from "@shared/socket/frames";
 import { failureSchema, successStatusOf, wireSchemaOf } from "./openapi";
 
 type Schema = z.core.JSONSchema.JSONSchema;
-
-const escaped = (text: string) => text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
 
 /** A schema written as a TypeScript type, which is shorter and easier to read. */
 function outline(schema: Schema | boolean | undefined, indent = ""): string {
@@ -25,10 +24,10 @@ function outline(schema: Schema | boolean | undefined, indent = ""): string {
 }
 
 const shape = (title: string, schema: z.ZodType | undefined) =>
-  schema ? `<h3>${title}</h3><pre>${escaped(outline(wireSchemaOf(schema)))}</pre>` : "";
+  schema ? `<h3>${title}</h3><pre>${escapeHtml(outline(wireSchemaOf(schema)))}</pre>` : "";
 
 const entry = (endpoint: Endpoint) => `<details>
-<summary><code>${endpoint.method} ${endpoint.path}</code><br>${escaped(endpoint.summary)}</summary>
+<summary><code>${endpoint.method} ${endpoint.path}</code><br>${escapeHtml(endpoint.summary)}</summary>
 <p>${endpoint.public ? "Needs no sign-in" : "Needs an access token"}. Answers ${successStatusOf(endpoint)}.
 ${endpoint.upload ? `The body is a <code>${endpoint.upload}</code> file.` : ""}</p>
 ${shape("Query", endpoint.query)}${shape("Body", endpoint.body)}${shape("Reply", endpoint.response)}
