@@ -1,12 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 import { can } from "@shared/access/authority";
 import { SECOND } from "@shared/durations";
-import type { Invite } from "@shared/people/api";
 import { recipientsApi, type RecipientList } from "@shared/recipients/api";
-import { InviteRow, PendingInviteSheet } from "@/components/people/pending-invite";
 import { InviteSheet } from "@/components/people/invite-sheet";
+import { UnitInvites } from "@/components/people/unit-invites";
 import { RingOrderSection, WhoRingsFirst } from "@/components/recipients/ring-order";
 import { Avatar, Button, Card, ListRow, Page, QueryState, Section } from "@/components/ui";
 import { useRecord, useWrite } from "@/lib/queries/hooks";
@@ -57,43 +57,26 @@ export function Recipients({ route: { params } }: ScreenProps<"Recipients">) {
   const standing = useStandingIn(query.data?.siteId) ?? showing;
   const manages = !!unit && can(standing, "unit.manage", { unit });
   const [inviting, setInviting] = useState(false);
-  const [openInvite, setOpenInvite] = useState<Invite>();
-  const mayChange = ({ role }: Invite) => (role === "recipient" ? manages : can(standing, "site.manage"));
+  const page = useRef<ScrollView>(null);
 
   return (
     <Page
       title={t("title", unit ? wordsFor(unit) : {})}
       subtitle={unit?.label}
+      scrollRef={page}
       footer={manages && <Button icon="person-add-alt" label={t("invite")} onPress={() => setInviting(true)} />}
     >
       <QueryState query={query}>
         {(list) => (
           <>
             <WhoRingsFirst list={list} />
-            <RingOrderSection list={list} standing={standing} />
-            {list.invited.length > 0 && (
-              <Section label={t("invited")}>
-                <Card>
-                  {list.invited.map((invite) => (
-                    <InviteRow
-                      inCard
-                      key={invite.id}
-                      invite={invite}
-                      site={standing.site}
-                      onPress={mayChange(invite) ? () => setOpenInvite(invite) : undefined}
-                    />
-                  ))}
-                </Card>
-              </Section>
-            )}
+            <RingOrderSection list={list} standing={standing} page={page} />
+            <UnitInvites list={list} standing={standing} />
             {manages && list.unlisted.length > 0 && <Unlisted list={list} />}
           </>
         )}
       </QueryState>
       {inviting && <InviteSheet standing={standing} unit={unit} onClose={() => setInviting(false)} />}
-      {openInvite && (
-        <PendingInviteSheet invite={openInvite} site={standing.site} onClose={() => setOpenInvite(undefined)} />
-      )}
     </Page>
   );
 }

@@ -17,17 +17,21 @@ const dots: Record<Recipient["status"], string> = {
 interface Props {
   recipient: Recipient;
   unit: RecipientList["unit"];
-  primary: boolean;
+  position: number;
   onPress?(): void;
   /** What a screen reader offers in place of dragging. */
   onMove?(steps: number): void;
 }
 
-export function RecipientRow({ recipient, unit, primary, onPress, onMove }: Props) {
+export function RecipientRow({ recipient, unit, position, onPress, onMove }: Props) {
   const { t } = useTranslation("recipients");
   const { userId, displayName, source, status } = recipient;
   const name = userId === useUserId() ? t("you", { name: displayName }) : displayName;
-  const detail = [source !== "own" && t(`source.${source}`), t(`status.${status}`, wordsFor(unit))];
+  const detail = [
+    position > 1 && t("position", { position }),
+    source !== "own" && t(`source.${source}`),
+    t(`status.${status}`, wordsFor(unit)),
+  ];
   const moves = [
     { name: "moveUp", label: t("moveUp") },
     { name: "moveDown", label: t("moveDown") },
@@ -54,7 +58,7 @@ export function RecipientRow({ recipient, unit, primary, onPress, onMove }: Prop
           {name}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2">
-          {primary && <Tag tone="primary" label={t("primary")} />}
+          {position === 1 && <Tag tone="primary" label={t("primary")} />}
           <Text variant="detail" className="shrink">
             {detail.filter(Boolean).join(" · ")}
           </Text>

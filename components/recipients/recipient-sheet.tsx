@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { can } from "@shared/access/authority";
 import type { Standing } from "@shared/access/standing";
 import { recipientsApi, type Recipient, type RecipientList } from "@shared/recipients/api";
-import { Button, Card, CardRow, Sheet, SwitchRow, Text } from "@/components/ui";
+import { Button, Card, CardRow, Section, Sheet, SwitchRow, Text } from "@/components/ui";
 import { confirm } from "@/lib/feedback/confirm";
 import { useWrite } from "@/lib/queries/hooks";
 import type { RingOrder } from "@/lib/recipients/use-ring-order";
@@ -24,17 +24,22 @@ interface Props {
 function MoveButtons({ recipient, order: { own, derived, move } }: Pick<Props, "recipient" | "order">) {
   const { t } = useTranslation("recipients");
   const index = own.indexOf(recipient);
-  const look = { compact: true, variant: "secondary", className: "grow" } as const;
+  const look = { compact: true, variant: "secondary", className: "grow basis-36" } as const;
   const to = (target: number) => ({
     disabled: target === index || !own[target],
     onPress: () => move(recipient.userId, target),
   });
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button {...look} icon="arrow-upward" label={t("moveUp")} {...to(index - 1)} />
-      <Button {...look} icon="arrow-downward" label={t("moveDown")} {...to(index + 1)} />
-      {derived.length === 0 && <Button {...look} icon="star-outline" label={t("makePrimary")} {...to(0)} />}
-    </View>
+    <Section label={t("place", { position: derived.length + index + 1, count: derived.length + own.length })}>
+      <View className="flex-row flex-wrap gap-2">
+        <Button {...look} icon="arrow-upward" label={t("moveUp")} {...to(index - 1)} />
+        <Button {...look} icon="arrow-downward" label={t("moveDown")} {...to(index + 1)} />
+        {derived.length === 0 && <Button {...look} icon="star-outline" label={t("makePrimary")} {...to(0)} />}
+        {own.length > 2 && (
+          <Button {...look} icon="vertical-align-bottom" label={t("moveLast")} {...to(own.length - 1)} />
+        )}
+      </View>
+    </Section>
   );
 }
 
@@ -42,7 +47,8 @@ function RemoveButton({ recipient, unit, onClose }: Pick<Props, "recipient" | "u
   const { t } = useTranslation("recipients");
   const navigation = useNavigation();
   const { userId, displayName, keepsPlace } = recipient;
-  const leavesUnit = userId === useUserId() && !keepsPlace;
+  const context = userId === useUserId() ? "self" : undefined;
+  const leavesUnit = !!context && !keepsPlace;
   const remove = useWrite(recipientsApi.remove, {
     refreshes: ["recipients", "me"],
     onSuccess() {
@@ -53,8 +59,8 @@ function RemoveButton({ recipient, unit, onClose }: Pick<Props, "recipient" | "u
 
   async function ask() {
     const confirmed = await confirm({
-      title: t("remove.title", { name: displayName }),
-      message: t(keepsPlace ? "remove.keepsPlace" : "remove.losesPlace", { unit: unit.label }),
+      title: t("remove.title", { name: displayName, context }),
+      message: t(keepsPlace ? "remove.keepsPlace" : "remove.losesPlace", { unit: unit.label, context }),
       action: t("remove.action"),
       destructive: true,
     });
@@ -66,10 +72,18 @@ function RemoveButton({ recipient, unit, onClose }: Pick<Props, "recipient" | "u
 
 export function RecipientSheet({ recipient, unit, standing, order, onClose }: Props) {
   const { t } = useTranslation("recipients");
+  const navigation = useNavigation();
   const [editsQuietHours, setEditsQuietHours] = useState(false);
   const update = useWrite(recipientsApi.update, { refreshes: ["recipients"] });
   const isOwnRow = recipient.source === "own";
   const hasOthers = order.own.length > 1;
+
+  const mayMoveOut = recipient.role === "resident" && can(standing, "site.manage");
+
+  function openUnit() {
+    onClose();
+    navigation.navigate("Unit", { unitId: unit.id }, { pop: true });
+  }
 
   return (
     <Sheet title={recipient.displayName} onClose={onClose}>
@@ -91,6 +105,7 @@ export function RecipientSheet({ recipient, unit, standing, order, onClose }: Pr
             onPress={() => setEditsQuietHours(true)}
           />
         )}
+        {mayMoveOut && <CardRow icon="logout" title={t("moveOut")} detail={t("moveOutHint")} onPress={openUnit} />}
       </Card>
       {isOwnRow && hasOthers && can(standing, "unit.manage", { unit }) && <MoveButtons {...{ recipient, order }} />}
       {isOwnRow && hasOthers && <RemoveButton {...{ recipient, unit, onClose }} />}

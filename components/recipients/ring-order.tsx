@@ -1,5 +1,6 @@
-import { useState } from "react";
+import { useState, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 import { can, isManager } from "@shared/access/authority";
 import type { Standing } from "@shared/access/standing";
 import type { Recipient, RecipientList } from "@shared/recipients/api";
@@ -20,7 +21,13 @@ export function WhoRingsFirst({ list: { items, ringsFirst } }: { list: Recipient
   return <Banner tone="warning" title={t("nobodyRings")} message={t(holds ? "everyoneBusy" : "nobodyRingsHint")} />;
 }
 
-export function RingOrderSection({ list, standing }: { list: RecipientList; standing: Standing }) {
+interface Props {
+  list: RecipientList;
+  standing: Standing;
+  page: RefObject<ScrollView | null>;
+}
+
+export function RingOrderSection({ list, standing, page }: Props) {
   const { t } = useTranslation("recipients");
   const { unit } = list;
   const me = useUserId();
@@ -38,20 +45,26 @@ export function RingOrderSection({ list, standing }: { list: RecipientList; stan
 
   return (
     <Section label={t("order")}>
+      {own.length > 0 && (
+        <Text variant="detail" className="px-1">
+          {t(draggable ? "dragHint" : "orderHint")}
+        </Text>
+      )}
       <Card>
         {derived.map((recipient) => (
-          <RecipientRow primary key={recipient.userId} {...{ recipient, unit }} onPress={opener(recipient)} />
+          <RecipientRow position={1} key={recipient.userId} {...{ recipient, unit }} onPress={opener(recipient)} />
         ))}
         {own.length > 0 && (
           <SortableList
             items={own}
             keyOf={({ userId }) => userId}
             draggable={draggable}
+            page={page}
             onDrop={move}
             renderItem={(recipient, index) => (
               <RecipientRow
                 {...{ recipient, unit }}
-                primary={derived.length + index === 0}
+                position={derived.length + index + 1}
                 onPress={opener(recipient)}
                 onMove={draggable ? (steps) => move(recipient.userId, index + steps) : undefined}
               />
@@ -64,11 +77,6 @@ export function RingOrderSection({ list, standing }: { list: RecipientList; stan
           {t(source === "guest" ? "guestHint" : "standInHint", { unit: unit.label })}
         </Text>
       ))}
-      {draggable && (
-        <Text variant="detail" className="px-1">
-          {t("orderHint")}
-        </Text>
-      )}
       {opened && (
         <RecipientSheet recipient={opened} {...{ unit, standing, order }} onClose={() => setOpenUserId(undefined)} />
       )}

@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { clsx } from "clsx";
-import { useContext, useState, type ReactNode } from "react";
+import { useContext, useState, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -20,6 +20,7 @@ interface Props {
   actions?: ReactNode;
   /** False for a page that holds its own list: it then has no padding either. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   /** Stays in view under the content, and above the keyboard. */
   footer?: ReactNode;
   /** More room on a desktop, for a table or two columns. */
@@ -28,7 +29,7 @@ interface Props {
 }
 
 /** The frame of every screen: header, way back, offline banner, safe areas and room for the keyboard. */
-export function Page({ title, subtitle, heading, actions, scroll = true, footer, wide, children }: Props) {
+export function Page({ title, subtitle, heading, actions, scroll = true, scrollRef, footer, wide, children }: Props) {
   const { t } = useTranslation();
   const online = useOnline();
   const insets = useSafeAreaInsets();
@@ -79,7 +80,12 @@ export function Page({ title, subtitle, heading, actions, scroll = true, footer,
           )}
         </BarText>
         {scroll ? (
-          <ScrollView {...scrolledByKeys} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+          <ScrollView
+            ref={scrollRef}
+            {...scrolledByKeys}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="grow"
+          >
             <View className={clsx(column, "grow gap-4 p-4")}>{children}</View>
           </ScrollView>
         ) : (

@@ -4,6 +4,12 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { recipientsApi } from "@shared/recipients/api";
 import { goTo, meWith, press, renderApp, server, standingOf } from "./support/render-app";
 
+// Under Jest no view has a tag or a place on a screen. The browser's tests scroll a real page.
+jest.mock("react-native-reanimated", () => {
+  const reanimated = jest.requireActual("react-native-reanimated");
+  return { __esModule: true, ...reanimated, measure: () => null, useScrollOffset: () => reanimated.useSharedValue(0) };
+});
+
 const unit = { id: "unit", label: "House", kind: "residence" };
 const names = { user: "Ana", ben: "Ben", caio: "Caio" };
 
