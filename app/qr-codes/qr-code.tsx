@@ -20,9 +20,13 @@ import type { ScreenProps } from "../navigation/types";
 export function QrCodePage({ route: { params } }: ScreenProps<"QrCode">) {
   const { t } = useTranslation("qrCodes");
   const { site } = useStanding();
-  const { unitId, isWholeHome } = useCodeOwner(params?.unitId);
+  const { unitId, isWholeHome, loading } = useCodeOwner(params?.unitId);
   const unit = useRecord("units", unitsApi.read, { params: { id: unitId ?? "" }, enabled: !!unitId });
-  const codes = useRecord("qr-codes", qrCodesApi.current, { params: { id: site.id }, query: { unitId } });
+  const codes = useRecord("qr-codes", qrCodesApi.current, {
+    params: { id: site.id },
+    query: { unitId },
+    enabled: !loading,
+  });
   const mayMake = useCan(unitId ? "unit.manage" : "site.manage", { unit: unit.data });
   const make = useWrite(qrCodesApi.create, { refreshes: ["qr-codes"] });
   const order = { params: { id: site.id }, body: { unitId } };
@@ -37,7 +41,7 @@ export function QrCodePage({ route: { params } }: ScreenProps<"QrCode">) {
 
   return (
     <Page title={t("title")}>
-      {unitId && !unit.data ? (
+      {loading || (unitId && !unit.data) ? (
         <QueryFallback query={unit} />
       ) : (
         <QueryState query={codes}>
@@ -54,13 +58,18 @@ export function QrCodePage({ route: { params } }: ScreenProps<"QrCode">) {
                   </Card>
                 )}
                 {mayMake && (
-                  <Button
-                    variant="danger"
-                    icon="refresh"
-                    label={t("regenerate")}
-                    busy={make.isPending}
-                    onPress={askToRegenerate}
-                  />
+                  <View className="gap-2">
+                    <Button
+                      variant="danger"
+                      icon="refresh"
+                      label={t("regenerate")}
+                      busy={make.isPending}
+                      onPress={askToRegenerate}
+                    />
+                    <Text variant="detail" className="text-center">
+                      {t("regenerateHint")}
+                    </Text>
+                  </View>
                 )}
               </>
             ) : (

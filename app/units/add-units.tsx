@@ -1,5 +1,6 @@
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import type { ImportResult } from "@shared/units/api";
 import { ChoicePills, Page } from "@/components/ui";
 import { FileForm } from "@/components/units/file-form";
@@ -11,12 +12,22 @@ import type { ScreenProps } from "../navigation/types";
 
 const ways = ["one", "range", "file"] as const;
 
+/** Stays mounted while hidden, so that what was typed, and an import under way, outlive a look at another way. */
+function Pane({ shown, children }: { shown: boolean; children: ReactNode }) {
+  return (
+    <View className={shown ? "gap-4" : "hidden"} aria-hidden={!shown}>
+      {children}
+    </View>
+  );
+}
+
 export function AddUnits({ route: { params } }: ScreenProps<"AddUnits">) {
   const { t } = useTranslation("units");
   const { type } = useStanding().site;
   const [way, setWay] = useState<(typeof ways)[number]>("one");
   const [result, setResult] = useState<ImportResult>();
   const service = params?.kind === "serviceUnit";
+  const inBulk = type !== "home" && !service;
   const options = ways.map((value) => ({ value, label: t(`add.${value}`) }));
 
   return (
@@ -25,12 +36,22 @@ export function AddUnits({ route: { params } }: ScreenProps<"AddUnits">) {
         <ImportOutcome result={result} />
       ) : (
         <>
-          {type !== "home" && !service && (
+          {inBulk && (
             <ChoicePills filter label={t("add.how")} options={options} value={way} onChange={(next) => setWay(next)} />
           )}
-          {way === "one" && <OneUnitForm service={service} />}
-          {way === "range" && <RangeForm onImported={setResult} />}
-          {way === "file" && <FileForm onImported={setResult} />}
+          <Pane shown={way === "one"}>
+            <OneUnitForm service={service} autoFocus={!inBulk} />
+          </Pane>
+          {inBulk && (
+            <>
+              <Pane shown={way === "range"}>
+                <RangeForm onImported={setResult} />
+              </Pane>
+              <Pane shown={way === "file"}>
+                <FileForm onImported={setResult} />
+              </Pane>
+            </>
+          )}
         </>
       )}
     </Page>

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { unitsApi, type Unit } from "@shared/units/api";
+import { UnitPeople } from "@/components/people/unit-people";
 import { Card, CardRow, Page, QueryState } from "@/components/ui";
 import { PauseCallsRow } from "@/components/units/pause-calls-row";
 import { RenameUnitSheet } from "@/components/units/rename-unit-sheet";
@@ -61,6 +62,7 @@ function Cards({ unit }: { unit: Unit }) {
         />
         {managesUnit && <PauseCallsRow unit={unit} />}
       </Card>
+      {managesSite && unit.kind !== "room" && <UnitPeople unit={unit} />}
       {managesSite && (
         <Card>
           <CardRow icon="edit" title={t("unit.rename")} onPress={() => setRenaming(true)} />

@@ -8,6 +8,7 @@ import { useSchemaForm } from "@/hooks/use-schema-form";
 import { inviteForm, offerableRoles, sendInvite } from "@/lib/people/invite-form";
 import { placeableKind, roleName } from "@/lib/people/places";
 import { useMe } from "@/lib/session/me";
+import { useOnlyUnit } from "@/lib/units/use-only-unit";
 import { IssuedInvite } from "./issued-invite";
 
 interface Props {
@@ -22,10 +23,12 @@ export function InviteSheet({ standing, unit, onClose }: Props) {
   const { site } = standing;
   const sendsMail = useMe()?.server.mail;
   const roles = offerableRoles(standing, unit);
+  const { onlyUnit } = useOnlyUnit();
+  const [knownUnit] = useState(unit ?? onlyUnit);
   const [claim, setClaim] = useState<IssuedClaim>();
   const form = useSchemaForm({
     schema: inviteForm,
-    defaults: { email: "", role: roles[0], unitId: unit?.id ?? "" },
+    defaults: { email: "", role: roles[0], unitId: knownUnit?.id ?? "" },
     save: (values) => sendInvite(site.id, values),
     refreshes: ["recipients", "people"],
     onSaved: setClaim,
@@ -52,8 +55,12 @@ export function InviteSheet({ standing, unit, onClose }: Props) {
             onSubmitEditing={form.submit}
           />
           {roles.length > 1 && <RadioList label={t("role")} options={roleOptions} {...form.field("role")} />}
-          {!unit && form.values.role !== "manager" && (
-            <UnitField label={t("unit")} kind={placeableKind(site)} {...form.field("unitId")} />
+          {!knownUnit && form.values.role !== "manager" && (
+            <UnitField
+              label={t("unit")}
+              kind={form.values.role === "resident" ? "residence" : placeableKind(site)}
+              {...form.field("unitId")}
+            />
           )}
           <SubmitButton form={form} label={t("invite.action")} />
         </>

@@ -1,17 +1,15 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { peopleApi } from "@shared/people/api";
-import { Avatar, EmptyState, ListRow, PagedList, SearchField } from "@/components/ui";
+import { EmptyState, PagedList, SearchField } from "@/components/ui";
 import { useDebounced } from "@/hooks/use-debounced";
-import { placeName } from "@/lib/people/places";
 import { usePagedList } from "@/lib/queries/hooks";
 import { useStanding } from "@/lib/session/me";
-import { useUserId } from "@/lib/session/store";
+import { MemberRow } from "./member-row";
 import { MemberSheet } from "./member-sheet";
 
 export function MemberList() {
   const { t } = useTranslation(["people", "common"]);
-  const me = useUserId();
   const params = { id: useStanding().site.id };
   const [search, setSearch] = useState("");
   const q = useDebounced(search.trim()) || undefined;
@@ -25,14 +23,7 @@ export function MemberList() {
       <PagedList
         list={list}
         keyOf={({ id }) => id}
-        renderItem={(person) => (
-          <ListRow
-            leading={<Avatar name={person.displayName} tone={person.role === "manager" ? "success" : "primary"} />}
-            title={person.userId === me ? t("you", { name: person.displayName }) : person.displayName}
-            detail={placeName(person)}
-            onPress={() => setOpenId(person.id)}
-          />
-        )}
+        renderItem={(person) => <MemberRow person={person} onPress={() => setOpenId(person.id)} />}
         empty={<EmptyState icon="search-off" title={t("common:noMatches")} />}
       />
       {opened && <MemberSheet person={opened} onClose={() => setOpenId(undefined)} />}

@@ -9,6 +9,7 @@ import { placeableKind, placeName, roleName } from "@/lib/people/places";
 import { useMemberActions } from "@/lib/people/use-member-actions";
 import { useStanding } from "@/lib/session/me";
 import { useUserId } from "@/lib/session/store";
+import { useOnlyUnit } from "@/lib/units/use-only-unit";
 
 export function MemberSheet({ person, onClose }: { person: Person; onClose(): void }) {
   const { t } = useTranslation("people");
@@ -16,6 +17,7 @@ export function MemberSheet({ person, onClose }: { person: Person; onClose(): vo
   const { site } = useStanding();
   const { unit, role } = person;
   const isOther = person.userId !== useUserId();
+  const { onlyUnit } = useOnlyUnit();
   const actions = useMemberActions(person, onClose);
 
   function openList(unitId: string) {
@@ -31,7 +33,7 @@ export function MemberSheet({ person, onClose }: { person: Person; onClose(): vo
           {t("member.since", { place: placeName(person), date: formatDate(person.since, site.timezone) })}
         </Text>
       </View>
-      {unit && (
+      {unit && !onlyUnit && (
         <UnitField
           label={t("unit")}
           hint={t("member.moveHint")}
@@ -59,9 +61,21 @@ export function MemberSheet({ person, onClose }: { person: Person; onClose(): vo
             />
           )}
           {role !== "manager" && isOther && (
-            <CardRow icon="admin-panel-settings" title={t("member.appoint")} onPress={actions.appoint} />
+            <CardRow
+              icon="admin-panel-settings"
+              title={t("member.appoint")}
+              detail={t("member.appointDetail")}
+              onPress={actions.appoint}
+            />
           )}
-          {isOther && <CardRow icon="vpn-key" title={t("member.handOver")} onPress={actions.handOver} />}
+          {isOther && (
+            <CardRow
+              icon="vpn-key"
+              title={t("member.handOver")}
+              detail={t("member.handOverDetail")}
+              onPress={actions.handOver}
+            />
+          )}
         </Card>
       )}
       <Button variant="danger" label={actions.endLabel} busy={actions.busy} onPress={actions.end} />

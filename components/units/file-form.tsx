@@ -1,4 +1,6 @@
+import { clsx } from "clsx";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { unitsApi, type ImportPreview, type ImportResult } from "@shared/units/api";
 import { Banner, Button, Card, CardRow, Tag, Text } from "@/components/ui";
 import { messageOf, RequestError } from "@/lib/api/errors";
@@ -7,9 +9,21 @@ import { useStanding } from "@/lib/session/me";
 import { useChosenFile } from "@/lib/units/chosen-file";
 import { ImportProgress } from "./import-progress";
 
+// Not translated: the server reads these very headings.
+const CONDOMINIUM_EXAMPLE = [
+  ["label", "email"],
+  ["1A", "ana@example.com"],
+  ["1B", ""],
+];
+const HOTEL_EXAMPLE = [
+  ["label", "kind"],
+  ["101", ""],
+  ["Spa", "service"],
+];
+
 export function FileForm({ onImported }: { onImported(result: ImportResult): void }) {
   const { t } = useTranslation("units", { keyPrefix: "file" });
-  const { id } = useStanding().site;
+  const { id, type } = useStanding().site;
   const { choose, file, error, checking } = useChosenFile(id);
   const store = useWrite(unitsApi.import, { refreshes: ["units"], onSuccess: onImported });
 
@@ -20,7 +34,8 @@ export function FileForm({ onImported }: { onImported(result: ImportResult): voi
         {error && <FileProblems error={error} />}
         <Card padded>
           <Text>{t("about")}</Text>
-          <Text variant="detail">{t("optional")}</Text>
+          <ExampleTable rows={type === "hotel" ? HOTEL_EXAMPLE : CONDOMINIUM_EXAMPLE} />
+          <Text variant="detail">{t(type === "hotel" ? "optionalInHotel" : "optional")}</Text>
         </Card>
         <Button icon="upload-file" label={t("choose")} busy={checking} onPress={choose} />
       </>
@@ -39,6 +54,23 @@ export function FileForm({ onImported }: { onImported(result: ImportResult): voi
       <FirstRows preview={file.preview} />
       <Button variant="plain" label={t("chooseAnother")} onPress={choose} />
     </>
+  );
+}
+
+function ExampleTable({ rows }: { rows: string[][] }) {
+  return (
+    <Card>
+      {rows.map(([label, other], index) => (
+        <View key={label} className={clsx("flex-row gap-3 px-3 py-1.5", index === 0 && "bg-background")}>
+          <Text variant="detail" tone="foreground" className="flex-1">
+            {label}
+          </Text>
+          <Text variant="detail" tone="foreground" className="flex-[2]">
+            {other}
+          </Text>
+        </View>
+      ))}
+    </Card>
   );
 }
 

@@ -10,7 +10,7 @@ import { showToast } from "@/lib/feedback/toast";
 import { useStanding } from "@/lib/session/me";
 
 /** In a home it leads on to the QR code. Elsewhere it stays, ready for the next unit. */
-export function OneUnitForm({ service }: { service: boolean }) {
+export function OneUnitForm({ service, autoFocus }: { service: boolean; autoFocus: boolean }) {
   const { t } = useTranslation(["units", "common"]);
   const navigation = useNavigation();
   const { id, type } = useStanding().site;
@@ -30,7 +30,7 @@ export function OneUnitForm({ service }: { service: boolean }) {
   return (
     <>
       <TextField
-        autoFocus
+        autoFocus={autoFocus}
         label={t("label")}
         hint={t(`labelHint.${form.values.kind ?? defaultKindIn(type)}`)}
         submitBehavior="submit"

@@ -6,7 +6,7 @@ import { Banner, SubmitButton, Text, TextField } from "@/components/ui";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { request } from "@/lib/api/request";
 import { useStanding } from "@/lib/session/me";
-import { fileOfRange } from "@/lib/units/range-file";
+import { fileOfRange } from "@/lib/units/csv";
 import { ImportProgress } from "./import-progress";
 
 const abridged = (labels: string[]) =>

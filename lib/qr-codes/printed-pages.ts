@@ -27,7 +27,7 @@ export const slipCard = (
 ): PrintedCard => ({
   url: claimUrl,
   title: label,
-  subtitle: email ?? siteName,
+  subtitle: email ? `${siteName} · ${email}` : siteName,
   call: i18n.t("qrCodes:slip.call"),
   how: i18n.t("qrCodes:slip.how"),
   code: claimCode,

@@ -6,7 +6,7 @@ import { RequestError } from "../api/errors";
 import { request } from "../api/request";
 import { showFailure } from "../feedback/toast";
 import { i18n } from "../i18n";
-import { bytesOf } from "./file-bytes";
+import { bytesOf } from "./device-files";
 
 /** Lets the person pick a file, and has the server say what importing it would do. */
 export function useChosenFile(siteId: string) {

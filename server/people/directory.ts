@@ -1,6 +1,8 @@
 import { and, eq, inArray, not, or, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
+import type { Decoded } from "@shared/api/endpoint";
 import { id, storedText } from "@shared/api/fields";
+import type { peopleApi } from "@shared/people/api";
 import { searchKeyOf } from "@shared/units/labels";
 import { nameHolds, users } from "../accounts/tables";
 import { newestFirst, PAGE_QUERY_LIMIT, pageOf, readCursor } from "../platform/database/paging";
@@ -45,9 +47,15 @@ async function matching(db: Db, siteId: string, search: string) {
     : or(byUnit, byPerson);
 }
 
+type PeopleQuery = Decoded<typeof peopleApi.list, "query">;
+
 /** The first page starts with the managers. Members follow in the order of the units' index, so no page sorts all. */
-export async function loadPeople(db: Db, siteId: string, { q, cursor }: { q?: string; cursor?: string }) {
-  const wanted = and(eq(memberships.active, true), q ? await matching(db, siteId, q) : undefined);
+export async function loadPeople(db: Db, siteId: string, { q, unitId, cursor }: PeopleQuery) {
+  const wanted = and(
+    eq(memberships.active, true),
+    unitId ? eq(memberships.unitId, unitId) : undefined,
+    q ? await matching(db, siteId, q) : undefined,
+  );
   const key = cursor ? readCursor(unitAndMembership, cursor) : undefined;
   const after =
     key && sql`${units.sortKey} >= ${key[0]} and (${units.sortKey}, ${memberships.id}) > (${key[0]}, ${key[1]})`;

@@ -7,7 +7,7 @@ import { fieldRefusal, found, Refusal } from "../platform/errors";
 import { route } from "../platform/http/route";
 import type { Platform } from "../platform/platform";
 import { appendRecipient, unitIsFull } from "../recipients";
-import { units } from "../units/tables";
+import { unitIsListed, units } from "../units/tables";
 import { makeManager, presentMembership, type MembershipRow } from "./arrivals";
 import {
   dropWhatLapsed,
@@ -26,12 +26,16 @@ const updateMembership = async ({ db }: SiteChange, id: string, values: Partial<
   onlyRow(await db.update(memberships).set(values).where(eq(memberships.id, id)).returning());
 
 /** The membership itself moves, so its permissions go along. The new unit's earlier calls stay hidden from it. */
-async function move(change: SiteChange, membership: MembershipRow, unitId: string, role: MembershipRow["role"]) {
+async function move(change: SiteChange, membership: MembershipRow, unitId: string, askedRole?: UnitRole) {
   const { db, site, clock } = change;
   const { id, userId } = membership;
-  if ((await db.$count(units, and(eq(units.id, unitId), eq(units.siteId, site.id)))) === 0) {
-    throw fieldRefusal("unitId", "Choose a unit of this site");
-  }
+  const [unit] = await db
+    .select()
+    .from(units)
+    .where(and(eq(units.id, unitId), eq(units.siteId, site.id), unitIsListed));
+  if (!unit) throw fieldRefusal("unitId", "Choose a unit of this site");
+  // A service unit's people are its staff, who do not live there.
+  const role = askedRole ?? (unit.kind === "serviceUnit" ? "recipient" : membership.role);
   const placeThere = and(eq(memberships.userId, userId), eq(memberships.unitId, unitId));
   await db.delete(memberships).where(and(placeThere, eq(memberships.active, false)));
   if ((await db.$count(memberships, placeThere)) > 0) {
@@ -99,7 +103,7 @@ export function memberRoutes(platform: Platform) {
           throw new Refusal("conflict", "Only a unit's residents and recipients can be moved or given another role");
         }
         if (unitId && unitId !== membership.unitId) {
-          return presentMembership(change, await move(change, membership, unitId, role ?? membership.role));
+          return presentMembership(change, await move(change, membership, unitId, role));
         }
         const changed = role ? await changeRole(change, membership, membership.unitId, role) : membership;
         return presentMembership(change, changed);

@@ -1,6 +1,6 @@
 import { and, eq, inArray } from "drizzle-orm";
 import { qrCodesApi } from "@shared/qr-codes/api";
-import { announceChange, authorize, demand } from "../access";
+import { announceChange, authorize, authorizeUnderLock, demand } from "../access";
 import { reviewLiveCalls } from "../calls";
 import { wholeList } from "../platform/database/paging";
 import { onlyRow } from "../platform/database/rows";
@@ -64,10 +64,9 @@ export function qrCodeRoutes(platform: Platform) {
     }),
 
     route(qrCodesApi.forPrinting, async ({ actor, params: { id: siteId }, body }) => {
-      await authorize(platform, actor.userId, "site.manage", siteId);
       const unitIds = [...new Set(body.unitIds)];
       const codes = await db.transaction(async (tx) => {
-        await lockSite(tx, siteId);
+        await authorizeUnderLock({ db: tx, clock }, actor.userId, "site.manage", siteId);
         await loadUnitsOfSite(tx, siteId, unitIds);
         const fresh = unitIds.map((unitId) => ({ siteId, unitId, token: newToken(), createdAt: clock.now() }));
         await tx.insert(qrCodes).values(fresh).onConflictDoNothing();

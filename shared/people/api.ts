@@ -117,7 +117,11 @@ export const peopleApi = {
     method: "GET",
     path: "/sites/:id/people",
     summary: "The managers, then the members in the order of their units; `q` searches names, emails and labels",
-    query: pageQuery.extend({ q: optionalLine(100).optional() }),
+    query: pageQuery.extend({
+      q: optionalLine(100).optional(),
+      /** Only this unit's members, and so no managers. */
+      unitId: id.optional(),
+    }),
     response: listOf(personSchema),
   }),
   changeMembership: endpoint({

@@ -77,7 +77,7 @@ test("a condominium is set up in bulk; a resident moves in by slip, answers a vi
   await createSite(manager, "Oak Court", "Condominium");
   await pressRow(manager, "Add your first unit");
   await choose(manager, "By range");
-  await fillIn(manager, { "Last floor": "12", "First door": "A", "Last door": "F" });
+  await fillIn(manager, { "To floor": "12", "From door": "A", "To door": "F" });
   await see(manager, "1A, 1B, 1C, …, 12F");
   await press(manager, "Add them all");
   await see(manager, "72 added");
@@ -133,7 +133,7 @@ test("a hotel sets up its rooms and desk; a guest claims a stay, calls the desk 
   await createSite(desk, "Harbour Hotel", "Hotel");
   await pressRow(desk, "Add your first unit");
   await choose(desk, "By range");
-  await fillIn(desk, { "Last floor": "2", "First door": "1", "Last door": "3" });
+  await fillIn(desk, { "To floor": "2", "From door": "1", "To door": "3" });
   await press(desk, "Add them all");
   await press(desk, "Done");
   await pressRow(desk, "Add the front desk");

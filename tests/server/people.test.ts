@@ -197,7 +197,7 @@ describe("joining", () => {
 
 describe("the list of people", () => {
   test("is paged in the order of the units, and searched without case or accents", async () => {
-    const { site, marta } = await condominiumOf(server);
+    const { site, flat, marta } = await condominiumOf(server);
     await marta.post(
       `/sites/${site.id}/units/import`,
       `label\n${Array.from({ length: 30 }, (_, n) => n + 2).join("\n")}`,
@@ -219,6 +219,10 @@ describe("the list of people", () => {
     expect([...new Set(all.map(({ unit }) => unit?.label))].slice(0, 4)).toEqual([undefined, "1A", "2", "3"]);
     expect((await marta.get(`${path}?q=ZOE 17`)).items).toHaveLength(3);
     expect((await marta.get(`${path}?q=MA`)).items).toMatchObject([{ userId: marta.id }]);
+    const inFlat = await marta.get(`${path}?unitId=${flat.id}`);
+    expect(inFlat.items.map(({ displayName }) => displayName).sort()).toEqual(["Nora", "Rui"]);
+    const foreign = await condominiumOf(server);
+    expect((await marta.get(`${path}?unitId=${foreign.flat.id}`)).items).toEqual([]);
     expect((await marta.get(`${path}?q=%25`)).items).toEqual([]);
     expect(await statusOf(marta, "GET", `${path}?cursor=nonsense`)).toBe(400);
   });
@@ -275,6 +279,9 @@ describe("moving and leaving", () => {
 
     expect([await namesOn(nora, flat), await namesOn(rui, nextDoor)]).toEqual([["Nora"], ["Rui"]]);
     expect(await statusOf(rui, "GET", listPath(flat))).toBe(403);
+
+    const desk = await addUnit(marta, site, "Concierge", "serviceUnit");
+    expect(await marta.patch(`/memberships/${ruisPlace.id}`, { unitId: desk.id })).toMatchObject({ role: "recipient" });
   });
 
   test("of two managers who leave at once, one must stay", async () => {

@@ -1,0 +1,46 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { peopleApi } from "@shared/people/api";
+import { recipientsApi } from "@shared/recipients/api";
+import type { Unit } from "@shared/units/api";
+import { Avatar, Card, ListRow, Section } from "@/components/ui";
+import { useRecord } from "@/lib/queries/hooks";
+import { useStanding } from "@/lib/session/me";
+import { InviteSheet } from "./invite-sheet";
+import { MemberRow } from "./member-row";
+import { MemberSheet } from "./member-sheet";
+import { UnitInvites } from "./unit-invites";
+
+/** For managers, who think of a move-in or a move-out by its unit. */
+export function UnitPeople({ unit }: { unit: Unit }) {
+  const { t } = useTranslation("people");
+  const standing = useStanding();
+  const members = useRecord("people", peopleApi.list, { params: { id: unit.siteId }, query: { unitId: unit.id } }).data;
+  const list = useRecord("recipients", recipientsApi.list, { params: { id: unit.id } }).data;
+  const [inviting, setInviting] = useState(false);
+  const [openId, setOpenId] = useState<string>();
+  const opened = members?.items.find(({ id }) => id === openId);
+
+  return (
+    <>
+      <Section label={t("title")}>
+        <Card>
+          {members?.items.map((person) => (
+            <MemberRow inCard key={person.id} person={person} onPress={() => setOpenId(person.id)} />
+          ))}
+          <ListRow
+            inCard
+            leading={<Avatar icon="person-add-alt" />}
+            title={t("invite.title")}
+            titleTone="primary"
+            chevron={false}
+            onPress={() => setInviting(true)}
+          />
+        </Card>
+      </Section>
+      {list && <UnitInvites list={list} standing={standing} />}
+      {inviting && <InviteSheet standing={standing} unit={unit} onClose={() => setInviting(false)} />}
+      {opened && <MemberSheet person={opened} onClose={() => setOpenId(undefined)} />}
+    </>
+  );
+}

@@ -1,4 +1,0 @@
-import type { DocumentPickerAsset } from "expo-document-picker";
-import { File } from "expo-file-system";
-
-export const bytesOf = ({ uri }: DocumentPickerAsset) => new File(uri).arrayBuffer();
