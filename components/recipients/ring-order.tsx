@@ -10,7 +10,7 @@ import { useRingOrder } from "@/lib/recipients/use-ring-order";
 import { useUserId } from "@/lib/session/store";
 import { RecipientRow } from "./recipient-row";
 import { RecipientSheet } from "./recipient-sheet";
-import { SortableList } from "./sortable-list";
+import { SortableOnDemand } from "./sortable-on-demand";
 
 export function WhoRingsFirst({ list: { items, ringsFirst } }: { list: RecipientList }) {
   const { t } = useTranslation("recipients");
@@ -55,7 +55,7 @@ export function RingOrderSection({ list, standing, page }: Props) {
           <RecipientRow position={1} key={recipient.userId} {...{ recipient, unit }} onPress={opener(recipient)} />
         ))}
         {own.length > 0 && (
-          <SortableList
+          <SortableOnDemand
             items={own}
             keyOf={({ userId }) => userId}
             draggable={draggable}

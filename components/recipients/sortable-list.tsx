@@ -57,7 +57,7 @@ function SortableRow({ id, drag, heights, draggable, onMeasured, children }: Row
   );
 }
 
-interface Props<Item> {
+export interface SortableListProps<Item> {
   items: Item[];
   keyOf(item: Item): string;
   renderItem(item: Item, index: number): ReactNode;
@@ -67,7 +67,7 @@ interface Props<Item> {
 }
 
 /** Rows are placed from their measured heights, so large text works and nothing jumps when a drop is saved. */
-export function SortableList<Item>({ items, keyOf, renderItem, draggable, page, onDrop }: Props<Item>) {
+export function SortableList<Item>({ items, keyOf, renderItem, draggable, page, onDrop }: SortableListProps<Item>) {
   const ids = items.map(keyOf);
   const [heights, setHeights] = useState<Heights>({});
   const drag = useRowDrag({ ids, heights, page, onDrop });

@@ -1,9 +1,9 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import type { ImportResult } from "@shared/units/api";
 import { ReachWarning } from "@/components/qr-codes/reach-warning";
 import { Banner, Button, Card, Text } from "@/components/ui";
+import { useLeaveGuard } from "@/hooks/use-leave-guard";
 import { confirm } from "@/lib/feedback/confirm";
 import { showFailure } from "@/lib/feedback/toast";
 import { printHtml } from "@/lib/qr-codes/print";
@@ -15,7 +15,6 @@ import { saveCsv } from "@/lib/units/device-files";
 /** The only sight of an import's claim codes, so leaving asks first while some have reached nobody. */
 export function ImportedInvites({ invited }: { invited: NonNullable<ImportResult["invited"]> }) {
   const { t } = useTranslation("units", { keyPrefix: "invites" });
-  const navigation = useNavigation();
   const { name } = useStanding().site;
   const sendsMail = useMe()?.server.mail;
   const unmailed = invited.filter(({ mailed }) => !mailed);
@@ -28,10 +27,9 @@ export function ImportedInvites({ invited }: { invited: NonNullable<ImportResult
   });
   const save = useMutation({ mutationFn: () => saveCsv("invites.csv", fileOfInvites(invited)), onError });
 
-  usePreventRemove(unmailed.length > 0 && !print.isSuccess && !save.isSuccess, async ({ data }) => {
-    const question = t("leave", { returnObjects: true });
-    if (await confirm({ ...question, destructive: true })) navigation.dispatch(data.action);
-  });
+  useLeaveGuard(unmailed.length > 0 && !print.isSuccess && !save.isSuccess, () =>
+    confirm({ ...t("leave", { returnObjects: true }), destructive: true }),
+  );
 
   return (
     <>
