@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { peopleApi } from "@shared/people/api";
 import { siteIcons } from "@/components/sites/site-icons";
-import { Button, EmptyState, Page, QueryState, Text } from "@/components/ui";
+import { Button, EmptyState, Icon, Page, QueryState, Text } from "@/components/ui";
 import { failedWith } from "@/lib/api/errors";
 import { showToast } from "@/lib/feedback/toast";
 import { useClaimOffer } from "@/lib/people/code-lookup";
@@ -53,11 +54,20 @@ export function Claim({ route: { params } }: ScreenProps<"Claim">) {
     <Page title={t("claim.title")} footer={footer}>
       <QueryState query={offer}>
         {({ site, unit, role, invitedBy }) => (
-          <EmptyState
-            icon={siteIcons[site.type]}
-            title={site.name}
-            hint={t(`claim.as.${role}`, { inviter: invitedBy, unit: unit?.label ?? "" })}
-          />
+          <View className="grow items-center justify-center gap-3 px-2">
+            <View className="h-24 w-24 items-center justify-center rounded-full bg-primary/10">
+              <Icon name={siteIcons[site.type]} size={48} color="primary-text" />
+            </View>
+            <Text role="heading" aria-level={2} variant="title" className="max-w-full text-center">
+              {site.name}
+            </Text>
+            <Text variant="strong" className="max-w-full text-center">
+              {t(`claim.as.${role}`, { inviter: invitedBy, unit: unit?.label ?? "" })}
+            </Text>
+            <Text tone="muted" className="max-w-sm text-center">
+              {t(`claim.gains.${role}`)}
+            </Text>
+          </View>
         )}
       </QueryState>
     </Page>

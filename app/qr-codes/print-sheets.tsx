@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { LABEL_LENGTH } from "@shared/units/api";
 import { ReachWarning } from "@/components/qr-codes/reach-warning";
-import { Banner, Button, Page, RadioList, TextField } from "@/components/ui";
+import { Banner, Button, Card, CardRow, Page, RadioList, TextField } from "@/components/ui";
 import { messageOf } from "@/lib/api/errors";
 import { showFailure } from "@/lib/feedback/toast";
 import { printHtml } from "@/lib/qr-codes/print";
@@ -59,8 +59,12 @@ export function PrintSheets({ route: { params } }: ScreenProps<"PrintSheets">) {
         />
       )}
       {first && <ReachWarning url={first.url} />}
-      {site.type === "condominium" && (
+      {site.type === "condominium" ? (
         <RadioList label={t("what")} options={options} value={sheet} onChange={(next) => choose(next, search)} />
+      ) : (
+        <Card>
+          <CardRow icon="qr-code-2" title={t("codes")} detail={t("codesHint")} />
+        </Card>
       )}
       <TextField
         kind="verbatim"

@@ -40,7 +40,7 @@ export function QrCodePage({ route: { params } }: ScreenProps<"QrCode">) {
   }
 
   return (
-    <Page title={t("title")}>
+    <Page title={t("title")} subtitle={label}>
       {loading || (unitId && !unit.data) ? (
         <QueryFallback query={unit} />
       ) : (

@@ -12,6 +12,7 @@ import { Avatar, Button, Card, ListRow, Page, QueryState, Section } from "@/comp
 import { useRecord, useWrite } from "@/lib/queries/hooks";
 import { wordsFor } from "@/lib/recipients/wording";
 import { useStanding, useStandingIn } from "@/lib/session/me";
+import { useUserId } from "@/lib/session/store";
 import type { ScreenProps } from "../navigation/types";
 
 // Devices come and go, and quiet hours begin, with no event to announce it.
@@ -19,6 +20,7 @@ const STATUS_INTERVAL_MS = 5 * SECOND;
 
 function Unlisted({ list: { unit, items, unlisted } }: { list: RecipientList }) {
   const { t } = useTranslation(["recipients", "common"]);
+  const me = useUserId();
   const enlist = useWrite(recipientsApi.enlist, { refreshes: ["recipients"] });
   return (
     <Section label={t("unlisted")}>
@@ -28,7 +30,7 @@ function Unlisted({ list: { unit, items, unlisted } }: { list: RecipientList }) 
             inCard
             key={userId}
             leading={<Avatar name={displayName} />}
-            title={displayName}
+            title={userId === me ? t("you", { name: displayName }) : displayName}
             detail={items.some((item) => item.userId === userId) ? t("onlyStandsIn") : undefined}
             actions={
               <Button

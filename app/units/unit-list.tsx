@@ -22,6 +22,7 @@ export function UnitList() {
   const query = { q: useDebounced(search.trim()) || undefined, kind: kind === "all" ? undefined : kind };
   const narrowed = !!query.q || !!query.kind;
   const list = usePagedList("units", unitsApi.list, { params: { id }, query, transient: narrowed });
+  const hasNone = !narrowed && list.isSuccess && !list.isPlaceholderData && list.items.length === 0;
   const manager = isManager(standing);
   const add = { label: t(`list.add.${type}`), onPress: () => navigate("AddUnits") };
   const filters = [
@@ -31,7 +32,7 @@ export function UnitList() {
 
   return (
     <Page title={t(`title.${type}`)} scroll={false} actions={manager && <IconButton icon="add" {...add} />}>
-      {type !== "home" && (
+      {type !== "home" && !hasNone && (
         <View className="gap-1 border-b border-border px-4 pb-1 pt-3">
           <SearchField value={search} onChange={setSearch} />
           <ChoicePills<UnitKind | "all">

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Standing } from "@shared/access/standing";
 import type { IssuedClaim, Person } from "@shared/people/api";
-import { RadioList, Sheet, SubmitButton, TextField } from "@/components/ui";
+import { RadioList, Sheet, SubmitButton, Text, TextField } from "@/components/ui";
 import { UnitField } from "@/components/units/unit-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { inviteForm, offerableRoles, sendInvite } from "@/lib/people/invite-form";
@@ -46,6 +46,7 @@ export function InviteSheet({ standing, unit, onClose }: Props) {
         <IssuedInvite claim={claim} email={form.values.email.trim()} siteName={site.name} onDone={onClose} />
       ) : (
         <>
+          {unit && roles.length === 1 && <Text tone="muted">{t("invite.inTurn", { unit: unit.label })}</Text>}
           <TextField
             kind="email"
             autoComplete="off"

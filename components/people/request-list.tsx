@@ -1,11 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { MAX_APPROVALS, peopleApi, type Person } from "@shared/people/api";
-import { groupedCode } from "@shared/people/codes";
 import { sitesApi } from "@shared/sites/api";
-import { Button, CheckRow, EmptyState, IconButton, PagedList, toggled } from "@/components/ui";
+import { JoinCodeCard } from "@/components/sites/join-code-card";
+import { Button, CheckRow, EmptyState, IconButton, PagedList, Text, toggled } from "@/components/ui";
 import { confirm } from "@/lib/feedback/confirm";
 import { showToast } from "@/lib/feedback/toast";
 import { usePagedList, useRecord, useWrite } from "@/lib/queries/hooks";
@@ -16,21 +15,12 @@ export const useJoinRequests = () =>
 
 function NoRequests() {
   const { t } = useTranslation("people");
-  const navigation = useNavigation();
-  const code = useRecord("sites", sitesApi.read, { params: { id: useStanding().site.id } }).data?.joinCode;
+  const site = useRecord("sites", sitesApi.read, { params: { id: useStanding().site.id } }).data;
   return (
-    <EmptyState
-      icon="how-to-reg"
-      title={t("requests.none")}
-      hint={code && t("requests.noneHint", { code: groupedCode(code) })}
-    >
-      <Button
-        worksOffline
-        variant="secondary"
-        label={t("requests.changeCode")}
-        onPress={() => navigation.navigate("SiteSettings")}
-      />
-    </EmptyState>
+    <View className="px-4">
+      <EmptyState icon="how-to-reg" title={t("requests.none")} />
+      {site && <JoinCodeCard site={site} />}
+    </View>
   );
 }
 
@@ -68,7 +58,7 @@ export function RequestList() {
         />
       </View>
       <IconButton
-        icon="person-off"
+        icon="close"
         color="danger-text"
         label={t("requests.declineNamed", { name: person.displayName })}
         onPress={() => askToDecline(person)}
@@ -84,6 +74,13 @@ export function RequestList() {
         extraData={ticked}
         keyOf={({ id }) => id}
         renderItem={renderRequest}
+        header={
+          loadedIds.length > 0 ? (
+            <Text variant="detail" className="px-5 pb-1">
+              {t("requests.hint")}
+            </Text>
+          ) : undefined
+        }
         empty={<NoRequests />}
       />
       {loadedIds.length > 0 && (

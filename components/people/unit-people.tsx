@@ -15,17 +15,18 @@ import { UnitInvites } from "./unit-invites";
 export function UnitPeople({ unit }: { unit: Unit }) {
   const { t } = useTranslation("people");
   const standing = useStanding();
-  const members = useRecord("people", peopleApi.list, { params: { id: unit.siteId }, query: { unitId: unit.id } }).data;
+  const people = useRecord("people", peopleApi.list, { params: { id: unit.siteId }, query: { unitId: unit.id } });
+  const members = [...(people.data?.items ?? [])].sort((a, b) => a.since.localeCompare(b.since));
   const list = useRecord("recipients", recipientsApi.list, { params: { id: unit.id } }).data;
   const [inviting, setInviting] = useState(false);
   const [openId, setOpenId] = useState<string>();
-  const opened = members?.items.find(({ id }) => id === openId);
+  const opened = members.find(({ id }) => id === openId);
 
   return (
     <>
       <Section label={t("title")}>
         <Card>
-          {members?.items.map((person) => (
+          {members.map((person) => (
             <MemberRow inCard key={person.id} person={person} onPress={() => setOpenId(person.id)} />
           ))}
           <ListRow

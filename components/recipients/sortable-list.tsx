@@ -60,6 +60,7 @@ function SortableRow({ id, drag, heights, draggable, onMeasured, children }: Row
 export interface SortableListProps<Item> {
   items: Item[];
   keyOf(item: Item): string;
+  /** During a drag, `index` is where the row would end up. */
   renderItem(item: Item, index: number): ReactNode;
   draggable: boolean;
   page: RefObject<ScrollView | null>;
@@ -71,17 +72,17 @@ export function SortableList<Item>({ items, keyOf, renderItem, draggable, page, 
   const ids = items.map(keyOf);
   const [heights, setHeights] = useState<Heights>({});
   const drag = useRowDrag({ ids, heights, page, onDrop });
-  const { list } = drag;
+  const { list, shownOrder } = drag;
 
   return (
     <View ref={list} collapsable={false} className="-mb-px" style={{ height: heightOf(ids, heights) }}>
-      {items.map((item, index) => {
+      {items.map((item) => {
         const id = keyOf(item);
         // A screen that is covered by another measures as nothing.
         const onMeasured = (height: number) => height > 0 && setHeights((known) => ({ ...known, [id]: height }));
         return (
           <SortableRow key={id} {...{ id, drag, heights, draggable, onMeasured }}>
-            {renderItem(item, index)}
+            {renderItem(item, shownOrder.indexOf(id))}
           </SortableRow>
         );
       })}

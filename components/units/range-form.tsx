@@ -14,7 +14,7 @@ const abridged = (labels: string[]) =>
 
 export function RangeForm({ onImported }: { onImported(result: ImportResult): void }) {
   const { t } = useTranslation("units", { keyPrefix: "range" });
-  const { id } = useStanding().site;
+  const { id, type } = useStanding().site;
   const form = useSchemaForm({
     schema: unitRange,
     defaults: { prefix: "", firstFloor: "1", lastFloor: "", firstDoor: "", lastDoor: "" },
@@ -42,7 +42,13 @@ export function RangeForm({ onImported }: { onImported(result: ImportResult): vo
       {form.isSubmitting ? (
         <ImportProgress />
       ) : (
-        labels && <Banner icon="grid-view" title={t("summary", { count: labels.length })} message={abridged(labels)} />
+        labels && (
+          <Banner
+            icon="grid-view"
+            title={t("summary", { count: labels.length, context: type === "hotel" ? type : undefined })}
+            message={abridged(labels)}
+          />
+        )
       )}
       <SubmitButton form={form} label={t("action")} />
     </>

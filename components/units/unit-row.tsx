@@ -5,6 +5,7 @@ import type { UnitKind } from "@shared/sites/types";
 import type { Unit } from "@shared/units/api";
 import { Avatar, IconButton, ListRow, type IconName } from "@/components/ui";
 import { callUnit } from "@/lib/calls/call-unit";
+import { wordsFor } from "@/lib/recipients/wording";
 import { useStanding } from "@/lib/session/me";
 
 const icons: Record<UnitKind, IconName> = { residence: "home", room: "bed", serviceUnit: "room-service" };
@@ -16,7 +17,7 @@ export function UnitRow({ unit }: { unit: Unit }) {
   const notes = [
     unit.kind === "serviceUnit" && t("kinds.serviceUnit"),
     standing.places.some((place) => place.unit?.id === unit.id) && t("list.mine"),
-    unit.standInOnly && t("list.standInOnly"),
+    unit.standInOnly && t("list.standInOnly", wordsFor(unit)),
     unit.qrCallsPaused && t("list.paused"),
   ];
   // With a lapsed plan the button stays, and leads to the upgrade prompt.

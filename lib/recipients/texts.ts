@@ -34,7 +34,7 @@ export const recipientTexts = {
   makePrimary: "Make primary",
   moveUp: "Move up",
   moveDown: "Move down",
-  moveLast: "Move to the end",
+  moveLast: "Make last",
   moveOut: "Moving out?",
   moveOutHint: "Choose them under the unit's People",
   moved: "{{name}} is now number {{position}} of {{count}}",

@@ -22,6 +22,8 @@ const tick = () => void selectionAsync().catch(() => {});
 interface Held {
   id: string;
   grip: Grip;
+  /** As at the lift. A row that gains or loses its Primary tag must not move the line that it has just crossed. */
+  heights: Heights;
   startOrder: string[];
   startOffset: number;
   travel: number;
@@ -44,7 +46,8 @@ export function useRowDrag({ ids, heights, page: pageRef, onDrop }: Options) {
   const offset = useScrollOffset(page);
   const order = useSharedValue(ids);
   const held = useSharedValue<Held | null>(null);
-  const [heldId, setHeldId] = useState<string>();
+  const [preview, setPreview] = useState<{ heldId: string; order: string[] }>();
+  const heldId = preview?.heldId;
   const signature = ids.join();
   useEffect(() => order.set(signature.split(",")), [order, signature]);
 
@@ -52,9 +55,10 @@ export function useRowDrag({ ids, heights, page: pageRef, onDrop }: Options) {
     "worklet";
     const top = draggedTop(row.grip, row.travel, offset.get() - row.startOffset);
     held.set({ ...row, top });
-    const index = indexAt(order.get(), heights, row.id, top);
+    const index = indexAt(order.get(), row.heights, row.id, top);
     if (index === order.get().indexOf(row.id)) return;
     order.set(withMoved(order.get(), row.id, index));
+    scheduleOnRN(setPreview, { heldId: row.id, order: order.get() });
     scheduleOnRN(tick);
   }
 
@@ -81,8 +85,8 @@ export function useRowDrag({ ids, heights, page: pageRef, onDrop }: Options) {
         ? { viewTop: pageBox.pageY - listBox.pageY, viewHeight: pageBox.height }
         : { viewTop: 0, viewHeight: listHeight };
     const grip = { rowTop, rowHeight: heightOf([id], heights), listHeight, ...view };
-    held.set({ id, grip, startOrder, startOffset: offset.get(), travel: 0, top: rowTop });
-    scheduleOnRN(setHeldId, id);
+    held.set({ id, grip, heights, startOrder, startOffset: offset.get(), travel: 0, top: rowTop });
+    scheduleOnRN(setPreview, { heldId: id, order: startOrder });
     scheduleOnRN(tick);
   }
 
@@ -103,10 +107,10 @@ export function useRowDrag({ ids, heights, page: pageRef, onDrop }: Options) {
         if (completed) scheduleOnRN(onDrop, id, order.get().indexOf(id));
         else order.set(row.startOrder);
         held.set(null);
-        scheduleOnRN(setHeldId, undefined);
+        scheduleOnRN(setPreview, undefined);
       });
 
-  return { list, order, held, heldId, gestureOf };
+  return { list, order, held, heldId, shownOrder: preview?.order ?? ids, gestureOf };
 }
 
 export type RowDrag = ReturnType<typeof useRowDrag>;

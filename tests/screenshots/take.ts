@@ -64,7 +64,7 @@ test("a home", async () => {
 test("a condominium", async () => {
   const phone = await deviceOf(town.condominium.manager);
   await openTab(phone, "Units");
-  const units = await snapOf(phone, "Stand-in only");
+  const units = await snapOf(phone, "No resident yet");
   await goTo(phone, "people");
   await phone.getByText("Requests (2)").click();
   const requests = await snapOf(phone, "Mei Chen");
