@@ -1,11 +1,13 @@
 import { tmpdir } from "node:os";
-import { fileURLToPath } from "node:url";
+import { packagePath } from "@/server/platform/package-root";
 import { launch, removeFolder, temporaryFolder } from "./processes";
 import { anonymous, register } from "./rest-client";
 import { seedDataFolder } from "./test-database";
 import { connect } from "./test-socket";
 
-const BUILT_CLI = [process.execPath, fileURLToPath(new URL("../../dist/cli.js", import.meta.url))];
+// Tests pass on their worker's flag (see vitest.config.ts). Benchmarks have none, and so run Node as it comes.
+const thrift = process.execArgv.filter((flag) => flag === "--liftoff-only");
+const BUILT_CLI = [process.execPath, ...thrift, packagePath("dist", "cli.js")];
 
 /** The built command line, with no settings but those given. */
 export const launchCli = (args, env = {}, [program, ...before] = BUILT_CLI) =>
