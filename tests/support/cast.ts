@@ -9,7 +9,7 @@ import { addUnit, createSite, moveIn } from "./scenes";
 export const MEMBERS = ["manager", "staff", "resident", "recipient", "neighbour", "guest"];
 
 /** A guest before check-in, someone who has asked to join, the manager of another site, and a bare account. */
-export const OUTSIDERS = ["earlyGuest", "applicant", "otherManager", "stranger"];
+const OUTSIDERS = ["earlyGuest", "applicant", "otherManager", "stranger"];
 
 export const ROLES = [...MEMBERS, ...OUTSIDERS];
 

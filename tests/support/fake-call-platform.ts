@@ -123,7 +123,7 @@ class FakeConnection {
 }
 
 /** WebRTC with no media in it. `faults` maps a kind of device to the name of the error that asking for it gives. */
-export function fakeRtc({ faults = {}, ...traits } = {}) {
+function fakeRtc({ faults = {}, ...traits } = {}) {
   const rtc = {
     faults,
     connections: [],

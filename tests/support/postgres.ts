@@ -8,7 +8,7 @@ import { freePort, launch, removeFolder, temporaryFolder } from "./processes";
 
 const NOBODY = 65534;
 
-export async function queryPostgres(url, statement) {
+async function queryPostgres(url, statement) {
   const client = new pg.Client(url);
   await client.connect();
   try {
