@@ -3,7 +3,7 @@ import { serverUrl } from "./server-address";
 import type { Vault } from "./types";
 
 // The iOS keychain outlives a reinstall and the chosen server does not, so tokens are filed under their server.
-const key = () => `session.${serverUrl().replace(/\W/g, "_")}`;
+const key = () => `session.${serverUrl().replace(/[^\w.-]/g, "_")}`;
 
 // A call can arrive while the phone is locked, when the default setting would make every read throw.
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
