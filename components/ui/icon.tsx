@@ -1,4 +1,5 @@
 import MaterialIcons from "@expo/vector-icons/MaterialIcons";
+import { View } from "react-native";
 import type { ColorToken } from "@/constants/theme";
 import { usePalette } from "@/hooks/use-palette";
 
@@ -12,5 +13,10 @@ interface Props {
 
 export function Icon({ name, size = 22, color = "foreground" }: Props) {
   const colorOf = usePalette();
-  return <MaterialIcons aria-hidden name={name} size={size} color={colorOf(color)} />;
+  // The box keeps the icon's place while its font loads, so that nothing moves under a thumb.
+  return (
+    <View aria-hidden style={{ width: size, height: size }}>
+      <MaterialIcons name={name} size={size} color={colorOf(color)} />
+    </View>
+  );
 }
