@@ -29,6 +29,8 @@ interface Options<Values extends FieldValues, Result> {
   guarded?: boolean;
 }
 
+const FIELDS_IN_SIGHT = 2;
+
 const confirmDiscard = () => confirm({ ...i18n.t("discard", { returnObjects: true }), destructive: true });
 
 /** A form whose errors, the server's included, stand beside their fields. */
@@ -89,6 +91,8 @@ export function useSchemaForm<Values extends FieldValues, Result>(options: Optio
       Object.keys(errors)
         .filter((name) => !shown.has(name))
         .map(errorOf)[0],
+    /** A long form's marked field may be out of sight of its button. */
+    mayHideAnError: () => shown.size > FIELDS_IN_SIGHT && Object.keys(errors).length > 0,
     submit: () => void form.handleSubmit(saveOnce)(),
     reset: (values = defaults) => form.reset(values),
     /** For a sheet: calls `close`, after asking if that would lose typed text. */

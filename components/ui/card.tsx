@@ -37,7 +37,7 @@ export function Section({ label, action, children }: { label: string; action?: R
       <View className="flex-row items-center justify-between gap-2 pl-1">
         <SectionLabel label={label} className="shrink" />
         {!!action && (
-          <View className="-my-3">
+          <View className="-my-3 -mr-2.5">
             <BarText>{action}</BarText>
           </View>
         )}

@@ -25,7 +25,7 @@ function Pill({ role, label, chosen, even, onPress }: PillProps) {
       className={clsx("min-h-11 max-w-full justify-center py-1 active:opacity-60", even && "min-w-11 grow px-0.5")}
     >
       <View className={clsx("items-center rounded-[28px] border py-2", even ? "px-0.5" : "min-w-11 px-3.5", look)}>
-        <Text variant="detail" tone={chosen ? "on-solid" : "foreground"} className="font-semibold">
+        <Text variant="detail" tone={chosen ? "on-solid" : "foreground"} className="max-w-full font-semibold">
           {label}
         </Text>
       </View>

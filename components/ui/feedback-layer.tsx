@@ -14,7 +14,7 @@ function Question() {
   return (
     <Overlay label={asked.title} onClose={dismissQuestion}>
       <View className="flex-1 items-center justify-center bg-call-ground/60 p-6">
-        <View className="max-h-full w-full max-w-sm rounded-[20px] border border-border bg-surface">
+        <View className="max-h-full w-full max-w-sm rounded-[20px] border border-muted/30 bg-surface">
           <ScrollView contentContainerClassName="gap-2 p-5">
             <Text role="heading" variant="heading">
               {asked.title}

@@ -25,11 +25,14 @@ interface Props {
   footer?: ReactNode;
   /** More room on a desktop, for a table or two columns. */
   wide?: boolean;
+  /** Less, for a short form that stands alone. */
+  narrow?: boolean;
   children: ReactNode;
 }
 
 /** The frame of every screen: header, way back, offline banner, safe areas and room for the keyboard. */
-export function Page({ title, subtitle, heading, actions, scroll = true, scrollRef, footer, wide, children }: Props) {
+export function Page(props: Props) {
+  const { title, subtitle, heading, actions, scroll = true, scrollRef, footer, wide, narrow, children } = props;
   const { t } = useTranslation();
   const online = useOnline();
   const insets = useSafeAreaInsets();
@@ -37,7 +40,7 @@ export function Page({ title, subtitle, heading, actions, scroll = true, scrollR
   const { key } = useRoute();
   const inTab = useContext(BottomTabBarHeightContext) !== undefined;
   const [hasWayBack] = useState(() => !inTab && navigation.getState()?.routes[0]?.key !== key);
-  const column = clsx("w-full self-center", wide ? "max-w-6xl" : "max-w-3xl");
+  const column = clsx("w-full self-center", wide ? "max-w-6xl" : narrow ? "max-w-md" : "max-w-3xl");
 
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">

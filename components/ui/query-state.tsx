@@ -30,6 +30,8 @@ export function QueryFallback({ query: { error, refetch } }: { query: Loadable<u
     );
   }
   if (failedWith(error, "upgrade_required")) return <UpgradePrompt refusal={error} />;
+  if (failedWith(error, "forbidden"))
+    return <EmptyState icon="lock-outline" title={t("notAllowed")} hint={error.message} />;
   return (
     <EmptyState icon="error-outline" title={t("loadFailed")} hint={messageOf(error)}>
       <Button variant="secondary" label={t("tryAgain")} onPress={refetch} />

@@ -44,7 +44,7 @@ export function Sheet({ title, visible = true, onClose, scroll = true, overCall,
           />
           <View
             className={clsx(
-              "w-full max-w-lg shrink overflow-hidden border border-border bg-background",
+              "w-full max-w-lg shrink overflow-hidden border border-muted/30 bg-background",
               wide ? "rounded-[20px]" : "rounded-t-[20px]",
               !scroll && "h-[640px]",
             )}

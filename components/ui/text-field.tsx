@@ -47,6 +47,8 @@ export function TextField({ label, hint, error, className, value, onChange, kind
           secureTextEntry={secret && !revealed}
           placeholderTextColor={colorOf("muted")}
           textAlignVertical={input.multiline ? "top" : "center"}
+          // Next moves on to another field, and the keyboard would drop and rise again in between.
+          submitBehavior={input.enterKeyHint === "next" ? "submit" : undefined}
           className={clsx(typed, "rounded-xl px-3.5", input.multiline && "min-h-28")}
           {...keypads[kind]}
           {...input}

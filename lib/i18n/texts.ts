@@ -26,6 +26,8 @@ export const commonTexts = {
   unreachable: "The server can't be reached. Check your connection and try again.",
   unexpected: "Something went wrong. Try again.",
   loadFailed: "This could not be loaded",
+  notAllowed: "This is not open to you",
+  checkFields: "Check the fields that are marked above.",
   offline: {
     banner: "You're offline. Calls can't ring until you reconnect.",
     title: "Not available offline",

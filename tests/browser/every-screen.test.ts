@@ -51,7 +51,7 @@ test.each([
       path.replace(/:(\w+)/, (_, name) => ids[name] ?? "0000-0000-0000"),
     );
     const words = await page.locator("body").innerText();
-    expect(words, path).not.toMatch(/Something went wrong|could not be loaded|{{|undefined/);
+    expect(words, path).not.toMatch(/Something went wrong|could not be loaded|not open to you|{{|undefined/);
     // Creating a site offers all three types.
     if (path !== "new-site") expect(words, path).not.toMatch(visit.foreignWords);
     await expectAccessible(page);
