@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { accountsApi } from "@shared/accounts/api";
 import { PasswordSheet, RenameSheet } from "@/components/accounts/account-sheets";
 import { Avatar, Banner, Button, Card, CardRow, Page } from "@/components/ui";
@@ -26,10 +27,10 @@ function DeleteAccount() {
   }
 
   return (
-    <>
+    <View className="mt-auto gap-4 pt-4">
       {!!refusal && <Banner tone="danger" message={refusal} />}
       <Button variant="danger" label={t("delete.action")} busy={deletion.isPending} onPress={ask} />
-    </>
+    </View>
   );
 }
 

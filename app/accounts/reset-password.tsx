@@ -1,14 +1,17 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { accountsApi } from "@shared/accounts/api";
 import { Entrance } from "@/components/accounts/entrance";
-import { SubmitButton, Text, TextField } from "@/components/ui";
+import { Button, SubmitButton, Text, TextField } from "@/components/ui";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { request } from "@/lib/api/request";
-import { beginSession, forgetSession } from "@/lib/session/store";
+import { beginSession, forgetSession, useUserId } from "@/lib/session/store";
 import type { ScreenProps } from "../navigation/types";
 
 export function ResetPassword({ route: { params } }: ScreenProps<"ResetPassword">) {
   const { t } = useTranslation("accounts");
+  const navigation = useNavigation();
+  const signedOut = !useUserId();
   const form = useSchemaForm({
     schema: accountsApi.resetPassword.body,
     defaults: { token: params.token, password: "" },
@@ -32,6 +35,13 @@ export function ResetPassword({ route: { params } }: ScreenProps<"ResetPassword"
         onSubmitEditing={form.submit}
       />
       <SubmitButton form={form} label={t("reset.action")} />
+      {signedOut && !!form.failure() && (
+        <Button
+          variant="plain"
+          label={t("reset.again")}
+          onPress={() => navigation.dispatch(StackActions.replace("ForgotPassword"))}
+        />
+      )}
     </Entrance>
   );
 }

@@ -1,21 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Image, View, type TextInput } from "react-native";
+import { View, type TextInput } from "react-native";
 import { accountsApi } from "@shared/accounts/api";
-import mark from "@/assets/images/mark.png";
+import { Brand } from "@/components/accounts/brand";
 import { Entrance } from "@/components/accounts/entrance";
 import { ServerChoice } from "@/components/accounts/server-choice";
 import { SignInNotice } from "@/components/calls/sign-in-notice";
-import { Button, SubmitButton, Text, TextField } from "@/components/ui";
+import { Banner, Button, SubmitButton, Text, TextField } from "@/components/ui";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { signIn } from "@/lib/accounts/sign-in";
 import { useServerAddress } from "@/lib/session/server-address";
+import { useSession } from "@/lib/session/store";
 
 export function SignIn() {
-  const { t } = useTranslation(["accounts", "common"]);
+  const { t } = useTranslation("accounts");
   const navigation = useNavigation();
   const noServer = useServerAddress(({ url }) => !url);
+  const ended = useSession((state) => state.endedByServer);
   const password = useRef<TextInput>(null);
   const form = useSchemaForm({
     schema: accountsApi.login.body,
@@ -25,14 +27,8 @@ export function SignIn() {
   });
 
   return (
-    <Entrance title={t("signIn.title")}>
-      <View className="flex-row items-center gap-3 py-2">
-        <Image aria-hidden source={mark} style={{ width: 56, height: 56 }} />
-        <View className="flex-1">
-          <Text variant="heading">{t("common:appName")}</Text>
-          <Text tone="muted">{t("signIn.pitch")}</Text>
-        </View>
-      </View>
+    <Entrance title={t("signIn.title")} heading={<Brand />}>
+      {ended && <Banner tone="warning" icon="logout" title={t("signIn.ended")} message={t("signIn.endedHint")} />}
       <ServerChoice />
       <TextField
         kind="email"
@@ -50,18 +46,22 @@ export function SignIn() {
         onSubmitEditing={form.submit}
       />
       <SubmitButton form={form} label={t("signIn.title")} disabled={noServer} />
-      <View className="gap-1">
+      <Button
+        variant="plain"
+        className="-my-2"
+        label={t("signIn.forgot")}
+        disabled={noServer}
+        onPress={() => navigation.navigate("ForgotPassword")}
+      />
+      <View className="gap-2 border-t border-border pt-4">
+        <Text tone="muted" className="text-center">
+          {t("signIn.new")}
+        </Text>
         <Button
           worksOffline
           variant="secondary"
           label={t("signIn.register")}
           onPress={() => navigation.navigate("Register")}
-        />
-        <Button
-          variant="plain"
-          label={t("signIn.forgot")}
-          disabled={noServer}
-          onPress={() => navigation.navigate("ForgotPassword")}
         />
       </View>
       <SignInNotice />

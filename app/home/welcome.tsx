@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { HowItWorks } from "@/components/home/how-it-works";
 import { SiteChoices } from "@/components/home/site-choices";
 import { WaitingNotice } from "@/components/people/waiting-notice";
 import { StayCard } from "@/components/stays/stay-card";
@@ -9,13 +10,15 @@ import { useMe } from "@/lib/session/me";
 export function Welcome() {
   const { t } = useTranslation("home");
   const me = useMe();
+  const isNew = !me?.memberships.length;
   return (
     <Page title={t("welcome.title", { name: me?.user.displayName.split(" ")[0] ?? "" })}>
       <WaitingNotice />
       <StayCard />
-      <Section label={t(me?.memberships.length ? "welcome.more" : "welcome.question")}>
+      <Section label={t(isNew ? "welcome.question" : "welcome.more")}>
         <SiteChoices />
       </Section>
+      {isNew && <HowItWorks />}
     </Page>
   );
 }

@@ -9,9 +9,8 @@ import { tabsFor, type TabName } from "@/lib/home/tabs";
 import { StandingContext, useActiveStanding } from "@/lib/session/me";
 import type { PlacedTab } from "./types";
 
-interface ButtonProps {
+interface ButtonProps extends Pick<PlacedTab, "icon" | "useBadge"> {
   label: string;
-  tab: PlacedTab;
   selected: boolean;
   wide: boolean;
   onPress(): void;
@@ -19,7 +18,7 @@ interface ButtonProps {
 
 const noBadge = () => 0;
 
-function TabButton({ label, tab: { icon, useBadge = noBadge }, selected, wide, onPress }: ButtonProps) {
+function TabButton({ label, icon, useBadge = noBadge, selected, wide, onPress }: ButtonProps) {
   const { t } = useTranslation();
   const count = useBadge();
   const badge = count > 99 ? "99+" : count;
@@ -75,6 +74,8 @@ export function TabBar({ tabs, selected, wide = false, onOpen }: Props) {
   const standing = useActiveStanding();
   const names = tabsFor(standing);
   const current = names.find((name) => name === selected) ?? "Home";
+  // To a hotel's staff, its units are rooms.
+  const lookOf = (name: TabName) => (name === "Units" && standing?.site.type === "hotel" ? "Rooms" : name);
 
   function open(name: TabName) {
     if (Platform.OS !== "web") void Haptics.selectionAsync();
@@ -91,8 +92,9 @@ export function TabBar({ tabs, selected, wide = false, onOpen }: Props) {
           {names.map((name) => (
             <TabButton
               key={name}
-              label={t(`tabs.${name === "Units" && standing?.site.type === "hotel" ? "Rooms" : name}`)}
-              tab={tabs[name]}
+              label={t(`tabs.${lookOf(name)}`)}
+              icon={tabs[lookOf(name)].icon}
+              useBadge={tabs[name].useBadge}
               selected={name === current}
               wide={wide}
               onPress={() => open(name)}

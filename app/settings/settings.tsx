@@ -32,7 +32,7 @@ export function Settings() {
         />
       </Card>
       {standing && <SiteSections />}
-      <Section label={t("otherSites")}>
+      <Section label={t(standing ? "otherSites" : "firstSite")}>
         <SiteChoices />
       </Section>
       <Text variant="detail" className="text-center">

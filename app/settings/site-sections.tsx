@@ -9,6 +9,7 @@ import { useRecord } from "@/lib/queries/hooks";
 import { wordsFor } from "@/lib/recipients/wording";
 import { useStanding } from "@/lib/session/me";
 
+/** A manager may answer for hundreds of units, which Site settings lists. */
 const MAX_ANSWERED = 3;
 
 function OwnUnits() {
@@ -59,7 +60,9 @@ function Site() {
             onPress={() => navigate("SiteSettings")}
           />
         )}
-        {manages && <CardRow icon="group" title={t("people")} onPress={() => navigate("People")} />}
+        {manages && (
+          <CardRow icon="group" title={t("people")} detail={t("peopleHint")} onPress={() => navigate("People")} />
+        )}
         {(manages || standing.grants.includes("invitations")) && (
           <CardRow
             icon="event-available"

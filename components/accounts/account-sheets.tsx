@@ -1,4 +1,6 @@
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 import { accountsApi } from "@shared/accounts/api";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { request } from "@/lib/api/request";
@@ -24,6 +26,7 @@ export function RenameSheet({ displayName, onClose }: { displayName: string; onC
 
 export function PasswordSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation("accounts");
+  const newPassword = useRef<TextInput>(null);
   const form = useSchemaForm({
     schema: accountsApi.changePassword.body,
     defaults: { currentPassword: "", newPassword: "" },
@@ -35,8 +38,16 @@ export function PasswordSheet({ onClose }: { onClose(): void }) {
   });
   return (
     <Sheet title={t("account.changePassword")} onClose={() => form.leave(onClose)}>
-      <TextField autoFocus kind="password" label={t("account.currentPassword")} {...form.field("currentPassword")} />
       <TextField
+        autoFocus
+        kind="password"
+        label={t("account.currentPassword")}
+        {...form.field("currentPassword")}
+        enterKeyHint="next"
+        onSubmitEditing={() => newPassword.current?.focus()}
+      />
+      <TextField
+        ref={newPassword}
         kind="newPassword"
         label={t("newPassword")}
         hint={t("passwordHint")}

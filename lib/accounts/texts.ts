@@ -8,7 +8,10 @@ export const accountTexts = {
     title: "Sign in",
     pitch: "Your door, on your phone",
     forgot: "Forgot your password?",
+    new: "New here?",
     register: "Create an account",
+    ended: "This device was signed out",
+    endedHint: "Calls won't ring here until you sign in again.",
   },
   deviceLimit: {
     title: "Signed in on {{limit}} devices",
@@ -17,7 +20,7 @@ export const accountTexts = {
   },
   register: {
     title: "Create an account",
-    nameHint: "The people you share a site with see it",
+    nameHint: "Your family, building or hotel sees this",
     action: "Create account",
     signIn: "I already have an account",
   },
@@ -36,6 +39,7 @@ export const accountTexts = {
     title: "Choose a new password",
     hint: "Your other devices will be signed out.",
     action: "Save and sign in",
+    again: "Ask for a new link",
   },
   server: {
     title: "Server",

@@ -1,6 +1,6 @@
 import { accountsApi, type SignedIn } from "@shared/accounts/api";
 import { MINUTE } from "@shared/durations";
-import { currentSession, forgetSession, readStoredSession, renewSession } from "../session/store";
+import { currentSession, endRefusedSession, readStoredSession, renewSession } from "../session/store";
 import type { Session } from "../session/types";
 import { failedWith } from "./errors";
 import { exchange } from "./transport";
@@ -16,7 +16,7 @@ async function refresh(refused: Session) {
   } catch (error) {
     // Only the server's own word ends a session: a failure to reach it signs nobody out.
     if (!failedWith(error, "unauthenticated")) throw error;
-    if (currentSession()?.refreshToken === session.refreshToken) await forgetSession();
+    await endRefusedSession(session);
   }
 }
 

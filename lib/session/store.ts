@@ -6,7 +6,14 @@ import { restoreServerAddress } from "./server-address";
 import type { Session } from "./types";
 import { vault } from "./vault";
 
-export const useSession = create<{ restored: boolean; session?: Session }>(() => ({ restored: false }));
+interface State {
+  restored: boolean;
+  session?: Session;
+  /** The last session ended from elsewhere, such as by a change of password, so its owner may not know. */
+  endedByServer?: boolean;
+}
+
+export const useSession = create<State>(() => ({ restored: false }));
 
 export const currentSession = () => useSession.getState().session;
 
@@ -46,19 +53,29 @@ async function keep({ user, accessToken, refreshToken }: SignedIn) {
   const session: Session = { userId: user.id, accessToken, refreshToken, receivedAt: Date.now() };
   await vault.write(JSON.stringify(session));
   await switchTo(session);
+  useSession.setState({ endedByServer: false });
 }
 
 export const beginSession = (signedIn: SignedIn) => inTurn(() => keep(signedIn));
 
+const isCurrent = ({ refreshToken }: Session) => currentSession()?.refreshToken === refreshToken;
+
 export const renewSession = (renewed: Session, signedIn: SignedIn) =>
   inTurn(async () => {
-    if (currentSession()?.refreshToken === renewed.refreshToken) await keep(signedIn);
+    if (isCurrent(renewed)) await keep(signedIn);
   });
 
-export const forgetSession = () =>
+async function end(endedByServer: boolean) {
+  await vault.clear().catch(reportError);
+  useSession.setState({ endedByServer });
+  await switchTo(undefined);
+}
+
+export const forgetSession = () => inTurn(() => end(false));
+
+export const endRefusedSession = (refused: Session) =>
   inTurn(async () => {
-    await vault.clear().catch(reportError);
-    await switchTo(undefined);
+    if (isCurrent(refused)) await end(true);
   });
 
 /** Takes up what is stored, which another tab may have changed. */

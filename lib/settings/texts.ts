@@ -16,7 +16,9 @@ export const settingTexts = {
     hotel: "Rooms, QR codes, doors and permissions",
   },
   people: "People",
+  peopleHint: "Invite, approve and remove",
   subscription: "Subscription",
+  firstSite: "Get started",
   otherSites: "Another site",
   version: "Version {{version}} · {{server}}",
 } as const;

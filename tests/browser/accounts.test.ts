@@ -105,7 +105,11 @@ test("another person on the same phone gets nothing of the first, in any tab", a
 test("a password changed elsewhere leads to Sign in, and a reset link leads back in", async () => {
   const { page, ana } = await managerInApp();
   await ana.put("/me/password", { currentPassword: PASSWORD, newPassword: "another password" });
-  await press(page, "Forgot your password?");
+  await see(page, "This device was signed out");
+  await page.goto(`${server.url}/r/spent`);
+  await fillIn(page, { "New password": "a third password" });
+  await press(page, "Save and sign in");
+  await press(page, "Ask for a new link");
   await fillIn(page, { Email: ana.email });
   await press(page, "Send the link");
   await see(page, "This server sends no mail");
