@@ -57,6 +57,7 @@ export function CallHistory() {
               ) : (
                 <View className={clsx(row.id === shownId && "bg-surface")}>
                   <CallRow call={row} onPress={() => open(row)} />
+                  {row.id === shownId && <View className="absolute inset-y-0 left-0 w-1 bg-primary" />}
                 </View>
               )
             }

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { CallBar } from "@/components/calls/call-bar";
+import { PillButton } from "@/components/calls/call-buttons";
 import { CallControls } from "@/components/calls/call-controls";
 import { CallFrame } from "@/components/calls/call-frame";
 import { CallNotices } from "@/components/calls/call-notices";
 import { callerIcons } from "@/components/calls/caller-icons";
 import { RingStatus, StatusLine } from "@/components/calls/status-line";
 import { VideoView } from "@/components/calls/video-view";
-import { IconButton } from "@/components/ui";
 import { useWideLayout } from "@/hooks/use-wide-layout";
 import type { ActiveCall } from "@/lib/calls/active-call";
 
@@ -21,7 +21,7 @@ export function CallScreen({ call }: { call: ActiveCall }) {
   const view = useStore(call.line.view);
   const { phase, pictureLive, remoteVideo, localVideo } = view;
   const incoming = call.direction === "incoming";
-  const ringsHere = incoming && phase === "ringing";
+  const turnEndsAt = incoming && phase === "ringing" ? call.turnEndsAt : undefined;
   const canFold = wide && phase === "connected";
   const still =
     !pictureLive && phase !== "connected" && view.still ? `data:image/jpeg;base64,${view.still}` : undefined;
@@ -30,10 +30,11 @@ export function CallScreen({ call }: { call: ActiveCall }) {
   return (
     <CallFrame
       party={call.party}
-      icon={incoming ? callerIcons[call.line.ring.caller.kind] : "meeting-room"}
-      status={ringsHere ? <RingStatus media={view.media} endsAt={call.turnEndsAt} /> : <StatusLine view={view} />}
+      icon={incoming ? callerIcons[call.callerKind] : "meeting-room"}
+      status={turnEndsAt ? <RingStatus media={view.media} endsAt={turnEndsAt} /> : <StatusLine view={view} />}
       picture={<VideoView stream={remoteVideo} still={still} fit={wide ? "contain" : "cover"} />}
       showsPicture={pictureLive || still !== undefined}
+      notices={<CallNotices call={call} view={view} />}
       corner={
         (localVideo || canFold) && (
           <>
@@ -46,20 +47,11 @@ export function CallScreen({ call }: { call: ActiveCall }) {
                 <VideoView own stream={localVideo} fit="cover" />
               </View>
             )}
-            {canFold && (
-              <IconButton
-                worksOffline
-                icon="close-fullscreen"
-                color="call-text"
-                label={t("minimise")}
-                onPress={() => setFolded(true)}
-              />
-            )}
+            {canFold && <PillButton icon="close-fullscreen" label={t("minimise")} onPress={() => setFolded(true)} />}
           </>
         )
       }
     >
-      <CallNotices call={call} view={view} />
       <CallControls call={call} view={view} />
     </CallFrame>
   );

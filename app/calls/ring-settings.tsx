@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { SECOND } from "@shared/durations";
+import { mediaFor } from "@shared/sites/types";
 import { ReadinessBanner } from "@/components/calls/readiness-banner";
 import { Banner, Card, CardRow, Page, Section, SwitchRow, Text } from "@/components/ui";
 import { useWideLayout } from "@/hooks/use-wide-layout";
@@ -14,7 +15,6 @@ import { useRingPreferences } from "@/lib/ringing/preferences";
 import { sendTestRing } from "@/lib/ringing/test-ring";
 import { useRingWarnings } from "@/lib/ringing/use-ring-warnings";
 import { useMe } from "@/lib/session/me";
-import { mediaFor } from "@shared/sites/types";
 
 const LATER_SECONDS = 5;
 
@@ -62,8 +62,15 @@ export function RingSettings() {
       )}
       <Section label={t("test.section")}>
         <Card>
-          <CardRow icon="ring-volume" title={t("test.now")} detail={t("test.nowHint")} onPress={() => sendTestRing()} />
           <CardRow
+            chevron={false}
+            icon="ring-volume"
+            title={t("test.now")}
+            detail={t("test.nowHint")}
+            onPress={() => sendTestRing()}
+          />
+          <CardRow
+            chevron={false}
             icon="timer"
             title={t("test.later", { count: LATER_SECONDS })}
             detail={t("test.laterHint")}

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { CallView } from "@shared/calls/call-view";
-import { IconButton, Text } from "@/components/ui";
+import { BarText, IconButton, Text } from "@/components/ui";
 import type { ActiveCall } from "@/lib/calls/active-call";
 import { CallControls } from "./call-controls";
 import { CallNotices } from "./call-notices";
@@ -16,17 +16,21 @@ export function CallBar({ call, view, onExpand }: { call: ActiveCall; view: Call
       aria-label={call.party.name}
       className="absolute bottom-24 right-6 w-80 gap-3 rounded-[20px] border border-call-text/20 bg-call-ground p-4"
     >
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <Text variant="heading" tone="call" numberOfLines={1}>
-            {call.party.name}
-          </Text>
-          <StatusLine view={view} />
+      <BarText>
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <Text variant="heading" tone="call" numberOfLines={1}>
+              {call.party.name}
+            </Text>
+            <View className="flex-row flex-wrap gap-x-2">
+              <StatusLine view={view} />
+            </View>
+          </View>
+          <IconButton worksOffline icon="open-in-full" color="call-text" label={t("maximise")} onPress={onExpand} />
         </View>
-        <IconButton worksOffline icon="open-in-full" color="call-text" label={t("maximise")} onPress={onExpand} />
-      </View>
-      <CallNotices call={call} view={view} />
-      <CallControls call={call} view={view} />
+        <CallNotices call={call} view={view} />
+        <CallControls call={call} view={view} />
+      </BarText>
     </View>
   );
 }

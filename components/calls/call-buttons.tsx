@@ -2,7 +2,7 @@ import { clsx } from "clsx";
 import * as Haptics from "expo-haptics";
 import { useTranslation } from "react-i18next";
 import { Platform, Pressable, View } from "react-native";
-import { Icon, Spinner, Text, type IconName } from "@/components/ui";
+import { Text, Icon, Spinner, type IconName } from "@/components/ui";
 import { useWideLayout } from "@/hooks/use-wide-layout";
 import { hasShortcuts, useShortcut } from "@/lib/calls/device/shortcuts";
 
@@ -39,13 +39,20 @@ function useControl({ label, spokenLabel = label, onPress, on, shortcut, disable
 
 const grounds = { answer: "bg-call-answer", end: "bg-danger-solid" };
 
-/** With a `kind` it is one of the large ones: Answer, Decline or End. */
-export function RoundButton({ icon, kind, ...control }: Control & { icon: IconName; kind?: keyof typeof grounds }) {
+interface RoundProps extends Control {
+  icon: IconName;
+  /** Makes it one of the large ones: Answer, Decline or End. */
+  kind?: keyof typeof grounds;
+  /** Draws the eye to it. */
+  lit?: boolean;
+}
+
+export function RoundButton({ icon, kind, lit, ...control }: RoundProps) {
   const { pressable, keys } = useControl(control);
-  const ground = kind ? grounds[kind] : control.on ? "bg-call-text" : "bg-call-text/20";
+  const ground = kind ? grounds[kind] : lit ? "bg-call-text" : "bg-call-text/20";
   return (
-    <View className="shrink items-center gap-0.5">
-      <Pressable {...pressable} className="min-w-[72px] items-center gap-1.5 rounded-2xl active:opacity-60">
+    <View className="min-w-[72px] shrink items-center gap-0.5">
+      <Pressable {...pressable} className="min-w-[72px] max-w-full items-center gap-1.5 rounded-2xl active:opacity-60">
         <View className="h-[72px] justify-center">
           <View
             className={clsx(
@@ -54,10 +61,10 @@ export function RoundButton({ icon, kind, ...control }: Control & { icon: IconNa
               ground,
             )}
           >
-            <Icon name={icon} size={kind ? 32 : 26} color={control.on ? "call-ground" : "call-text"} />
+            <Icon name={icon} size={kind ? 32 : 26} color={lit ? "call-ground" : "call-text"} />
           </View>
         </View>
-        <Text variant="detail" tone="call" maxFontSizeMultiplier={1.4} className="text-center font-semibold">
+        <Text variant="detail" tone="call" className="text-center font-semibold">
           {control.label}
         </Text>
       </Pressable>
@@ -69,6 +76,7 @@ export function RoundButton({ icon, kind, ...control }: Control & { icon: IconNa
 const pills = {
   filled: "border border-call-text/30 bg-call-ground/70",
   primary: "bg-primary-solid",
+  success: "border border-call-answer bg-call-answer/50",
   danger: "bg-danger-solid",
   plain: "",
 };
@@ -90,8 +98,8 @@ export function PillButton({ icon, look = "filled", busy, detail, even, ...contr
       <Pressable
         {...pressable}
         className={clsx(
-          "max-w-full flex-row items-center justify-center gap-2 rounded-full active:opacity-60",
-          even ? "min-h-[52px] self-stretch px-3 py-1" : "min-h-11 px-5 py-2",
+          "max-w-full flex-row items-center justify-center gap-2 active:opacity-60",
+          even ? "min-h-[60px] self-stretch rounded-[30px] px-3 py-0.5" : "min-h-11 rounded-full px-5 py-2",
           pills[control.disabled && !busy ? "filled" : look],
         )}
       >

@@ -1,12 +1,12 @@
 import { clsx } from "clsx";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useRef, type ReactNode } from "react";
-import { BackHandler, Platform, ScrollView, View } from "react-native";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { BackHandler, Platform, ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Icon, Text, type IconName } from "@/components/ui";
+import { BarText, scrolledByKeys, type IconName } from "@/components/ui";
 import type { Party } from "@/lib/calls/active-call";
 import { useCoverRoutes } from "@/lib/feedback/layers";
-import { useTranslation } from "react-i18next";
+import { PartyHeading } from "./party-heading";
 import { Fade } from "./fade";
 
 interface Props {
@@ -18,9 +18,13 @@ interface Props {
   showsPicture?: boolean;
   /** At the top right. */
   corner?: ReactNode;
+  notices?: ReactNode;
   /** The controls. */
   children: ReactNode;
 }
+
+/** Below this height, as on a phone that lies on its side, the controls leave no room above them. */
+export const SHORT_SCREEN = 520;
 
 /** Takes the keyboard's focus, and keeps Android's back button from moving the routes beneath. */
 function useTakeOver() {
@@ -34,12 +38,13 @@ function useTakeOver() {
   return frame;
 }
 
-/** The dark full screen of every call: who it is at the top, and the controls within a thumb's reach. */
-export function CallFrame({ party, icon, status, picture, showsPicture, corner, children }: Props) {
-  const { t } = useTranslation("calls");
+/** The dark full screen of every call. Controls and notices never scroll away: the heading gives way to them. */
+export function CallFrame({ party, icon, status, picture, showsPicture = false, corner, notices, children }: Props) {
   const frame = useTakeOver();
-  const insets = useSafeAreaInsets();
-  const aligned = showsPicture ? "text-left" : "text-center";
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const beside = width > height && height < SHORT_SCREEN;
+  const [room, setRoom] = useState(height / 2);
 
   return (
     <View
@@ -51,57 +56,49 @@ export function CallFrame({ party, icon, status, picture, showsPicture, corner, 
       className="absolute inset-0 bg-call-ground web:outline-none"
     >
       <StatusBar style="light" />
-      {picture}
+      <View className={clsx("absolute inset-y-0 left-0", beside ? "right-[340px]" : "right-0")}>{picture}</View>
       {!showsPicture && (
         <View className="absolute inset-0 bg-call-ground">
           <Fade color="call-top" opacities={[1, 0.6, 0]} />
         </View>
       )}
-      <ScrollView bounces={false} contentContainerClassName="grow justify-between">
-        <View className={clsx(!showsPicture && "grow justify-center")} style={{ paddingTop: insets.top }}>
-          {showsPicture && <Fade color="call-ground" opacities={[0.9, 0.85, 0.8, 0.7, 0]} />}
-          <View
-            className={clsx(
-              "gap-1 px-5 pt-4",
-              showsPicture ? "pb-12" : "items-center pb-4",
-              showsPicture && corner && "pr-32",
-            )}
-          >
-            {!showsPicture && (
-              <View className="mb-3 h-[110px] w-[110px] items-center justify-center rounded-full bg-primary/25">
-                <Icon name={icon} size={56} color="call-text" />
+      <BarText>
+        <View className={clsx("flex-1", beside && "flex-row")}>
+          <View className="flex-1">
+            <ScrollView
+              {...scrolledByKeys}
+              bounces={false}
+              contentContainerClassName={clsx("grow", !showsPicture && "justify-center")}
+              onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height - top)}
+            >
+              <View style={{ paddingTop: top, paddingLeft: left }}>
+                {showsPicture && <Fade color="call-ground" opacities={[0.9, 0.85, 0.8, 0.7, 0]} />}
+                <PartyHeading party={party} icon={icon} room={room} overPicture={showsPicture} hasCorner={!!corner}>
+                  {status}
+                </PartyHeading>
+              </View>
+            </ScrollView>
+            <View
+              className="w-full max-w-md gap-2 self-center px-4"
+              style={beside && { paddingBottom: bottom + 16, paddingLeft: left + 16 }}
+            >
+              {notices}
+            </View>
+            {!!corner && (
+              <View className="absolute right-4 items-end gap-2" style={{ top: top + 16 }}>
+                {corner}
               </View>
             )}
-            <Text
-              role="heading"
-              variant={showsPicture ? "title" : "display"}
-              tone="call"
-              numberOfLines={3}
-              className={aligned}
-            >
-              {party.name}
-            </Text>
-            {!!party.claimedName && (
-              <Text tone="call" numberOfLines={2} className={clsx("italic", aligned)}>
-                {t("claim", { name: party.claimedName })}
-              </Text>
-            )}
-            <Text tone="call-muted" numberOfLines={2} className={aligned}>
-              {party.place}
-            </Text>
-            <View className="mt-1">{status}</View>
+          </View>
+          <View
+            className={clsx(beside && "w-[340px] justify-center")}
+            style={{ paddingBottom: bottom, paddingRight: right }}
+          >
+            {showsPicture && !beside && <Fade color="call-ground" opacities={[0, 0.6, 0.7, 0.75, 0.8, 0.85, 0.9]} />}
+            <View className="w-full max-w-md gap-4 self-center p-4 lg:pb-14">{children}</View>
           </View>
         </View>
-        <View style={{ paddingBottom: insets.bottom }}>
-          {showsPicture && <Fade color="call-ground" opacities={[0, 0.6, 0.7, 0.75, 0.8, 0.85, 0.9]} />}
-          <View className="w-full max-w-md gap-4 self-center px-4 pb-5 pt-6 lg:pb-14">{children}</View>
-        </View>
-      </ScrollView>
-      {!!corner && (
-        <View className="absolute right-4 items-end gap-2" style={{ top: insets.top + 16 }}>
-          {corner}
-        </View>
-      )}
+      </BarText>
     </View>
   );
 }

@@ -1,10 +1,23 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
-import { scrolledByKeys, Text } from "@/components/ui";
+import { Text, scrolledByKeys } from "@/components/ui";
 import { useGates } from "@/lib/gates/use-gates";
 import { PillButton } from "./call-buttons";
+import { SHORT_SCREEN } from "./call-frame";
 
-const SHORT_SCREEN = 520;
+const failed = { look: "danger", icon: "error-outline" } as const;
+const out = { look: "primary", icon: "cloud-off" } as const;
+const ready = { look: "primary", icon: "lock-open" } as const;
+
+const appearances = {
+  idle: ready,
+  opening: ready,
+  ok: { look: "success", icon: "check" },
+  fail: failed,
+  timeout: failed,
+  offline: out,
+  disconnected: out,
+} as const;
 
 /** The gates that the person who answered may open, in the call's site. */
 export function CallGates({ siteId }: { siteId: string }) {
@@ -14,21 +27,20 @@ export function CallGates({ siteId }: { siteId: string }) {
   if (gates.length === 0) return null;
   return (
     <View role="group" aria-label={t("openGate")} className="gap-2">
-      <Text variant="overline" tone="call" className="text-center">
+      <Text variant="strong" tone="call" className="text-center">
         {t("openGate")}
       </Text>
       {/* However many there are, End stays in view. */}
       <ScrollView
         {...scrolledByKeys}
         nestedScrollEnabled
-        style={{ maxHeight: height < SHORT_SCREEN ? 72 : 128 }}
+        style={{ maxHeight: height < SHORT_SCREEN ? 96 : 156 }}
         contentContainerClassName="flex-row flex-wrap justify-center gap-2"
       >
         {gates.map(({ id, name, state, words, disabled, open }, index) => (
           <PillButton
             key={id}
-            look={state === "fail" || state === "timeout" ? "danger" : "primary"}
-            icon={state === "ok" ? "check" : disabled ? "cloud-off" : "lock-open"}
+            {...appearances[state]}
             label={name}
             detail={state === "idle" ? undefined : words}
             spokenLabel={state === "idle" ? t("gates:open", { name }) : t("gateState", { name, words })}

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, Platform, View } from "react-native";
 import type { CallView, MicrophoneFault } from "@shared/calls/call-view";
-import { Icon, Text, type IconName } from "@/components/ui";
+import { Text, Icon, type IconName } from "@/components/ui";
 import type { ActiveCall } from "@/lib/calls/active-call";
 import { useCallSummary } from "@/lib/calls/history";
 import { translateMessage } from "@/lib/i18n";
@@ -17,7 +17,7 @@ function Notice({ icon, text, children }: { icon: IconName; text: string; childr
     >
       <View className="flex-row items-center gap-2.5">
         <Icon name={icon} size={20} color="call-text" />
-        <Text variant="detail" tone="call" className="shrink">
+        <Text tone="call" className="shrink">
           {text}
         </Text>
       </View>
@@ -29,14 +29,16 @@ function Notice({ icon, text, children }: { icon: IconName; text: string; childr
 function MicrophoneNotice({ fault, onRetry }: { fault: MicrophoneFault; onRetry?(): void }) {
   const { t } = useTranslation(["calls", "common"]);
   const inBrowser = Platform.OS === "web";
+  const remedy = t(`microphone.${fault === "refused" && inBrowser ? "refusedInBrowser" : fault}`);
+  const hasSettings = fault === "refused" && !inBrowser;
   return (
-    <Notice icon="mic-off" text={t(`microphone.${fault === "refused" && inBrowser ? "refusedInBrowser" : fault}`)}>
-      <View className="flex-row flex-wrap justify-center gap-2">
-        {fault === "refused" && !inBrowser && (
-          <PillButton label={t("microphone.settings")} onPress={() => void Linking.openSettings()} />
-        )}
-        {onRetry && <PillButton label={t("common:tryAgain")} onPress={onRetry} />}
-      </View>
+    <Notice icon="mic-off" text={onRetry ? t("microphone.unheard", { remedy }) : remedy}>
+      {(hasSettings || onRetry) && (
+        <View className="flex-row flex-wrap justify-center gap-2">
+          {hasSettings && <PillButton label={t("microphone.settings")} onPress={() => void Linking.openSettings()} />}
+          {onRetry && <PillButton label={t("common:tryAgain")} onPress={onRetry} />}
+        </View>
+      )}
     </Notice>
   );
 }
@@ -58,7 +60,9 @@ export function CallNotices({ call, view }: { call: ActiveCall; view: CallView }
       {view.microphoneFault && (
         <MicrophoneNotice fault={view.microphoneFault} onRetry={live ? call.line.retryMicrophone : undefined} />
       )}
-      {live && view.cameraFailed && <Notice icon="videocam-off" text={t("notices.cameraFailed")} />}
+      {live && view.cameraFailed && !view.microphoneFault && (
+        <Notice icon="videocam-off" text={t("notices.cameraFailed")} />
+      )}
       {live && view.weakLink && view.cameraOn && <Notice icon="network-check" text={t("notices.weakLink")} />}
       {view.gateOpened && <Notice icon="lock-open" text={t("notices.gateOpened")} />}
       {live && !ownCallWaits && <HoldingNotice siteId={call.siteId} />}

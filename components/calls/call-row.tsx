@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Call } from "@shared/calls/api";
 import { Avatar, IconButton, ListRow, Text } from "@/components/ui";
+import { useLargeText } from "@/hooks/use-large-text";
 import { callUnit } from "@/lib/calls/call-unit";
 import { wasMissed } from "@/lib/calls/history";
 import { callTitle, outcomeText, talkLength } from "@/lib/calls/words";
@@ -17,6 +18,7 @@ export function CallAvatar({ call }: { call: Call }) {
 /** In a card there are no day headings, so the row names its day. */
 export function CallRow({ call, inCard, onPress }: { call: Call; inCard?: boolean; onPress(): void }) {
   const { t } = useTranslation("calls");
+  const largeText = useLargeText();
   const standing = useStanding();
   const { timezone, type } = standing.site;
   const { callBackUnit, startedAt, outgoing, unitLabel } = call;
@@ -31,7 +33,7 @@ export function CallRow({ call, inCard, onPress }: { call: Call; inCard?: boolea
       detail={outgoing || type === "home" ? outcome : t("outcomeAt", { outcome, unit: unitLabel })}
       onPress={onPress}
       trailing={
-        <View className="items-end">
+        <View className={largeText ? "flex-row flex-wrap gap-x-3" : "items-end"}>
           <Text variant="detail">{formatTime(startedAt, timezone)}</Text>
           <Text variant="detail">{inCard ? formatDay(startedAt, timezone) : talkLength(call)}</Text>
         </View>

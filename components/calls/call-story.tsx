@@ -34,12 +34,16 @@ function StepRow({ step, zone, last }: { step: Step; zone: string; last: boolean
         {!last && <View className="min-h-4 w-0.5 grow bg-border" />}
       </View>
       <View className={clsx("flex-1 pt-1", !last && "pb-4")}>
-        <Text variant="strong">{step.title}</Text>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text variant="strong" className="shrink">
+            {step.title}
+          </Text>
+          <Text variant="detail" className="tabular-nums">
+            {inZone(zone, step.at).format("HH:mm:ss")}
+          </Text>
+        </View>
         {!!step.detail && <Text variant="detail">{step.detail}</Text>}
       </View>
-      <Text variant="detail" className="pt-1.5 tabular-nums">
-        {inZone(zone, step.at).format("HH:mm:ss")}
-      </Text>
     </View>
   );
 }

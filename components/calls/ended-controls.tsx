@@ -1,15 +1,17 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import type { Standing } from "@shared/access/standing";
 import type { Ending } from "@shared/calls/call-view";
 import { unitsApi } from "@shared/units/api";
-import { closeCallScreen, type ActiveCall, type Dialled } from "@/lib/calls/active-call";
+import { closeCallScreen, type ActiveCall, type DialledUnit } from "@/lib/calls/active-call";
 import { callUnit } from "@/lib/calls/call-unit";
 import { usePagedList } from "@/lib/queries/hooks";
+import { useStandingIn } from "@/lib/session/me";
 import { PillButton, RoundButton } from "./call-buttons";
 
 const SERVICES_OFFERED = 3;
 
-function OtherServices({ standing, unit }: Dialled) {
+function OtherServices({ standing, unit }: { standing: Standing; unit: DialledUnit }) {
   const { t } = useTranslation("calls");
   const { items } = usePagedList("units", unitsApi.list, {
     params: { id: standing.site.id },
@@ -31,7 +33,8 @@ function OtherServices({ standing, unit }: Dialled) {
 
 export function EndedControls({ call, ending }: { call: ActiveCall; ending: Ending }) {
   const { t } = useTranslation(["calls", "common"]);
-  const dialled = call.direction === "outgoing" ? call.dialled : undefined;
+  const standing = useStandingIn(call.siteId);
+  const dialled = standing && call.direction === "outgoing" ? { standing, unit: call.unit } : undefined;
   return (
     <>
       {dialled && ending === "no_answer" && <OtherServices {...dialled} />}

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { CallView } from "@shared/calls/call-view";
 import type { IncomingCall } from "@shared/calls/incoming-call";
+import { showToast } from "@/lib/feedback/toast";
 import { useRingPreferences } from "@/lib/ringing/preferences";
 import { PillButton, RoundButton } from "./call-buttons";
 
@@ -21,6 +22,10 @@ export function RingControls({ line, view: { media, cameraOn } }: { line: Incomi
     line.setCamera(!cameraOn);
     useRingPreferences.setState({ cameraOn: !cameraOn });
   }
+  function declineForEveryone() {
+    line.decline({ forEveryone: true });
+    showToast(t("declinedForEveryone"), "primary");
+  }
   return (
     <>
       {media === "video" && (
@@ -33,7 +38,7 @@ export function RingControls({ line, view: { media, cameraOn } }: { line: Incomi
       )}
       <AnswerButtons onAnswer={line.answer} onDecline={() => line.decline()} />
       <View className="-my-2">
-        <PillButton look="plain" label={t("declineForEveryone")} onPress={() => line.decline({ forEveryone: true })} />
+        <PillButton look="plain" label={t("declineForEveryone")} onPress={declineForEveryone} />
       </View>
     </>
   );

@@ -1,6 +1,6 @@
+import { clsx } from "clsx";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import type { CallView } from "@shared/calls/call-view";
 import { SECOND } from "@shared/durations";
 import type { Media } from "@shared/sites/types";
@@ -32,12 +32,12 @@ export function RingStatus({ media, endsAt }: { media: Media; endsAt: number }) 
   const { t } = useTranslation("calls");
   const secondsLeft = Math.max(Math.round((endsAt - useNow()) / SECOND), 0);
   return (
-    <View className="flex-row flex-wrap gap-x-2">
+    <>
       <Text role="alert" variant="strong" tone="call">
         {t(`incoming.${media}`)}
       </Text>
       <Clock>{t("secondsLeft", { count: secondsLeft })}</Clock>
-    </View>
+    </>
   );
 }
 
@@ -49,17 +49,17 @@ export function StatusLine({ view }: { view: CallView }) {
   const missed = wentNowhere || (!!standing && isOnlyGuest(standing));
   const ended = view.phase === "ended";
   return (
-    <View className="flex-row flex-wrap gap-x-2">
+    <>
       <Text
         role="status"
         aria-live="polite"
         variant={ended ? "heading" : "strong"}
         tone="call"
-        className="shrink text-center"
+        className={clsx("shrink", ended && "text-center")}
       >
         {ended ? endingText(view, userId, missed) : statusText(view)}
       </Text>
       {!ended && view.connectedAt !== undefined && <Elapsed since={view.connectedAt} />}
-    </View>
+    </>
   );
 }

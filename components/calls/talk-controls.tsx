@@ -18,19 +18,29 @@ export function TalkControls({ line, view: { media, muted, cameraOn } }: Props) 
     <View className="flex-row justify-evenly">
       <RoundButton
         icon={muted ? "mic-off" : "mic"}
-        label={t("mute")}
+        label={t(muted ? "muted" : "mute")}
+        spokenLabel={t("mute")}
         on={muted}
+        lit={muted}
         shortcut="M"
         onPress={() => line.setMuted(!muted)}
       />
       {audioRoute.canChooseSpeaker && (
-        <RoundButton icon="volume-up" label={t("speaker")} on={speakerOn} onPress={() => chooseSpeaker(!speakerOn)} />
+        <RoundButton
+          icon="volume-up"
+          label={t("speaker")}
+          on={speakerOn}
+          lit={speakerOn}
+          onPress={() => chooseSpeaker(!speakerOn)}
+        />
       )}
       {media === "video" && (
         <RoundButton
           icon={cameraOn ? "videocam" : "videocam-off"}
-          label={t("camera")}
+          label={t(cameraOn ? "camera" : "cameraOff")}
+          spokenLabel={t("camera")}
           on={cameraOn}
+          lit={!cameraOn}
           onPress={() => line.setCamera(!cameraOn)}
         />
       )}

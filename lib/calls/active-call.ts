@@ -1,7 +1,7 @@
 import { create } from "zustand";
-import type { Standing } from "@shared/access/standing";
 import type { IncomingCall } from "@shared/calls/incoming-call";
 import type { OutgoingCall } from "@shared/calls/outgoing-call";
+import type { Caller } from "@shared/socket/events";
 
 export interface Party {
   name: string;
@@ -10,19 +10,22 @@ export interface Party {
   place: string;
 }
 
-export interface Dialled {
-  standing: Standing;
-  unit: { id: string; label: string };
+export interface DialledUnit {
+  id: string;
+  label: string;
 }
 
+/** `key` is an incoming call's id, or an outgoing one's request id. */
 export type ActiveCall = { key: string; party: Party; siteId: string } & (
-  | { direction: "incoming"; line: IncomingCall; turnEndsAt: number }
-  | { direction: "outgoing"; line: OutgoingCall; dialled: Dialled }
+  | { direction: "incoming"; line: IncomingCall; callerKind: Caller["kind"]; turnEndsAt?: number }
+  | { direction: "outgoing"; line: OutgoingCall; unit: DialledUnit }
 );
 
 interface CallStore {
   /** It stays a moment beyond its end, to say why it ended. */
   call?: ActiveCall;
+  /** The key of the latest call, which outlasts its screen. */
+  lastKey?: string;
   /** The call has the microphone and the speaker. */
   talking: boolean;
   speakerOn: boolean;

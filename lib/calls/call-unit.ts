@@ -10,9 +10,9 @@ import { i18n, translateMessage } from "../i18n";
 import { navigationRef } from "../navigation";
 import { useSocket } from "../realtime/socket";
 import { useRingPreferences } from "../ringing/preferences";
-import { isInCall, type Dialled } from "./active-call";
+import { isInCall, type DialledUnit } from "./active-call";
 import { rtc } from "./device/rtc";
-import { presentCall } from "./present-call";
+import { presentOutgoing } from "./present-call";
 
 async function offerUpgrade(standing: Standing, { message }: Problem) {
   const wantsPlans = await confirm({
@@ -24,7 +24,7 @@ async function offerUpgrade(standing: Standing, { message }: Problem) {
 }
 
 /** Calls a unit of a site. The call screen takes it from there, the server's refusals included. */
-export function callUnit(standing: Standing, unit: Dialled["unit"]) {
+export function callUnit(standing: Standing, unit: DialledUnit) {
   const { socket } = useSocket.getState();
   if (!socket) return;
   if (isInCall()) return showToast(i18n.t("calls:alreadyInCall"), "primary");
@@ -36,12 +36,6 @@ export function callUnit(standing: Standing, unit: Dialled["unit"]) {
   // A page that is not on HTTPS makes no UUIDs. It has no microphone either, so its call ends before it needs one.
   const requestId = globalThis.isSecureContext === false ? "" : randomUUID();
   const { cameraOn } = useRingPreferences.getState();
-  presentCall({
-    direction: "outgoing",
-    key: requestId,
-    siteId: site.id,
-    party: { name: unit.label, place: site.name },
-    dialled: { standing, unit },
-    line: placeCall({ socket, rtc }, { unitId: unit.id, requestId, media: mediaFor(site.type), cameraOn }),
-  });
+  const line = placeCall({ socket, rtc }, { unitId: unit.id, requestId, media: mediaFor(site.type), cameraOn });
+  presentOutgoing(line, { requestId, site, unit });
 }

@@ -21,7 +21,13 @@ function stepOf(entry: TimelineEntry): Step {
   }
   const { result } = entry;
   const kind = result === "ringing" || result === "answered" ? result : "unanswered";
-  return { kind, at, title: t(`rung.${result}`, { name }), detail: length && t("rangFor", { length }) };
+  // Its words tell how the ring ended, so it bears the time of that.
+  return {
+    kind,
+    at: entry.until ?? at,
+    title: t(`rung.${result}`, { name }),
+    detail: length && t("rangFor", { length }),
+  };
 }
 
 /** A call's story in words, from its start to its end. */

@@ -1,7 +1,7 @@
 import type { Call } from "@shared/calls/api";
 import type { CallView } from "@shared/calls/call-view";
 import { MINUTE, SECOND } from "@shared/durations";
-import type { Caller } from "@shared/socket/events";
+import type { Caller, EventOf } from "@shared/socket/events";
 import { i18n } from "../i18n";
 
 const t = i18n.getFixedT(null, "calls");
@@ -9,6 +9,9 @@ const t = i18n.getFixedT(null, "calls");
 /** One line for a list or a notification. A typed name never stands alone, where it could pass for a unit's label. */
 export const callerLine = ({ label, claimedName }: Caller) =>
   claimedName ? t("claimInList", { label, name: claimedName }) : label;
+
+export const placeText = ({ unit, site }: Pick<EventOf<"call.ring">, "unit" | "site">) =>
+  t("place", { unit: unit.label, site: site.name });
 
 const minutesAndSeconds = (ms: number) => ({
   minutes: Math.floor(ms / MINUTE),

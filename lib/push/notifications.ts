@@ -19,6 +19,8 @@ export interface NotificationCentre {
 const RING_CHANNEL = "calls";
 const NOTICE_CHANNEL = "notices";
 const RING_SOUND = "ring.wav";
+// For a ring that the app raises itself, over the ringtone. Android takes a notification's sound from its channel.
+const QUIET_RING_CHANNEL = "calls-with-ringtone";
 
 // On screen, the app shows rings, missed calls and alerts by itself. This is also asked while it is leaving the screen.
 Notifications.setNotificationHandler({
@@ -37,6 +39,11 @@ async function createChannels() {
     sound: RING_SOUND,
     audioAttributes: { usage: Notifications.AndroidAudioUsage.NOTIFICATION_RINGTONE },
     enableVibrate: true,
+  });
+  await Notifications.setNotificationChannelAsync(QUIET_RING_CHANNEL, {
+    name: i18n.t("ringing:channels.quietRings"),
+    importance: Notifications.AndroidImportance.MAX,
+    sound: null,
   });
   await Notifications.setNotificationChannelAsync(NOTICE_CHANNEL, {
     name: i18n.t("ringing:channels.notices"),
@@ -63,10 +70,11 @@ export const notifications: NotificationCentre = {
         title: message.title,
         body: message.body,
         data: message,
+        // Without a sound here, Android would not bring it up over other apps.
         sound: rings ? RING_SOUND : true,
         interruptionLevel: rings ? "timeSensitive" : "active",
       },
-      trigger: Platform.OS === "android" ? { channelId: rings ? RING_CHANNEL : NOTICE_CHANNEL } : null,
+      trigger: Platform.OS === "android" ? { channelId: rings ? QUIET_RING_CHANNEL : NOTICE_CHANNEL } : null,
     });
   },
 

@@ -4,7 +4,7 @@ import type { Cancel } from "@shared/timers";
 import { reportError } from "../crash-reports";
 import { notifications } from "../push/notifications";
 import { isInView } from "./attention";
-import { ringtone } from "./ringtone";
+import { playRingtone } from "./ringtone";
 import { flashTitle } from "./tab-title";
 
 /** Gets the person's attention in every way that this device has, until cancelled. */
@@ -14,13 +14,13 @@ export function ringDevice(message: PushMessage, longestMs: number): Cancel {
     if (!isInView()) shown ??= notifications.show(message).catch(reportError);
   }
 
-  ringtone.start(longestMs);
+  const stopRingtone = playRingtone(longestMs);
   notifyIfOutOfSight();
   const appState = AppState.addEventListener("change", notifyIfOutOfSight);
   const restoreTitle = flashTitle(message.title);
 
   return () => {
-    ringtone.stop();
+    stopRingtone();
     appState.remove();
     restoreTitle();
     // Even with none raised here, a push may have raised one.

@@ -1,7 +1,7 @@
 import { Asset } from "expo-asset";
 import chimeFile from "@/assets/sounds/ring.wav";
 import { useRingObstacles } from "./obstacles";
-import { VIBRATION_PATTERN, type Ringer } from "./ringer";
+import { VIBRATION_PATTERN, type Ringtone } from "./ringer";
 
 // An audio context, unlike an audio element, says beforehand whether the browser would let it sound.
 const context = new AudioContext();
@@ -20,28 +20,26 @@ async function fetchChime() {
 
 // Fetched ahead of the first ring, and again at each ring for as long as that fails.
 let chime = fetchChime().catch(() => undefined);
-let playing: AudioBufferSourceNode | undefined;
 
-async function play(source: AudioBufferSourceNode) {
-  chime = chime.then((buffer) => buffer ?? fetchChime()).catch(() => undefined);
-  const buffer = await chime;
-  if (!buffer || playing !== source) return;
-  source.buffer = buffer;
-  source.connect(context.destination);
-  source.start();
+function vibrate(pattern: number[]) {
+  if (context.state === "running") navigator.vibrate?.(pattern);
 }
 
-export const ringtone: Ringer = {
-  start() {
-    if (playing) return;
-    playing = new AudioBufferSourceNode(context, { loop: true });
-    void play(playing);
-    if (context.state === "running") navigator.vibrate?.(VIBRATION_PATTERN.slice(1));
-  },
-  stop() {
-    // One that has no buffer yet has not been started.
-    if (playing?.buffer) playing.stop();
-    playing = undefined;
-    if (context.state === "running") navigator.vibrate?.(0);
-  },
+export const playRingtone: Ringtone = () => {
+  let source: AudioBufferSourceNode | undefined;
+  let stopped = false;
+  chime = chime.then((buffer) => buffer ?? fetchChime()).catch(() => undefined);
+  void chime.then((buffer) => {
+    if (!buffer || stopped) return;
+    source = new AudioBufferSourceNode(context, { buffer, loop: true });
+    source.connect(context.destination);
+    source.start();
+  });
+  vibrate(VIBRATION_PATTERN.slice(1));
+
+  return () => {
+    stopped = true;
+    source?.stop();
+    vibrate([]);
+  };
 };

@@ -1,6 +1,11 @@
 export const ringingTexts = {
   title: "Ringing on this device",
-  channels: { rings: "Incoming calls", notices: "Missed calls and alerts", ready: "Stay ready" },
+  channels: {
+    rings: "Incoming calls",
+    quietRings: "Incoming calls while the ringtone plays",
+    notices: "Missed calls and alerts",
+    ready: "Stay ready",
+  },
   service: { ready: "Ready for calls", talking: "Call in progress" },
   ready: "This device rings when it is your turn",
   reconnect: "Reconnect now",

@@ -13,8 +13,10 @@ export type Ending =
   /** This side hung up. */
   | "hung_up"
   | "no_answer"
-  /** 30 seconds passed without sound. */
+  /** 30 seconds passed, and sound never came. */
   | "media_failed"
+  /** The sound stopped for 30 seconds. */
+  | "cut_off"
   /** The server was out of reach for too long. */
   | "offline"
   /** The server would not place the call: see `problem`. */
@@ -29,7 +31,7 @@ export interface CallView {
   phase: CallPhase;
   media: Media;
   callId?: string;
-  /** Of an outgoing call, while it rings. */
+  /** Of an outgoing call, from when it has the microphone until it is answered. */
   progress?: CallProgress;
   /** When sound first arrived, in milliseconds since the epoch. */
   connectedAt?: number;

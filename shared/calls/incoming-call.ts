@@ -6,20 +6,23 @@ import type { CallPlatform } from "./rtc";
 import { createSession } from "./session";
 
 type Ring = EventOf<"call.ring">;
+type AnsweredCall = Extract<EventOf<"call.current">, { legId: string }>;
 
 // The server ends a turn. This only stops a ring that can no longer hear from it.
 const TURN_GRACE_MS = 3 * SECOND;
+const TAKE_UP_LIMIT_MS = 20 * SECOND;
 
-function receiveCall(platform: CallPlatform, ring: Ring, cameraOn: boolean) {
+/** Starts from a ring, or takes up a call that this device answered before it lost its peer connection. */
+export function receiveCall(platform: CallPlatform, opening: Ring | AnsweredCall, cameraOn: boolean) {
   const { socket } = platform;
-  const { callId, media } = ring;
+  const { callId, media } = opening;
   let leg: RecipientLeg | undefined;
-  let tappedAnswer = false;
-  let cancelTurnLimit: Cancel | undefined;
+  let tappedAnswer = opening.type === "call.current";
+  let cancelWaitLimit: Cancel | undefined;
 
   const session = createSession(
     platform,
-    { phase: "ringing", callId, media, cameraOn: cameraOn && media === "video" },
+    { phase: tappedAnswer ? "connecting" : "ringing", callId, media, cameraOn: cameraOn && media === "video" },
     { legs: () => (leg ? [leg] : []), mainLeg: () => leg, onEvent, rejoin },
   );
 
@@ -42,13 +45,14 @@ function receiveCall(platform: CallPlatform, ring: Ring, cameraOn: boolean) {
 
   function rejoin() {
     if (leg) socket.send({ type: "call.resume", callId, legId: leg.id });
+    else socket.send({ type: "call.resume", callId, legId: opening.legId, fresh: true });
   }
 
   function onRing(latest: Ring) {
     if (session.isAnswered()) return;
     switchToLeg(latest.legId, latest, latest.preview);
-    cancelTurnLimit?.();
-    cancelTurnLimit = session.after(latest.remainingMs + TURN_GRACE_MS, () =>
+    cancelWaitLimit?.();
+    cancelWaitLimit = session.after(latest.remainingMs + TURN_GRACE_MS, () =>
       tappedAnswer ? session.hangUp("offline") : session.finish("timeout"),
     );
     if (tappedAnswer) sendAnswer();
@@ -58,11 +62,11 @@ function receiveCall(platform: CallPlatform, ring: Ring, cameraOn: boolean) {
     const { state, legId, answeredBy, answeredByName } = event;
     if (state === "ringing") return;
     if (state !== "answered") return session.finish("ended");
-    // The caller has reloaded, perhaps just as Answer was tapped.
+    // Either side has reloaded: the caller perhaps just as Answer was tapped.
     if (tappedAnswer && legId && event.iceServers) switchToLeg(legId, event, true);
-    if (session.isAnswered()) return;
-    if (tappedAnswer && legId === leg?.id) {
-      cancelTurnLimit?.();
+    if (session.isAnswered() || !leg) return;
+    if (tappedAnswer && legId === leg.id) {
+      cancelWaitLimit?.();
       void session.local.openSoundFirst();
       session.markAnswered();
     } else session.finish("answered_elsewhere", { answeredBy, answeredByName });
@@ -80,11 +84,13 @@ function receiveCall(platform: CallPlatform, ring: Ring, cameraOn: boolean) {
     }
   }
 
-  onRing(ring);
+  if (opening.type === "call.ring") onRing(opening);
+  else {
+    rejoin();
+    cancelWaitLimit = session.after(TAKE_UP_LIMIT_MS, () => session.hangUp("offline"));
+  }
 
   return {
-    /** Who calls, and which unit of which site. */
-    ring,
     view: session.view,
     ...session.local.actions,
 
@@ -109,7 +115,7 @@ interface Receiver {
   /** Where the camera switch stands when a call begins to ring. */
   cameraOn(): boolean;
   /** Once for each call, however often its ring is sent. */
-  onCall(call: IncomingCall): void;
+  onCall(call: IncomingCall, ring: Ring): void;
 }
 
 export function listenForCalls(platform: CallPlatform, { cameraOn, onCall }: Receiver): Cancel {
@@ -128,6 +134,6 @@ export function listenForCalls(platform: CallPlatform, { cameraOn, onCall }: Rec
       live.delete(event.callId);
       unsubscribe();
     });
-    onCall(call);
+    onCall(call, event);
   });
 }

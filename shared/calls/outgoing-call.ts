@@ -15,6 +15,8 @@ export interface CallRequest {
   callerName?: string;
   /** Takes up a call whose peer connections were lost, as in a reload. */
   fresh?: boolean;
+  /** With `fresh`: lets the call be ended before the server has named it again. */
+  callId?: string;
   cameraOn?: boolean;
 }
 
@@ -22,7 +24,7 @@ const OFFLINE_LIMIT_MS = 20 * SECOND;
 const STILL_INTERVAL_MS = 2 * SECOND;
 
 /** Opens the microphone and calls a unit. Nobody is rung unless the microphone opens. */
-export function placeCall(platform: CallPlatform, { media, cameraOn = true, ...request }: CallRequest) {
+export function placeCall(platform: CallPlatform, { media, cameraOn = true, callId, ...request }: CallRequest) {
   const { socket, rtc } = platform;
   const legs = new Map<string, CallerLeg>();
   let answeredLegId: string | undefined;
@@ -33,7 +35,7 @@ export function placeCall(platform: CallPlatform, { media, cameraOn = true, ...r
   const answeredLeg = () => (answeredLegId ? legs.get(answeredLegId) : undefined);
   const session = createSession(
     platform,
-    { phase: "starting", media, cameraOn: cameraOn && media === "video" },
+    { phase: "starting", callId, media, cameraOn: cameraOn && media === "video" },
     {
       legs: () => [...legs.values()],
       mainLeg: answeredLeg,
@@ -92,7 +94,7 @@ export function placeCall(platform: CallPlatform, { media, cameraOn = true, ...r
     request.fresh = undefined;
     session.update({ callId, media: agreedMedia });
     if (agreedMedia === "audio") session.local.actions.setCamera(false);
-    if (state === "ringing") return session.update({ phase: "ringing", progress });
+    if (state === "ringing") return session.update({ phase: "ringing", progress: progress ?? "calling" });
     if (state !== "answered") return session.finish(state === "ended" ? "ended" : "no_answer");
     answeredLegId = legId;
     for (const other of [...legs.keys()]) if (other !== legId) closeLeg(other);
@@ -126,9 +128,9 @@ export function placeCall(platform: CallPlatform, { media, cameraOn = true, ...r
 
   void session.local.openTogether().then(() => {
     if (session.isOver()) return;
-    if (!session.local.tracks.audio) return session.finish("no_microphone");
+    if (!session.local.tracks.audio) return session.hangUp("no_microphone");
     placed = true;
-    if (!start()) session.update({ reconnecting: true });
+    session.update({ progress: "calling", reconnecting: !start() });
     session.onFinish(socket.status.subscribe(limitTimeOffline));
     limitTimeOffline();
     return keepTakingStills();

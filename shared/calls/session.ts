@@ -84,7 +84,7 @@ export function createSession(
       update({ pictureLive, weakLink, mediaFailed: failed && !connected });
       noteTrouble({ sound: stalled && connected });
       if (weakLink !== before.weakLink) sendTracks();
-      if (hopeless) hangUp("media_failed");
+      if (hopeless) hangUp(connected ? "cut_off" : "media_failed");
       else if (needsRestart) side.onSilence?.();
       return answered ? connected : pictureLive;
     },

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { listenForCalls } from "@shared/calls/incoming-call";
+import { listenForCalls, receiveCall } from "@shared/calls/incoming-call";
 import { fakeCallPlatform, NOTHING, sdpOf } from "../support/fake-call-platform";
 
 const callId = "call";
@@ -178,6 +178,24 @@ test("after a reconnect it takes its leg up again, and after the caller's reload
   await server.tell(state("answered", { legId: "b", ...ice }), { ...offer(1, "video", "audio"), legId: "b" });
   expect(rtc.connections[0].connectionState).toBe("closed");
   expect(rtc.connections[1].sending()).toEqual(["audio", "video"]);
+});
+
+test("a call that is taken up asks for a new leg until it gets one, and gives up if it never does", async () => {
+  const { platform, server, rtc, timers, leftovers } = await fakeCallPlatform();
+  const takeUp = () => receiveCall(platform, { type: "call.current", callId, legId: "a", media: "video" }, false);
+  const call = takeUp();
+  server.drop();
+  await server.reconnect();
+  await server.tell(state("answered", { legId: "a" }));
+  expect(server.sent("call.resume")).toEqual(Array(2).fill({ type: "call.resume", callId, legId: "a", fresh: true }));
+  expect(rtc.requests).toEqual([]);
+  await server.tell(state("answered", { legId: "b", ...ice }), { ...offer(1, "video", "audio"), legId: "b" });
+  expect(rtc.connections[0].sending()).toEqual(["audio"]);
+  call.hangUp();
+
+  const unanswered = takeUp();
+  await timers.pass(20_000);
+  expect([unanswered.view.getState().ending, leftovers()]).toEqual(["offline", NOTHING]);
 });
 
 test("after 1,000 calls of every outcome nothing is left", async () => {

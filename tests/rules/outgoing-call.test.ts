@@ -181,6 +181,13 @@ describe("once answered", () => {
     expect(server.sent("call.end")).toHaveLength(1);
   });
 
+  test("sound that stops for good is a call cut off, which is no fault of this side's network", async () => {
+    const { connection, timers, view } = await talking();
+    connection.arriving.sound = false;
+    await timers.pass(31_000);
+    expect(view().ending).toBe("cut_off");
+  });
+
   test("it outlives its socket while sound flows, and a hang-up reaches the server later", async () => {
     const { call, server, timers, view } = await talking();
     server.drop();

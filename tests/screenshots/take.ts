@@ -83,6 +83,6 @@ test("a hotel", async () => {
   await press(phone, `Call ${unit.label}`);
   await press(desk, "Answer");
   await see(desk, "Connected");
-  await press(desk, "Use the app during the call");
+  await press(desk, "Minimise");
   await saveStrip(browser, "front-desk", [await snap(desk)]);
 });

@@ -1,3 +1,4 @@
+import { browserRingback } from "@shared/calls/browser-ringback";
 import type { AudioRoute } from "./audio-route";
 
 const speaker = Object.assign(document.createElement("audio"), { autoplay: true });
@@ -8,6 +9,7 @@ export const audioRoute: AudioRoute = {
   canChooseSpeaker: false,
   start() {},
   play: (sound) => void (speaker.srcObject = sound ?? null),
+  ringBack: browserRingback,
   chooseSpeaker() {},
   stop() {},
 };

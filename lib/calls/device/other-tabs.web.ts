@@ -4,11 +4,11 @@ import type { OtherTabs } from "./other-tabs";
 const locks = navigator.locks as LockManager | undefined;
 
 export const otherTabs: OtherTabs = {
-  announce(callId) {
+  announce(key) {
     let release = () => {};
     const released = new Promise<void>((resolve) => (release = resolve));
-    void locks?.request(callId, { mode: "shared" }, () => released);
+    void locks?.request(key, { mode: "shared" }, () => released);
     return release;
   },
-  mayHave: async (callId) => (await locks?.query())?.held?.some(({ name }) => name === callId) ?? true,
+  mayHave: async (key) => (await locks?.query())?.held?.some(({ name }) => name === key) ?? true,
 };

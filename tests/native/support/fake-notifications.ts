@@ -14,6 +14,7 @@ const pushed = (data) => ({ request: { identifier: data.id, content: { data }, t
 
 export const system = {
   tray: new Map(),
+  channels: new Map(),
   permission: { granted: true, canAskAgain: true },
   deliver(message) {
     system.tray.set(message.id, pushed(message));
@@ -25,7 +26,7 @@ export const system = {
 export const AndroidImportance = {};
 export const AndroidAudioUsage = {};
 export const setNotificationHandler = (chosen) => void (handler = chosen);
-export const setNotificationChannelAsync = async () => {};
+export const setNotificationChannelAsync = async (id, channel) => void system.channels.set(id, channel);
 export const getPermissionsAsync = async () => system.permission;
 export const requestPermissionsAsync = async () => system.permission;
 export const getDevicePushTokenAsync = async () => ({ type: Platform.OS, data: "device" });

@@ -44,5 +44,7 @@ jest.mock("react-native-incall-manager", () => ({
   stop: jest.fn(),
   startRingtone: jest.fn(),
   stopRingtone: jest.fn(),
+  startRingback: jest.fn(),
+  stopRingback: jest.fn(),
   setForceSpeakerphoneOn: jest.fn(),
 }));
