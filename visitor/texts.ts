@@ -8,6 +8,7 @@ export const texts = {
   needsScripts: "Turn on JavaScript to call.",
   offline: "No connection. Trying again…",
   back: "Back",
+  otherUnits: "Or try",
   tryAgain: "Try again",
   unreachable: "Check your connection and try again.",
 
@@ -19,7 +20,9 @@ export const texts = {
 
   directory: {
     title: "Who are you visiting?",
+    hotelTitle: "Who would you like to call?",
     search: "Search",
+    searchHint: "Search by number or name",
     empty: "There is nobody to call here yet.",
     noMatch: "Nothing matches. Check the spelling, or type less.",
     more: "Search to find the rest.",
@@ -37,8 +40,8 @@ export const texts = {
     invited: (name: string) => `Invitation for ${name}`,
     open: (name: string) => `Open ${name}`,
     opening: "Opening…",
-    offline: "Offline",
-    closedUntil: (when: string) => `Unavailable now. These buttons next work on ${when}, local time.`,
+    offline: "This gate is offline",
+    closedUntil: (when: string) => `Unavailable now. Your invitation next works on ${when}, local time.`,
     closed: "These buttons are unavailable. Call your host instead.",
     results: {
       ok: "Opened",
@@ -75,6 +78,7 @@ export const texts = {
     titles: {
       no_answer: "No answer",
       media_failed: "Sound could not get through",
+      cut_off: "The call was cut off",
       offline: "No connection",
       refused: "The call could not be placed",
       no_microphone: "The microphone is needed",
@@ -87,7 +91,6 @@ export const texts = {
       unsupported: "This browser cannot make calls. Open the link in Safari or Chrome.",
     } satisfies Record<MicrophoneFault, string>,
     again: "Call again",
-    others: "Or try",
     done: "Done",
   },
 };

@@ -34,6 +34,7 @@ export function VisitPage({ socket, loaded }: { socket: SocketClient; loaded: Vi
   }
 
   const offline = status === "offline";
+  const gateWorks = !!visit.invitation?.opensNow && visit.accessPoints.some(({ online }) => online);
   const unit = chosen ?? (visit.units.length === 1 ? visit.units[0] : undefined);
   return (
     <main class="page">
@@ -45,10 +46,17 @@ export function VisitPage({ socket, loaded }: { socket: SocketClient; loaded: Vi
         )}
         <h1>{visit.site.name}</h1>
       </header>
-      {offline && <Note tone="warning">{texts.offline}</Note>}
-      {visit.invitation && <Gates visit={visit} offline={offline} onRefused={refresh} />}
+      {offline && <Note>{texts.offline}</Note>}
+      <Gates visit={visit} offline={offline} onRefused={refresh} />
       {unit ? (
-        <UnitCard unit={unit} name={name} offline={offline} onName={setName} onCall={() => callUnit(unit)} />
+        <UnitCard
+          unit={unit}
+          name={name}
+          offline={offline}
+          onName={visit.invitation ? undefined : setName}
+          secondary={gateWorks}
+          onCall={() => callUnit(unit)}
+        />
       ) : (
         <Directory visit={visit} onChoose={choose} />
       )}

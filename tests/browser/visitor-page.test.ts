@@ -81,6 +81,7 @@ describe("the directory", () => {
 
     await field(page, "Search").fill("nobody");
     await see(page, "Nothing matches");
+    expect(await rows(page)).toEqual(["Concierge"]);
     await field(page, "Search").fill("ATICO");
     await expect.poll(() => rows(page)).toEqual(["Ático Sul"]);
     await press(page, "Ático Sul");

@@ -6,7 +6,7 @@ import { readVisit } from "../link";
 
 const REFRESH_MS = 15 * SECOND;
 
-/** An invitation's window opens and closes, and its gates come and go, while its page stays open. */
+/** An invitation's window opens and closes, its gates come and go, and its host may edit it, while its page stays open. */
 export function useVisit(loaded: Visit, socket: SocketClient) {
   const [visit, setVisit] = useState(loaded);
 
@@ -21,11 +21,13 @@ export function useVisit(loaded: Visit, socket: SocketClient) {
     if (!loaded.invitation) return;
     const timer = setInterval(refresh, REFRESH_MS);
     document.addEventListener("visibilitychange", refresh);
+    const stopListening = socket.listen(({ type }) => type === "changed" && void refresh());
     return () => {
+      stopListening();
       clearInterval(timer);
       document.removeEventListener("visibilitychange", refresh);
     };
-  }, [loaded, refresh]);
+  }, [loaded, refresh, socket]);
 
   return { visit, refresh };
 }

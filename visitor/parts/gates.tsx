@@ -49,12 +49,17 @@ function Gate({ point, disabled, onRefused }: GateProps) {
 
   return (
     <>
-      <button class="gate" disabled={disabled || pending || !point.online} onClick={open}>
+      <button
+        class={`solid ${outcome?.opened ? "opened" : ""}`}
+        disabled={disabled || pending || !point.online}
+        onClick={open}
+      >
         <Icon name="unlock" />
-        <span>{texts.gates.open(point.name)}</span>
-        <small>{pending ? texts.gates.opening : !point.online && texts.gates.offline}</small>
+        {texts.gates.open(point.name)}
       </button>
-      {outcome && <Note tone={outcome.opened ? "success" : "warning"}>{outcome.message}</Note>}
+      <p role="status" class={outcome && (outcome.opened ? "good" : "bad")}>
+        {pending ? texts.gates.opening : (outcome?.message ?? (!point.online && texts.gates.offline))}
+      </p>
     </>
   );
 }
@@ -67,7 +72,7 @@ export function Gates({ visit, offline, onRefused }: { visit: Visit; offline: bo
     <section class="gates">
       <h2>{texts.gates.invited(guestName)}</h2>
       {!opensNow && visit.accessPoints.length > 0 && (
-        <Note tone="warning">
+        <Note>
           {opensNextAt ? texts.gates.closedUntil(inSiteTime(opensNextAt, visit.site.timezone)) : texts.gates.closed}
         </Note>
       )}

@@ -1,8 +1,8 @@
 /** @jsxImportSource preact */
 import type { ComponentChildren } from "preact";
 
-export const Note = ({ tone, children }: { tone: "success" | "warning"; children: ComponentChildren }) => (
-  <p class={`note ${tone}`} role="alert">
+export const Note = ({ children }: { children: ComponentChildren }) => (
+  <p class="note" role="alert">
     {children}
   </p>
 );

@@ -20,15 +20,31 @@ export function Directory({ visit, onChoose }: { visit: Visit; onChoose(unit: Un
     return text ? texts.directory.noMatch : texts.directory.empty;
   }
 
+  const listOf = (listed: Unit[]) => (
+    <ul>
+      {listed.map((unit) => (
+        <li key={unit.id}>
+          <button onClick={() => onChoose(unit)}>
+            <span class="avatar">
+              <Icon name={isService(unit) ? "bell" : "door"} />
+            </span>
+            <bdi>{unit.label}</bdi>
+            <Icon name="next" />
+          </button>
+        </li>
+      ))}
+    </ul>
+  );
+
   return (
     <section class="directory">
-      <h2>{texts.directory.title}</h2>
+      <h2>{visit.site.type === "hotel" ? texts.directory.hotelTitle : texts.directory.title}</h2>
       {visit.units.length > SHORT_LIST && (
         <div class="search">
           <input
             type="search"
             aria-label={texts.directory.search}
-            placeholder={texts.directory.search}
+            placeholder={texts.directory.searchHint}
             autocomplete="off"
             autocorrect="off"
             maxLength={60}
@@ -37,20 +53,14 @@ export function Directory({ visit, onChoose }: { visit: Visit; onChoose(unit: Un
           />
         </div>
       )}
-      <ul>
-        {units.map((unit) => (
-          <li key={unit.id}>
-            <button onClick={() => onChoose(unit)}>
-              <span class="avatar">
-                <Icon name={isService(unit) ? "bell" : "door"} />
-              </span>
-              <bdi>{unit.label}</bdi>
-              <Icon name="next" />
-            </button>
-          </li>
-        ))}
-      </ul>
+      {listOf(units)}
       <p role="status">{remark()}</p>
+      {units.length === 0 && !searching && visit.serviceUnits.length > 0 && (
+        <>
+          <h2>{texts.otherUnits}</h2>
+          {listOf(visit.serviceUnits)}
+        </>
+      )}
     </section>
   );
 }

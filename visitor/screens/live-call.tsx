@@ -1,5 +1,6 @@
 /** @jsxImportSource preact */
 import { useEffect } from "preact/hooks";
+import { browserRingback } from "@shared/calls/browser-ringback";
 import type { CallView } from "@shared/calls/call-view";
 import type { VisitorCall } from "../calls";
 import { Elapsed } from "../parts/elapsed";
@@ -9,11 +10,12 @@ import { Picture, Sound } from "../parts/player";
 import { texts } from "../texts";
 
 const words = texts.call;
+const OPENED_BUZZ_MS = 400;
 
-function statusOf({ phase, media, progress = "calling", reconnecting }: CallView) {
+function statusOf({ phase, media, progress, reconnecting }: CallView) {
   if (reconnecting) return words.reconnecting;
+  if (progress) return words.progress[progress];
   if (phase === "starting") return words.starting[media];
-  if (phase === "ringing") return words.progress[progress];
   return phase === "connected" ? words.connected : words.connecting;
 }
 
@@ -25,17 +27,25 @@ function useScreenAwake() {
   }, []);
 }
 
-function Control({
-  icon,
-  label,
-  look = "",
-  onClick,
-}: {
+/** A visitor with a parcel in one hand may not be looking, and a gate's lock is open for only a moment. */
+function GateOpened() {
+  useEffect(() => void navigator.vibrate?.(OPENED_BUZZ_MS), []);
+  return (
+    <p class="note opened" role="alert">
+      <Icon name="unlock" />
+      {words.gateOpened}
+    </p>
+  );
+}
+
+interface ControlProps {
   icon: IconName;
   label: string;
   look?: string;
   onClick(): void;
-}) {
+}
+
+function Control({ icon, label, look = "", onClick }: ControlProps) {
   return (
     <button class={`control ${look}`} onClick={onClick}>
       <span>
@@ -49,6 +59,7 @@ function Control({
 export function LiveCall({ call, view }: { call: VisitorCall; view: CallView }) {
   const { muted, cameraOn, localVideo, remoteVideo, remoteAudio, connectedAt } = view;
   useScreenAwake();
+  useEffect(() => (view.phase === "ringing" ? browserRingback() : undefined), [view.phase]);
 
   return (
     <main class={`page call ${view.phase} ${view.pictureLive ? "pictured" : ""}`}>
@@ -62,12 +73,12 @@ export function LiveCall({ call, view }: { call: VisitorCall; view: CallView }) 
         <p role="status">{statusOf(view)}</p>
         {connectedAt && <Elapsed since={connectedAt} />}
       </div>
-      <div class="actions">
-        {view.gateOpened && <Note tone="success">{words.gateOpened}</Note>}
-        {view.mediaFailed && <Note tone="warning">{words.mediaFailed}</Note>}
-        {view.weakLink && localVideo && <Note tone="warning">{words.weakLink}</Note>}
-        {view.microphoneFault && <Note tone="warning">{words.noMicrophone}</Note>}
-        {view.cameraFailed && <Note tone="warning">{words.noCamera}</Note>}
+      <div class="actions pinned">
+        {view.gateOpened && <GateOpened />}
+        {view.mediaFailed && !view.gateOpened && <Note>{words.mediaFailed}</Note>}
+        {view.weakLink && localVideo && <Note>{words.weakLink}</Note>}
+        {view.microphoneFault && <Note>{words.noMicrophone}</Note>}
+        {view.cameraFailed && <Note>{words.noCamera}</Note>}
         {remoteAudio && <Sound stream={remoteAudio} />}
         <div class="controls">
           <Control

@@ -55,8 +55,10 @@ button:active {
   opacity: 0.7;
 }
 
-button:disabled {
-  opacity: 0.5;
+.page button:disabled {
+  border-color: transparent;
+  color: var(--muted);
+  background: var(--border);
   cursor: default;
 }
 
@@ -88,12 +90,13 @@ label {
 }
 
 .page {
+  --foot: max(20px, env(safe-area-inset-bottom));
   display: flex;
   flex-direction: column;
   gap: 12px;
   min-height: 100vh;
   min-height: 100dvh;
-  padding: env(safe-area-inset-top) max(20px, 50% - 220px) max(20px, env(safe-area-inset-bottom));
+  padding: env(safe-area-inset-top) max(20px, 50% - 220px) var(--foot);
 }
 
 .hero {
@@ -109,7 +112,7 @@ label {
 
 .hero h1,
 .hero h2 {
-  font-size: 1.875rem;
+  font-size: min(1.875rem, 11vw);
   line-height: 1.15;
 }
 
@@ -120,7 +123,7 @@ header h1,
   display: -webkit-box;
   overflow: hidden;
   -webkit-box-orient: vertical;
-  -webkit-line-clamp: 4;
+  -webkit-line-clamp: 3;
 }
 
 .hero p {
@@ -138,15 +141,19 @@ header h1,
   background: color-mix(in srgb, var(--primary) 13%, transparent);
 }
 
+/* It shrinks to nothing on a short screen, or as the text grows. */
 .hero .avatar {
-  width: 110px;
-  height: 110px;
+  position: relative;
+  width: clamp(0px, (100vh - 30rem) * 4, 110px);
+  height: auto;
+  aspect-ratio: 1;
   margin-bottom: 12px;
 }
 
 .hero svg {
-  width: 52px;
-  height: 52px;
+  position: absolute;
+  width: 47%;
+  height: 47%;
   stroke-width: 1.5;
 }
 
@@ -155,11 +162,29 @@ header h1,
   gap: 12px;
 }
 
-.solid {
+/* Call and Hang up stay in view, however much stands above them. */
+.pinned {
+  position: sticky;
+  bottom: 0;
+  margin-bottom: calc(-1 * var(--foot));
+  padding: 8px 0 var(--foot);
+  background: var(--background);
+}
+
+.solid,
+.outlined {
   min-height: 64px;
+  font-size: 1.25rem;
+}
+
+.solid {
   color: var(--on-solid);
   background: var(--primary-solid);
-  font-size: 1.25rem;
+}
+
+.outlined {
+  border: 1px solid var(--primary);
+  color: var(--primary-text);
 }
 
 .note {
@@ -171,16 +196,12 @@ header h1,
   font-weight: 600;
 }
 
-.note.success {
-  color: var(--success-text);
-  background: color-mix(in srgb, var(--success) 14%, var(--background));
+main.page .opened {
+  color: var(--call-ground);
+  background: var(--success);
 }
 
 @media (max-height: 520px) {
-  .hero .avatar {
-    display: none;
-  }
-
   .hero h1,
   .hero h2 {
     font-size: 1.375rem;

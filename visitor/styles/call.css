@@ -6,14 +6,34 @@
   background: linear-gradient(var(--call-top), var(--call-ground) 70%);
 }
 
-.call .hero,
-.call .actions {
+.call .hero {
   position: relative;
 }
 
+.call .pinned {
+  background: none;
+}
+
 .call .hero p {
-  font-size: 1.125rem;
+  font-size: min(1.125rem, 7vw);
   font-variant-numeric: tabular-nums;
+}
+
+.call .hero [role="status"] {
+  color: var(--call-text);
+  font-weight: 600;
+}
+
+.call .note {
+  font-size: min(0.9375rem, 6vw);
+}
+
+.call .note.opened {
+  display: flex;
+  gap: 12px;
+  align-items: center;
+  padding: 18px 16px;
+  font-size: min(1.125rem, 7vw);
 }
 
 .call .avatar {
@@ -68,7 +88,7 @@ video {
 }
 
 .self ~ .hero {
-  padding-top: min(110px, 46vw);
+  padding-top: calc(min(140px, 39vw) + 20px);
 }
 
 .controls {
@@ -83,7 +103,7 @@ video {
   gap: 6px;
   min-width: 0;
   padding: 8px 4px;
-  font-size: 0.8125rem;
+  font-size: min(0.8125rem, 5vw);
 }
 
 .control span {
@@ -140,12 +160,12 @@ video {
 }
 
 .pictured .hero h1 {
-  font-size: 1.25rem;
+  font-size: min(1.25rem, 7vw);
   -webkit-line-clamp: 2;
 }
 
 .call.pictured .hero p {
-  font-size: 0.9375rem;
+  font-size: min(0.9375rem, 6vw);
 }
 
 .pictured .controls {
@@ -164,10 +184,9 @@ video {
   .ringing .avatar::before {
     content: "";
     position: absolute;
-    width: 110px;
-    height: 110px;
-    border: 2px solid var(--primary);
+    inset: 0;
     border-radius: 50%;
+    box-shadow: inset 0 0 0 2px var(--primary);
     animation: ripple 1.6s ease-out infinite;
   }
 }

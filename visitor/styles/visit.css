@@ -8,7 +8,7 @@ header {
 
 header h1 {
   margin: 16px 0;
-  font-size: 1.375rem;
+  font-size: min(1.375rem, 8vw);
   -webkit-line-clamp: 2;
 }
 
@@ -44,15 +44,13 @@ li button {
   outline-offset: -2px;
 }
 
-li bdi,
-.gate span {
+li bdi {
   flex: 1;
   text-align: left;
 }
 
 li button > svg,
-.directory p,
-.gate small {
+.directory p {
   color: var(--muted);
 }
 
@@ -63,28 +61,45 @@ li button > svg,
 
 .gates {
   display: grid;
-  gap: 10px;
+  gap: 4px;
 }
 
-.gate {
-  min-height: 64px;
-  border: 1px solid var(--primary);
-  color: var(--primary-text);
-  background: var(--surface);
-  font-size: 1.125rem;
+.gates h2,
+.gates .note {
+  margin-bottom: 8px;
 }
 
-.gate:disabled {
-  border-color: var(--border);
+.gates button {
+  min-height: 76px;
+}
+
+/* Its line is always there, so that a result moves no other gate under a thumb. */
+.gates [role="status"] {
+  min-height: 1.6em;
   color: var(--muted);
-  opacity: 1;
+  font-weight: 600;
+  text-align: center;
 }
 
-/* Under an invitation's buttons, Call must stay on the first screen. */
+.gates p.good {
+  color: var(--success-text);
+}
+
+.gates p.bad {
+  color: var(--danger-text);
+}
+
+/* Under an invitation's buttons, the unit is no more than Call's caption. */
+.gates + .hero {
+  justify-content: end;
+  gap: 2px;
+  padding: 0;
+}
+
 .gates + .hero .avatar {
   display: none;
 }
 
 .gates + .hero h2 {
-  font-size: 1.375rem;
+  font-size: 1.125rem;
 }
