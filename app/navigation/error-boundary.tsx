@@ -3,6 +3,8 @@ import { ScrollView } from "react-native";
 import { Button, EmptyState } from "@/components/ui";
 import { reportError } from "@/lib/crash-reports";
 import { i18n } from "@/lib/i18n";
+import { isOnline } from "@/lib/network/online";
+import { queryClient } from "@/lib/queries/client";
 
 export class ErrorBoundary extends Component<{ children: ReactNode; onRecovered?(): void }> {
   state = { failed: false };
@@ -13,7 +15,11 @@ export class ErrorBoundary extends Component<{ children: ReactNode; onRecovered?
     reportError(error);
   }
 
-  recover = () => this.setState({ failed: false }, this.props.onRecovered);
+  recover = () => {
+    // A stored reply that a screen cannot draw would fail it again, before a good one could be loaded.
+    if (isOnline()) void queryClient.resetQueries();
+    this.setState({ failed: false }, this.props.onRecovered);
+  };
 
   render() {
     if (!this.state.failed) return this.props.children;

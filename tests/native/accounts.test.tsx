@@ -115,15 +115,18 @@ test("with no network a write is disabled, and signing out still empties the sec
   await setNetwork(true);
 });
 
-test("a screen that crashes is reported with the user's id alone, and offers the way Home", async () => {
+test("a screen that crashes is reported with the user's id alone, and the way Home drops what it could not draw", async () => {
   const me = meWith(standingOf());
   await renderApp({ ...me, user: { ...me.user, email: { cannot: "be drawn" } } });
   const logged = jest.spyOn(console, "error").mockImplementation(() => {});
   await goTo("Account");
+  server.answer(accountsApi.me, me);
   await press("Back to Home");
   logged.mockRestore();
 
   await screen.findByText("Home · Manager");
+  await goTo("Account");
+  await screen.findByText(me.user.email);
   expect(recordError).toHaveBeenCalledWith("crashlytics", expect.any(Error));
   expect(setUserId).toHaveBeenLastCalledWith("crashlytics", me.user.id);
 });
