@@ -2,6 +2,7 @@ import { useEffect, useId } from "react";
 import { Keyboard } from "react-native";
 import { create } from "zustand";
 import { dismissQuestion } from "./confirm";
+import { hideToast } from "./toast";
 
 const useLayers = create(() => ({ covered: false }));
 
@@ -26,11 +27,12 @@ export const useIsTopOverlay = stackHook();
 
 export const useIsCovered = () => useLayers((layers) => layers.covered);
 
-/** For a call screen: while it is mounted, open sheets and the keyboard make way, and the routes are inert. */
+/** For a call screen: while it is mounted, sheets, toasts and the keyboard make way, and the routes are inert. */
 export function useCoverRoutes() {
   useEffect(() => {
     Keyboard.dismiss();
     dismissQuestion();
+    hideToast();
     useLayers.setState({ covered: true });
     return () => useLayers.setState({ covered: false });
   }, []);
