@@ -31,6 +31,16 @@ async function show(page, path) {
   );
 }
 
+/** The web build trims the icon font. Each icon in it is as wide as it is tall, which no stand-in for a lost one is. */
+const lostIcons = (page) =>
+  page.evaluate(async () => {
+    const pen = document.createElement("canvas").getContext("2d");
+    pen.font = "100px material, monospace";
+    await document.fonts.load(pen.font);
+    const icons = document.body.innerText.match(/\p{Private_Use}/gu) ?? [];
+    return icons.filter((icon) => Math.round(pen.measureText(icon).width) !== 100);
+  });
+
 const hotelsOnly = /^(rooms|reservation)/;
 const notForManagers = /^(sign-in|register|forgot-password|services)$/;
 
@@ -54,6 +64,7 @@ test.each([
     expect(words, path).not.toMatch(/Something went wrong|could not be loaded|not open to you|{{|undefined/);
     // Creating a site offers all three types.
     if (path !== "new-site") expect(words, path).not.toMatch(visit.foreignWords);
+    expect(await lostIcons(page), path).toEqual([]);
     await expectAccessible(page);
   }
 });
