@@ -4,9 +4,9 @@ import type { DecodedStanding } from "@shared/access/standing";
 import { prepared, slot } from "../platform/database/prepared";
 import { found, Refusal } from "../platform/errors";
 import type { Platform } from "../platform/platform";
-import { sites } from "../sites/tables";
 import { units } from "../units/tables";
 import { loadPlaces } from "./places";
+import { lockSite } from "./site-lock";
 import { standingsOf } from "./standings";
 
 /** The platform, or `{ db: transaction, clock }` inside a transaction. */
@@ -48,7 +48,7 @@ export async function authorize(reader: Reader, userId: string, action: Action, 
  */
 export async function authorizeUnderLock(...question: Parameters<typeof authorize>) {
   const [{ db }, , , siteId] = question;
-  await db.select({ id: sites.id }).from(sites).where(eq(sites.id, siteId)).for("no key update");
+  await lockSite(db, siteId);
   return authorize(...question);
 }
 

@@ -2,13 +2,13 @@ import { eq } from "drizzle-orm";
 import type { Action } from "@shared/access/authority";
 import type { DecodedStanding } from "@shared/access/standing";
 import type { Topic } from "@shared/socket/events";
-import { announceChange, authorizeInUnit } from "../access";
+import { announceChange, authorizeInUnit, lockSite } from "../access";
 import { reviewLiveCalls } from "../calls";
 import { disconnectOrphanedDevices } from "../gates";
 import type { Db } from "../platform/database/types";
 import { found } from "../platform/errors";
 import type { Platform } from "../platform/platform";
-import { sites } from "../sites/tables";
+import type { sites } from "../sites/tables";
 import { units } from "../units/tables";
 import { dismissLinks } from "../visits";
 
@@ -29,8 +29,7 @@ export interface SiteChange extends Pick<Platform, "db" | "clock" | "publicUrl">
 const STANDING_TOPICS: Topic[] = ["me", "units", "access-points", "permissions", "invitations", "qr-codes", "stays"];
 
 export async function beginSiteChange({ clock, publicUrl }: Platform, tx: Db, siteId: string): Promise<SiteChange> {
-  // Unlike "update", this lock lets calls and other rows that refer to the site be inserted meanwhile.
-  const [site] = await tx.select().from(sites).where(eq(sites.id, siteId)).for("no key update");
+  const site = await lockSite(tx, siteId);
   const notes = { unitIds: new Set<string>(), userIds: new Set<string>(), revokedLinkIds: [] };
   return { db: tx, clock, publicUrl, site: found(site, "site"), ...notes };
 }

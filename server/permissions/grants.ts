@@ -1,9 +1,9 @@
 import { and, eq, inArray, isNull } from "drizzle-orm";
 import type { Permission } from "@shared/permissions/api";
+import { lockSite } from "../access";
 import { demandPointsOfSite } from "../gates";
 import type { Db } from "../platform/database/types";
 import { fieldRefusal } from "../platform/errors";
-import { lockSite } from "../units";
 import { permissions } from "./tables";
 
 /** One membership, or with a null id all of the site's residents. */

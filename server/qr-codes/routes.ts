@@ -1,6 +1,6 @@
 import { and, eq, inArray } from "drizzle-orm";
 import { qrCodesApi } from "@shared/qr-codes/api";
-import { announceChange, authorize, authorizeUnderLock, demand } from "../access";
+import { announceChange, authorize, authorizeUnderLock, demand, lockSite } from "../access";
 import { reviewLiveCalls } from "../calls";
 import { wholeList } from "../platform/database/paging";
 import { onlyRow } from "../platform/database/rows";
@@ -9,7 +9,7 @@ import { found } from "../platform/errors";
 import { route } from "../platform/http/route";
 import type { Platform } from "../platform/platform";
 import { newToken } from "../platform/tokens";
-import { loadUnitsOfSite, lockSite } from "../units";
+import { loadUnitsOfSite } from "../units";
 import { units } from "../units/tables";
 import { dismissLinks } from "../visits";
 import { codeOf, revokeCodes, withUrl, working } from "./codes";

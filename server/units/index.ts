@@ -5,7 +5,7 @@ import { slipsRoute } from "./slips";
 import { discardAbandonedImports } from "./staging";
 
 export { findUnits } from "./directory";
-export { loadUnitsOfSite, lockSite } from "./store";
+export { loadUnitsOfSite } from "./store";
 
 export const unitsFeature: FeatureFactory = (platform) => ({
   routes: [...unitRoutes(platform), ...importRoutes(platform), slipsRoute(platform)],

@@ -1,5 +1,5 @@
 import { and, eq, gt, not } from "drizzle-orm";
-import { announceChange } from "../access";
+import { announceChange, lockSite } from "../access";
 import { reviewLiveCalls } from "../calls";
 import { revokeInvitationsOfUnit } from "../invitations";
 import { memberships } from "../people/tables";
@@ -8,7 +8,6 @@ import type { Platform } from "../platform/platform";
 import { revokeUnitCodes } from "../qr-codes";
 import { reservations } from "../stays/tables";
 import { dismissLinks } from "../visits";
-import { lockSite } from "./store";
 import { units } from "./tables";
 
 export async function deleteUnit(platform: Platform, { id: unitId, siteId }: { id: string; siteId: string }) {

@@ -6,7 +6,7 @@ import { storedText } from "@shared/api/fields";
 import { unitKinds, type UnitKind } from "@shared/sites/types";
 import { unitsApi } from "@shared/units/api";
 import { defaultKindIn, kindProblem } from "@shared/units/kinds";
-import { announceChange, authorize, authorizeInUnit, demand } from "../access";
+import { announceChange, authorize, authorizeInUnit, demand, lockSite } from "../access";
 import { reviewLiveCalls } from "../calls";
 import { violates } from "../platform/database/errors";
 import { PAGE_QUERY_LIMIT, pageOf, readCursor } from "../platform/database/paging";
@@ -18,7 +18,7 @@ import { findUnits } from "./directory";
 import { labelColumns } from "./keys";
 import { deleteUnit } from "./removal";
 import { discardAbandonedImports } from "./staging";
-import { demandSpaceFor, insertUnits, lockSite } from "./store";
+import { demandSpaceFor, insertUnits } from "./store";
 import { units } from "./tables";
 
 const unitCursor = z.tuple([storedText]);

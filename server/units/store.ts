@@ -4,9 +4,8 @@ import { limits } from "@shared/limits";
 import type { SiteType, UnitKind } from "@shared/sites/types";
 import { onlyRow } from "../platform/database/rows";
 import type { Db } from "../platform/database/types";
-import { fieldRefusal, found, Refusal } from "../platform/errors";
+import { fieldRefusal, Refusal } from "../platform/errors";
 import { recipientOrders } from "../recipients/tables";
-import { sites } from "../sites/tables";
 import { labelColumns } from "./keys";
 import { units } from "./tables";
 
@@ -21,12 +20,6 @@ interface Origin {
   makerId: string;
   createdAt: Date;
   importId?: string;
-}
-
-/** Makes the site's other changes of units wait for this transaction, without holding up its calls. */
-export async function lockSite(tx: Db, siteId: string) {
-  const [site] = await tx.select({ id: sites.id }).from(sites).where(eq(sites.id, siteId)).for("no key update");
-  found(site, "site");
 }
 
 export async function loadUnitsOfSite(db: Db, siteId: string, unitIds: string[]) {
