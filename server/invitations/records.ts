@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, lt, not, or, type SQL } from "drizzle-orm";
+import { and, eq, gte, inArray, lt, not, sql, type SQL } from "drizzle-orm";
 import { DAY } from "@shared/durations";
 import { invitationState, siteDate } from "@shared/invitations/window";
 import { users } from "../accounts/tables";
@@ -40,7 +40,8 @@ export const activeOn = (siteToday: string) =>
   and(
     not(invitations.revoked),
     gte(invitations.endDate, siteToday),
-    or(eq(memberships.role, "manager"), eq(memberships.unitId, invitations.unitId)),
+    // Written with `or`, this looks rare to the planner, which then sorts all of a site's invitations.
+    sql`case ${memberships.role} when 'manager' then true else ${eq(memberships.unitId, invitations.unitId)} end`,
   );
 
 export async function revokeWhere(db: Db, which: SQL) {

@@ -1,13 +1,23 @@
-import { and, eq, inArray, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, type SQL } from "drizzle-orm";
 import type { Decoded } from "@shared/api/endpoint";
 import type { staysApi } from "@shared/stays/api";
 import { nameHolds, users } from "../accounts/tables";
 import { memberships } from "../people/tables";
 import { newestFirst, PAGE_QUERY_LIMIT, pageOf } from "../platform/database/paging";
-import { holds } from "../platform/database/search";
+import { existsForRow, fewIdsOf, holds } from "../platform/database/search";
 import type { Db } from "../platform/database/types";
 import { selectStays, withState } from "./reservations";
 import { reservations } from "./tables";
+
+async function guestIsNamed(db: Db, search: string) {
+  const places = () => db.select({ id: memberships.id }).from(memberships);
+  const userIds = await fewIdsOf(db.select({ id: users.id }).from(users).where(nameHolds(search)));
+  if (userIds) return inArray(reservations.membershipId, places().where(inArray(memberships.userId, userIds)));
+  const guest = places()
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(and(eq(memberships.id, reservations.membershipId), nameHolds(search)));
+  return and(isNotNull(reservations.membershipId), existsForRow(guest));
+}
 
 export async function listStays(db: Db, now: Date, siteId: string, query: Decoded<typeof staysApi.list, "query">) {
   const { roomUnitId, q, cursor } = query;
@@ -19,25 +29,20 @@ export async function listStays(db: Db, now: Date, siteId: string, query: Decode
   );
 
   /** No index serves a condition on both emails and names, so each gives its own page, and the two are merged. */
-  function ofGuest(search: string) {
-    const pageWhere = (which: SQL) =>
+  async function ofGuest(search: string) {
+    const pageWhere = (which: SQL | undefined) =>
       db
         .select({ id: reservations.id })
         .from(reservations)
         .where(and(wanted, which))
         .orderBy(...page.orderBy)
         .limit(PAGE_QUERY_LIMIT);
-    const named = db
-      .select({ id: memberships.id })
-      .from(memberships)
-      .innerJoin(users, eq(users.id, memberships.userId))
-      .where(nameHolds(search));
     const byEmail = pageWhere(holds(reservations.guestEmail, search.toLowerCase()));
-    return inArray(reservations.id, byEmail.unionAll(pageWhere(inArray(reservations.membershipId, named))));
+    return inArray(reservations.id, byEmail.unionAll(pageWhere(await guestIsNamed(db, search))));
   }
 
   const stays = await selectStays(db)
-    .where(q ? ofGuest(q) : wanted)
+    .where(q ? await ofGuest(q) : wanted)
     .orderBy(...page.orderBy)
     .limit(PAGE_QUERY_LIMIT);
   return pageOf(

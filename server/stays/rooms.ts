@@ -5,7 +5,7 @@ import type { Decoded } from "@shared/api/endpoint";
 import { storedText } from "@shared/api/fields";
 import type { RoomFilter, staysApi } from "@shared/stays/api";
 import { PAGE_QUERY_LIMIT, pageOf, readCursor } from "../platform/database/paging";
-import { fewIdsOf } from "../platform/database/search";
+import { existsForRow, fewIdsOf } from "../platform/database/search";
 import type { Db } from "../platform/database/types";
 import { findUnits } from "../units";
 import { units } from "../units/tables";
@@ -31,11 +31,14 @@ function staysOfRoomsThatAre(filter: Exclude<RoomFilter, "free">, site: Site, no
   }[filter];
 }
 
-/** The offset keeps this a look-up for each room in turn, which stops when the page is full. */
-const hasStay = (stays: SQL | undefined) =>
-  sql`exists (select from ${reservations} where ${and(eq(reservations.roomUnitId, units.id), stays)} offset 0)`;
-
 async function roomsThatAre(db: Db, filter: RoomFilter, site: Site, now: Date) {
+  const hasStay = (which: SQL | undefined) =>
+    existsForRow(
+      db
+        .select()
+        .from(reservations)
+        .where(and(eq(reservations.roomUnitId, units.id), which)),
+    );
   if (filter === "free") return not(hasStay(stayInForce(now)));
   const stays = staysOfRoomsThatAre(filter, site, now);
   const ofSite = and(eq(reservations.siteId, site.id), stays);

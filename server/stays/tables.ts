@@ -1,4 +1,4 @@
-import { and, gt, lte, not, type SQL } from "drizzle-orm";
+import { and, gt, lte, not, sql, type SQL } from "drizzle-orm";
 import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { memberships } from "../people/tables";
 import { idColumn, instantColumn } from "../platform/database/columns";
@@ -26,6 +26,9 @@ export const reservations = pgTable(
   },
   (table) => [
     index().on(table.siteId, table.checkOut, table.id),
+    index("reservations_claimed_index")
+      .on(table.siteId, table.checkOut, table.id)
+      .where(sql`membership_id is not null`),
     index().on(table.roomUnitId, table.checkOut, table.id),
     index().on(table.checkIn),
     index().on(table.checkOut),

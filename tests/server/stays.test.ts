@@ -182,6 +182,12 @@ describe("the desk", () => {
       ["101"],
       [],
     ]);
+
+    await server.platform().db.execute(sql`
+      insert into users (email, display_name, password_hash, created_at)
+      select n || '@elsewhere.example', 'Inês', '', now() from generate_series(1, 300) n`);
+    expect(await roomsFor("ines")).toEqual(["101"]);
+    expect((await manager.get(`/sites/${site.id}/people?q=ines`)).items).toEqual([]);
   });
 });
 

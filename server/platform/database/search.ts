@@ -14,3 +14,6 @@ export async function fewIdsOf(query: { limit(count: number): PromiseLike<{ id: 
   const matches = await query.limit(FEW_MATCHES);
   return matches.length < FEW_MATCHES ? matches.map(({ id }) => id) : undefined;
 }
+
+/** `exists`, kept as a look-up for each row in turn, so that a list that is read in order stops when its page is full. */
+export const existsForRow = (query: SQLWrapper) => sql`exists (select from ${query} as related offset 0)`;

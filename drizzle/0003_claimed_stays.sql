@@ -1,0 +1,1 @@
+CREATE INDEX "reservations_claimed_index" ON "reservations" USING btree ("site_id","check_out","id") WHERE membership_id is not null;
