@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { MAX_APPROVALS, peopleApi, type Person } from "@shared/people/api";
 import { sitesApi } from "@shared/sites/api";
 import { JoinCodeCard } from "@/components/sites/join-code-card";
-import { Button, CheckRow, EmptyState, IconButton, PagedList, Text, toggled } from "@/components/ui";
+import { BarText, Button, CheckRow, EmptyState, IconButton, PagedList, Text, toggled } from "@/components/ui";
 import { confirm } from "@/lib/feedback/confirm";
 import { showToast } from "@/lib/feedback/toast";
 import { usePagedList, useRecord, useWrite } from "@/lib/queries/hooks";
@@ -84,25 +84,27 @@ export function RequestList() {
         empty={<NoRequests />}
       />
       {loadedIds.length > 0 && (
-        <View className="flex-row flex-wrap gap-2 border-t border-border bg-surface px-4 py-3">
-          <Button
-            worksOffline
-            variant="secondary"
-            label={t(allChosen ? "requests.selectNone" : "requests.selectAll")}
-            onPress={() => setTicked(allChosen ? [] : loadedIds)}
-          />
-          <Button
-            className="grow"
-            label={
-              membershipIds.length > 0
-                ? t("requests.approveCount", { count: membershipIds.length })
-                : t("requests.approve")
-            }
-            disabled={membershipIds.length === 0}
-            busy={approve.isPending}
-            onPress={() => approve.mutate({ params, body: { membershipIds } })}
-          />
-        </View>
+        <BarText>
+          <View className="flex-row flex-wrap gap-2 border-t border-border bg-surface px-4 py-3">
+            <Button
+              worksOffline
+              variant="secondary"
+              label={t(allChosen ? "requests.selectNone" : "requests.selectAll")}
+              onPress={() => setTicked(allChosen ? [] : loadedIds)}
+            />
+            <Button
+              className="grow"
+              label={
+                membershipIds.length > 0
+                  ? t("requests.approveCount", { count: membershipIds.length })
+                  : t("requests.approve")
+              }
+              disabled={membershipIds.length === 0}
+              busy={approve.isPending}
+              onPress={() => approve.mutate({ params, body: { membershipIds } })}
+            />
+          </View>
+        </BarText>
       )}
     </>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { peopleApi } from "@shared/people/api";
 import { recipientsApi } from "@shared/recipients/api";
 import type { Unit } from "@shared/units/api";
-import { Avatar, Card, ListRow, Section } from "@/components/ui";
+import { Avatar, Card, ListRow, QueryState, Section } from "@/components/ui";
 import { useRecord } from "@/lib/queries/hooks";
 import { useStanding } from "@/lib/session/me";
 import { InviteSheet } from "./invite-sheet";
@@ -25,19 +25,23 @@ export function UnitPeople({ unit }: { unit: Unit }) {
   return (
     <>
       <Section label={t("title")}>
-        <Card>
-          {members.map((person) => (
-            <MemberRow inCard key={person.id} person={person} onPress={() => setOpenId(person.id)} />
-          ))}
-          <ListRow
-            inCard
-            leading={<Avatar icon="person-add-alt" />}
-            title={t("invite.title")}
-            titleTone="primary"
-            chevron={false}
-            onPress={() => setInviting(true)}
-          />
-        </Card>
+        <QueryState query={people}>
+          {() => (
+            <Card>
+              {members.map((person) => (
+                <MemberRow inCard key={person.id} person={person} onPress={() => setOpenId(person.id)} />
+              ))}
+              <ListRow
+                inCard
+                leading={<Avatar icon="person-add-alt" />}
+                title={t("invite.title")}
+                titleTone="primary"
+                chevron={false}
+                onPress={() => setInviting(true)}
+              />
+            </Card>
+          )}
+        </QueryState>
       </Section>
       {list && <UnitInvites list={list} standing={standing} />}
       {inviting && <InviteSheet standing={standing} unit={unit} onClose={() => setInviting(false)} />}

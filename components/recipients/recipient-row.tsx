@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import type { Recipient, RecipientList } from "@shared/recipients/api";
 import { Avatar, Tag, Text } from "@/components/ui";
+import { useLargeText } from "@/hooks/use-large-text";
 import { wordsFor } from "@/lib/recipients/wording";
 import { useUserId } from "@/lib/session/store";
 
@@ -32,6 +33,7 @@ export function RecipientRow({ recipient, unit, position, onPress, onMove }: Pro
     source !== "own" && t(`source.${source}`),
     t(`status.${status}`, wordsFor(unit)),
   ];
+  const large = useLargeText();
   const moves = [
     { name: "moveUp", label: t("moveUp") },
     { name: "moveDown", label: t("moveDown") },
@@ -54,7 +56,7 @@ export function RecipientRow({ recipient, unit, position, onPress, onMove }: Pro
         />
       </View>
       <View className="flex-1 gap-0.5">
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={large ? 4 : 2}>
           {name}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2">

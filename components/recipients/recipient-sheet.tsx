@@ -6,6 +6,7 @@ import { can } from "@shared/access/authority";
 import type { Standing } from "@shared/access/standing";
 import { recipientsApi, type Recipient, type RecipientList } from "@shared/recipients/api";
 import { Button, Card, CardRow, Section, Sheet, SwitchRow, Text } from "@/components/ui";
+import { useLargeText } from "@/hooks/use-large-text";
 import { confirm } from "@/lib/feedback/confirm";
 import { useWrite } from "@/lib/queries/hooks";
 import type { RingOrder } from "@/lib/recipients/use-ring-order";
@@ -24,7 +25,8 @@ interface Props {
 function MoveButtons({ recipient, order: { own, derived, move } }: Pick<Props, "recipient" | "order">) {
   const { t } = useTranslation("recipients");
   const index = own.indexOf(recipient);
-  const look = { compact: true, variant: "secondary", className: "grow basis-36" } as const;
+  const className = useLargeText() ? "w-full" : "grow basis-36";
+  const look = { compact: true, variant: "secondary", className } as const;
   const to = (target: number) => ({
     disabled: target === index || !own[target],
     onPress: () => move(recipient.userId, target),

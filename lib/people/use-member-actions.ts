@@ -62,7 +62,9 @@ export function useMemberActions({ id, userId, displayName: name, role, unit }: 
 
     async end() {
       const title = t("member.endTitle", { name, context });
-      const message = [t("member.endHint"), ifLast].filter(Boolean).join(" ");
+      const message = [t("member.endHint", { context: role === "manager" ? role : undefined }), ifLast]
+        .filter(Boolean)
+        .join(" ");
       if (await confirm({ title, message, action: endLabel, destructive: true })) end.mutate({ params: { id } });
     },
   };

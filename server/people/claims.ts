@@ -41,7 +41,10 @@ export const unitSummary = { id: units.id, label: units.label, kind: units.kind 
 async function withdrawEarlier(db: Db, offers: Offer[]) {
   const pairs = offers.flatMap(({ unitId, email }) => (unitId && email ? sql`(${unitId}::uuid, ${email})` : []));
   if (pairs.length === 0) return;
-  await db.delete(claims).where(sql`(${claims.unitId}, ${claims.email}) in (values ${sql.join(pairs, sql`, `)})`);
+  // The pairs alone would do, but no index serves them.
+  const unitIds = offers.flatMap(({ unitId }) => unitId ?? []);
+  const isPair = sql`(${claims.unitId}, ${claims.email}) in (values ${sql.join(pairs, sql`, `)})`;
+  await db.delete(claims).where(and(inArray(claims.unitId, unitIds), isPair));
 }
 
 /** Only a hash is stored, so the codes given here cannot be read again. `db` may be a transaction. */

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { recipientsApi } from "@shared/recipients/api";
+import { draggedTop, scrolledAfter } from "@/lib/recipients/ordering";
 import { goTo, meWith, press, renderApp, server, standingOf } from "./support/render-app";
 
 // Under Jest no view has a tag or a place on a screen. The browser's tests scroll a real page.
@@ -63,6 +64,17 @@ test("a row is moved by dragging, and by a screen reader's actions", async () =>
   const ben = screen.getByRole("button", { name: "Ben" });
   await act(async () => fireEvent(ben, "accessibilityAction", { nativeEvent: { actionName: "moveUp" } }));
   await waitFor(() => expect(order()).toEqual(["caio", "ben", "user"]));
+});
+
+test("a held row scrolls the page only when pushed into an edge, stays in view, and stops at the list's end", () => {
+  const atBottomEdge = { rowTop: 630, rowHeight: 70, listHeight: 1400, viewTop: 210, viewHeight: 500 };
+  const frame = (travel, scrolled = 0) => scrolledAfter(16, atBottomEdge, travel, scrolled);
+  expect([frame(0), frame(-200)]).toEqual([0, 0]);
+  expect(frame(10)).toBeGreaterThan(0);
+  expect(frame(80)).toBeGreaterThan(frame(10));
+  expect(frame(-420)).toBeLessThan(0);
+  expect([frame(300, 700), frame(-900, -220)]).toEqual([702, -222]);
+  expect([0, 702].map((scrolled) => draggedTop(atBottomEdge, 300, scrolled))).toEqual([640, 1330]);
 });
 
 test("an order that the server refuses is undone, with the reason", async () => {
