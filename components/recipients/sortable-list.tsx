@@ -44,7 +44,7 @@ function SortableRow({ id, drag, heights, draggable, onMeasured, children }: Row
               testID="drag-handle"
               collapsable={false}
               className={clsx(
-                "-ml-3 w-14 items-center justify-center",
+                "-ml-3 w-12 items-center justify-center",
                 lifted ? "web:cursor-grabbing" : "web:cursor-grab",
               )}
             >

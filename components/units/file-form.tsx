@@ -3,7 +3,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { unitsApi, type ImportPreview, type ImportResult } from "@shared/units/api";
 import { Banner, Button, Card, CardRow, Tag, Text } from "@/components/ui";
+import { useLeaveGuard } from "@/hooks/use-leave-guard";
 import { messageOf, RequestError } from "@/lib/api/errors";
+import { confirm } from "@/lib/feedback/confirm";
 import { useWrite } from "@/lib/queries/hooks";
 import { useStanding } from "@/lib/session/me";
 import { useChosenFile } from "@/lib/units/chosen-file";
@@ -26,6 +28,9 @@ export function FileForm({ onImported }: { onImported(result: ImportResult): voi
   const { id, type } = useStanding().site;
   const { choose, file, error, checking } = useChosenFile(id);
   const store = useWrite(unitsApi.import, { refreshes: ["units"], onSuccess: onImported });
+  useLeaveGuard(store.isPending && !!file?.preview.emails, () =>
+    confirm({ ...t("leave", { returnObjects: true }), destructive: true }),
+  );
 
   if (store.isPending) return <ImportProgress />;
   if (!file) {

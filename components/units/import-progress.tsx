@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { unitsApi } from "@shared/units/api";
@@ -15,8 +16,12 @@ export function ImportProgress() {
     refetchInterval: 300,
   });
   const { done = 0, total = 0 } = data ?? {};
-  const text = total > 0 ? t("progress.storing", { done, total }) : t("progress.checking");
-  const percent = total > 0 ? Math.round((100 * done) / total) : 0;
+  // The server's counts are 0 both before and after it stores the units.
+  const [hasStored, setHasStored] = useState(false);
+  if (total > 0 && !hasStored) setHasStored(true);
+  const text =
+    total > 0 ? t("progress.storing", { done, total }) : t(`progress.${hasStored ? "finishing" : "checking"}`);
+  const percent = total > 0 ? Math.round((100 * done) / total) : hasStored ? 100 : 0;
   return (
     <Card padded>
       <Text variant="strong">{text}</Text>

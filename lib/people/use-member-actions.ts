@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { peopleApi, type Person, type UnitRole } from "@shared/people/api";
-import { emptiesWithItsResidents } from "@shared/people/vacancy";
+import { emptiesWithItsResidents } from "@shared/people/residence";
 import { confirm } from "../feedback/confirm";
 import { showToast } from "../feedback/toast";
 import { useWrite } from "../queries/hooks";

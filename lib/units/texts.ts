@@ -76,8 +76,18 @@ export const unitTexts = {
     isNew: "New",
     exists: "Already here",
     action: "Import",
+    leave: {
+      title: "Leave during the import?",
+      message: "It goes on without you, but you will never see the codes of its invites.",
+      action: "Leave",
+      cancel: "Stay",
+    },
   },
-  progress: { checking: "Checking the list", storing: "Adding {{done, number}} of {{total, number}}" },
+  progress: {
+    checking: "Checking the list",
+    finishing: "Finishing",
+    storing: "Adding {{done, number}} of {{total, number}}",
+  },
   result: {
     created: "{{count, number}} added",
     nothing: "Nothing new to add",

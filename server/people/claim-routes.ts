@@ -9,7 +9,7 @@ import type { Platform } from "../platform/platform";
 import { listedUserIds } from "../recipients";
 import { admitGuest, admitToUnit, makeManager, presentMembership } from "./arrivals";
 import { mailClaim } from "./claim-mail";
-import { describeClaim, issueClaims, selectInvites } from "./claims";
+import { describeClaims, issueClaims, selectInvites } from "./claims";
 import type { CodeGuard } from "./code-guard";
 import { changeSite, type SiteChange } from "./site-change";
 import { claims } from "./tables";
@@ -19,7 +19,7 @@ type Claim = typeof claims.$inferSelect;
 const deadCode = () => new Refusal("link_invalid", "This code is wrong, already used, or no longer valid");
 
 async function openClaim({ db, clock }: Platform, code: string) {
-  const offer = await describeClaim(db, code);
+  const [offer] = await describeClaims(db, [code]);
   if (!offer || offer.stay?.cancelled || (offer.stay?.checkOut ?? offer.claim.expiresAt) <= clock.now()) {
     throw deadCode();
   }

@@ -81,8 +81,10 @@ export async function withdrawStayClaims(db: Db, reservationId: string) {
   await db.delete(claims).where(eq(claims.reservationId, reservationId));
 }
 
-export async function describeClaim(db: Db, code: string) {
-  const [row] = await db
+/** What each code offers, in the codes' order: undefined for one that is not stored. */
+export async function describeClaims(db: Db, codes: string[]) {
+  const hashes = codes.map(hashCode);
+  const rows = await db
     .select({
       claim: claims,
       site: { name: sites.name, type: sites.type },
@@ -95,8 +97,8 @@ export async function describeClaim(db: Db, code: string) {
     .innerJoin(users, eq(users.id, claims.makerId))
     .leftJoin(reservations, eq(reservations.id, claims.reservationId))
     .leftJoin(units, eq(units.id, sql`coalesce(${reservations.roomUnitId}, ${claims.unitId})`))
-    .where(eq(claims.codeHash, hashCode(code)));
-  return row;
+    .where(inArray(claims.codeHash, hashes));
+  return hashes.map((hash) => rows.find(({ claim }) => claim.codeHash === hash));
 }
 
 /** The claims that show as "Invited". A stay's claim shows with its reservation instead. */

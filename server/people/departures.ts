@@ -1,6 +1,6 @@
 import { and, eq, gt, inArray, ne, not, or, sql } from "drizzle-orm";
 import { can } from "@shared/access/authority";
-import { emptiesWithItsResidents } from "@shared/people/vacancy";
+import { emptiesWithItsResidents } from "@shared/people/residence";
 import { standingIn } from "../access";
 import { revokeInvitationsMadeBy, revokeInvitationsOfUnit } from "../invitations";
 import { Refusal } from "../platform/errors";

@@ -1,5 +1,6 @@
 import { and, eq, inArray, ne } from "drizzle-orm";
 import { peopleApi } from "@shared/people/api";
+import { roleIn } from "@shared/people/residence";
 import { labelKeyOf } from "@shared/units/labels";
 import { authorize } from "../access";
 import type { Db } from "../platform/database/types";
@@ -57,7 +58,7 @@ export function joinRoutes(platform: Platform, guarded: CodeGuard) {
         const unit = await namedUnit(change.db, site, request.body.unitLabel);
         // A new request corrects the earlier one, so one person cannot flood the managers' list.
         await change.db.delete(memberships).where(and(requestsIn(site.id), eq(memberships.userId, userId)));
-        const role = unit.kind === "serviceUnit" ? "recipient" : "resident";
+        const role = roleIn(unit.kind);
         const [requested] = await change.db
           .insert(memberships)
           .values({ userId, siteId: site.id, unitId: unit.id, role, active: false, since: change.clock.now() })

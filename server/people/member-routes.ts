@@ -1,5 +1,6 @@
 import { and, eq, ne } from "drizzle-orm";
 import { peopleApi, type UnitRole } from "@shared/people/api";
+import { roleIn } from "@shared/people/residence";
 import { authorize } from "../access";
 import { revokeInvitationsMadeBy } from "../invitations";
 import { onlyRow } from "../platform/database/rows";
@@ -34,8 +35,7 @@ async function move(change: SiteChange, membership: MembershipRow, unitId: strin
     .from(units)
     .where(and(eq(units.id, unitId), eq(units.siteId, site.id), unitIsListed));
   if (!unit) throw fieldRefusal("unitId", "Choose a unit of this site");
-  // A service unit's people are its staff, who do not live there.
-  const role = askedRole ?? (unit.kind === "serviceUnit" ? "recipient" : membership.role);
+  const role = askedRole ?? (membership.role === "resident" ? roleIn(unit.kind) : membership.role);
   const placeThere = and(eq(memberships.userId, userId), eq(memberships.unitId, unitId));
   await db.delete(memberships).where(and(placeThere, eq(memberships.active, false)));
   if ((await db.$count(memberships, placeThere)) > 0) {

@@ -1,6 +1,6 @@
 import { and, eq, or } from "drizzle-orm";
 import type { DecodedStanding } from "@shared/access/standing";
-import { emptiesWithItsResidents } from "@shared/people/vacancy";
+import { emptiesWithItsResidents } from "@shared/people/residence";
 import type { Recipient } from "@shared/recipients/api";
 import { users } from "../accounts/tables";
 import { loadLineStates, skipReasonOf } from "../calls";

@@ -1,4 +1,5 @@
 import { and, eq, gt, inArray } from "drizzle-orm";
+import { roleIn } from "@shared/people/residence";
 import type { UnitKind } from "@shared/sites/types";
 import { users } from "../accounts/tables";
 import { issueClaims } from "../people";
@@ -11,9 +12,6 @@ interface UnitWithEmails {
   kind: UnitKind;
   emails: string[];
 }
-
-/** A service unit's people are its staff, who do not live there. */
-export const roleIn = (kind: UnitKind) => (kind === "serviceUnit" ? ("recipient" as const) : ("resident" as const));
 
 export const offersOf = (listed: UnitWithEmails[]) =>
   listed.flatMap(({ id, label, kind, emails }) =>

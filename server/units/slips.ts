@@ -1,4 +1,5 @@
 import { and, inArray, isNull } from "drizzle-orm";
+import { roleIn } from "@shared/people/residence";
 import { unitsApi } from "@shared/units/api";
 import { announceChange, authorizeUnderLock } from "../access";
 import { issueClaims } from "../people";
@@ -6,7 +7,6 @@ import { claims } from "../people/tables";
 import { wholeList } from "../platform/database/paging";
 import { route } from "../platform/http/route";
 import type { Platform } from "../platform/platform";
-import { roleIn } from "./invites";
 import { loadUnitsOfSite } from "./store";
 
 export const slipsRoute = (platform: Platform) =>

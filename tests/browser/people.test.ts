@@ -111,7 +111,7 @@ test("a claim link leads a newcomer through registering and onto the list, once"
 
 test("a join code makes a request, which a manager approves, and later moves to another unit and out", async () => {
   const { site, marta } = await condominiumOf(server);
-  await addUnit(marta, site, "2B");
+  const flat = await addUnit(marta, site, "2B");
   const sara = await server.register("Sara");
   const saras = await open(sara, "code");
   await fillIn(saras, { Code: "nonsense" });
@@ -136,6 +136,11 @@ test("a join code makes a request, which a manager approves, and later moves to 
   await press(martas, "2B");
   await press(martas, "Move");
   await see(saras, "You ring for 2B");
+  await press(martas, "Who rings for 2B");
+  await press(martas, /^Sara Primary/);
+  await press(martas, /^Moving out/);
+  await martas.waitForURL(`**/units/${flat.id}`);
+  await press(martas, "Sara Resident");
   await press(martas, "Move out");
   await martas.getByRole("dialog", { name: "Move Sara out?" }).getByRole("button", { name: "Move out" }).click();
   await shown(saras, "You ring for 2B").waitFor({ state: "hidden" });
