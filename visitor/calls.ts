@@ -1,6 +1,6 @@
 import { browserRtc } from "@shared/calls/browser-rtc";
+import { LONGEST_CALL_MS } from "@shared/calls/length";
 import { placeCall, type CallRequest, type OutgoingCall } from "@shared/calls/outgoing-call";
-import { MINUTE } from "@shared/durations";
 import type { SocketClient } from "@shared/socket/client";
 import { linkToken, type Unit } from "./link";
 
@@ -13,7 +13,6 @@ interface KeptCall extends Pick<CallRequest, "requestId" | "callerName" | "camer
   keptAt?: number;
 }
 
-const LONGEST_CALL_MS = 30 * MINUTE;
 const storageKey = `call:${linkToken}`;
 
 /** Storage throws where the visitor has blocked it, and then a reload merely loses the call. */

@@ -95,7 +95,7 @@ export function CallFrame({ party, icon, status, picture, showsPicture = false, 
             style={{ paddingBottom: bottom, paddingRight: right }}
           >
             {showsPicture && !beside && <Fade color="call-ground" opacities={[0, 0.6, 0.7, 0.75, 0.8, 0.85, 0.9]} />}
-            <View className="w-full max-w-md gap-4 self-center p-4 lg:pb-14">{children}</View>
+            <View className="w-full max-w-md gap-4 self-center px-4 pb-4 pt-6 lg:pb-14">{children}</View>
           </View>
         </View>
       </BarText>

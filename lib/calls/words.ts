@@ -1,6 +1,6 @@
 import type { Call } from "@shared/calls/api";
 import type { CallView } from "@shared/calls/call-view";
-import { MINUTE, SECOND } from "@shared/durations";
+import { minutesAndSeconds } from "@shared/calls/length";
 import type { Caller, EventOf } from "@shared/socket/events";
 import { i18n } from "../i18n";
 
@@ -12,17 +12,6 @@ export const callerLine = ({ label, claimedName }: Caller) =>
 
 export const placeText = ({ unit, site }: Pick<EventOf<"call.ring">, "unit" | "site">) =>
   t("place", { unit: unit.label, site: site.name });
-
-const minutesAndSeconds = (ms: number) => ({
-  minutes: Math.floor(ms / MINUTE),
-  seconds: Math.floor((ms % MINUTE) / SECOND),
-});
-
-/** "1:05" */
-export function timerText(ms: number) {
-  const { minutes, seconds } = minutesAndSeconds(Math.max(ms, 0));
-  return `${minutes}:${String(seconds).padStart(2, "0")}`;
-}
 
 /** "1 min 5 s" */
 export function lengthText(from: string, until: string) {

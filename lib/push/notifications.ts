@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import type { PushMessage } from "@shared/push/message";
 import { i18n } from "../i18n";
 import { isInView } from "../ringing/attention";
+import { backgroundService } from "../ringing/background-service";
 import type { NotificationPermission } from "../ringing/obstacles";
 import { messageOf } from "./notification-content";
 
@@ -21,6 +22,7 @@ const NOTICE_CHANNEL = "notices";
 const RING_SOUND = "ring.wav";
 // For a ring that the app raises itself, over the ringtone. Android takes a notification's sound from its channel.
 const QUIET_RING_CHANNEL = "calls-with-ringtone";
+const ANDROID_15 = 35;
 
 // On screen, the app shows rings, missed calls and alerts by itself. This is also asked while it is leaving the screen.
 Notifications.setNotificationHandler({
@@ -51,6 +53,12 @@ async function createChannels() {
   });
 }
 
+/** From Android 15 the ringtone is mute off screen unless a foreground service runs, and the chime must stand in. */
+function ringChannel() {
+  const ringtoneSounds = Number(Platform.Version) < ANDROID_15 || backgroundService?.isRunning();
+  return ringtoneSounds ? QUIET_RING_CHANNEL : RING_CHANNEL;
+}
+
 const permissionOf = ({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus) =>
   granted ? "granted" : canAskAgain ? "askable" : "refused";
 
@@ -74,7 +82,7 @@ export const notifications: NotificationCentre = {
         sound: rings ? RING_SOUND : true,
         interruptionLevel: rings ? "timeSensitive" : "active",
       },
-      trigger: Platform.OS === "android" ? { channelId: rings ? QUIET_RING_CHANNEL : NOTICE_CHANNEL } : null,
+      trigger: Platform.OS === "android" ? { channelId: rings ? ringChannel() : NOTICE_CHANNEL } : null,
     });
   },
 

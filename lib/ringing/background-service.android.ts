@@ -59,6 +59,7 @@ export const backgroundService: BackgroundService = {
     latest = applied.catch(() => {});
     return applied;
   },
+  isRunning: () => running !== undefined,
   isBatteryRestricted: () => notifyKit.isBatteryOptimizationEnabled(),
   openBatterySettings: () => notifyKit.openBatteryOptimizationSettings(),
 };

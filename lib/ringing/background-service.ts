@@ -8,6 +8,7 @@ export interface BackgroundNeeds {
 export interface BackgroundService {
   /** Call it again on each return to the screen: some things can only be started there. */
   provide(needs: BackgroundNeeds): Promise<void>;
+  isRunning(): boolean;
   isBatteryRestricted(): Promise<boolean>;
   openBatterySettings(): Promise<void>;
 }

@@ -1,8 +1,9 @@
 import { createHmac } from "node:crypto";
 import { MINUTE, SECOND } from "@shared/durations";
 import type { IceSettings } from "@shared/socket/events";
+import { LONGEST_CALL_MS } from "@shared/calls/length";
 import type { Settings } from "../platform/settings";
-import { LONGEST_CALL_MS, type Call } from "./routing/call";
+import type { Call } from "./routing/call";
 
 // coturn's clock may run ahead of ours.
 const CLOCK_MARGIN_MS = 5 * MINUTE;

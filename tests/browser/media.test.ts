@@ -31,12 +31,6 @@ async function newPage(...scripts) {
   return page;
 }
 
-async function recordedPage() {
-  const page = await newPage();
-  await recordMedia(page);
-  return page;
-}
-
 async function ownNetwork() {
   const network = await startTcpProxy(server.url);
   onTestFinished(network.stop);
@@ -48,7 +42,7 @@ async function ringing(...visitorScripts) {
   const { site, qrCode, people } = await homeOf(server, "Ana");
   const networks = { phone: await ownNetwork(), visitor: await ownNetwork() };
   const [phone, visitor] = await Promise.all([
-    openApp(await recordedPage(), networks.phone, people[0]),
+    openApp(await newPage(), networks.phone, people[0]),
     openVisitorPage(await newPage(...visitorScripts), networks.visitor, qrCode),
   ]);
   await press(visitor, "Call");
@@ -136,7 +130,7 @@ test("a visitor with no camera is heard, and sees who answers", async () => {
 test("a fourth device gets the still picture alone, and connects on Answer", async () => {
   const { qrCode, people } = await homeOf(server, "Ana");
   const [phone, visitor] = await Promise.all([
-    openApp(await recordedPage(), server, people[0]),
+    openApp(await newPage(), server, people[0]),
     openVisitorPage(await newPage(), server, qrCode),
   ]);
   await Promise.all([1, 2, 3].map(() => people[0].connect()));
@@ -148,14 +142,15 @@ test("a fourth device gets the still picture alone, and connects on Answer", asy
 });
 
 async function plainPage() {
-  const page = await recordedPage();
+  const page = await newPage();
+  await recordMedia(page);
   await page.goto(`${server.url}/health`);
   return page;
 }
 
 test("another maker's caller is seen while it rings, and not heard until Answer though it sends sound", async () => {
   const { unit, qrCode, people } = await homeOf(server, "Ana");
-  const [phone, caller] = await Promise.all([openApp(await recordedPage(), server, people[0]), plainPage()]);
+  const [phone, caller] = await Promise.all([openApp(await newPage(), server, people[0]), plainPage()]);
   await runPlainClient(caller, { linkToken: qrCode.token }, { unitId: unit.id });
   await expectPicture(phone);
   const heard = () => phone.evaluate(() => document.querySelector("audio")?.srcObject?.getTracks()[0].enabled ?? false);

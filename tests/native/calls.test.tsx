@@ -263,13 +263,24 @@ test("off screen a ring raises a notification, which its end clears and a missed
   AppState.currentState = "background";
   await ring();
   expect(notified()).toEqual(["Call from Visitor · says “Paula”"]);
-  // Android would otherwise play the notification's chime over the ringtone.
-  if (onAndroid) expect(system.channels.get(system.tray.get(callId).request.trigger.channelId).sound).toBeNull();
   await server.emit({ type: "call.cancelled", callId, reason: "timeout" });
   expect(notified()).toEqual([]);
   await server.emit({ type: "call.state", callId, state: "missed", media: "video" });
   await server.emit({ type: "alert", alert: { id: "alert", title: "Water off", body: "Until noon" } });
   expect(notified()).toEqual(["Missed call from Visitor", "Water off"]);
+});
+
+test.each([
+  [34, null],
+  [35, "ring.wav"],
+])("at Android API level %i a ring's notification chimes only if the ringtone cannot sound", async (level, sound) => {
+  const version = jest.spyOn(Platform, "Version", "get").mockReturnValue(level);
+  await renderApp(meWith(standingOf()));
+  AppState.currentState = "background";
+  await ring();
+  version.mockRestore();
+  const { trigger } = system.tray.get(callId).request;
+  expect(trigger && system.channels.get(trigger.channelId).sound).toBe(onAndroid ? sound : null);
 });
 
 test("a ring notifies while the app is still on its way off the screen", async () => {

@@ -1,14 +1,15 @@
 /** @jsxImportSource preact */
 import { useEffect, useState } from "preact/hooks";
+import { timerText } from "@shared/calls/length";
 import { SECOND } from "@shared/durations";
 
 export function Elapsed({ since }: { since: number }) {
-  const [seconds, setSeconds] = useState(0);
+  const [now, setNow] = useState(since);
 
   useEffect(() => {
-    const timer = setInterval(() => setSeconds(Math.round((Date.now() - since) / SECOND)), SECOND);
+    const timer = setInterval(() => setNow(Date.now()), SECOND);
     return () => clearInterval(timer);
-  }, [since]);
+  }, []);
 
-  return <p role="timer">{`${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`}</p>;
+  return <p role="timer">{timerText(now - since)}</p>;
 }

@@ -1,12 +1,12 @@
 import type { EndReason, RingResult, SkipReason } from "@shared/calls/api";
-import { MINUTE, SECOND } from "@shared/durations";
+import { LONGEST_CALL_MS } from "@shared/calls/length";
+import { SECOND } from "@shared/durations";
 import type { Media } from "@shared/sites/types";
 import type { Caller, CallState } from "@shared/socket/events";
 
 export const HOLD_MS = 60 * SECOND;
 const CALLER_GRACE_MS = 10 * SECOND;
 const BOTH_GONE_MS = 60 * SECOND;
-export const LONGEST_CALL_MS = 30 * MINUTE;
 
 export interface Device {
   socketId: string;

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
-import { abandonedAt, answeredLegOf, endsOf, isOver, LONGEST_CALL_MS, type Call, type Device } from "./call";
+import { LONGEST_CALL_MS } from "@shared/calls/length";
+import { abandonedAt, answeredLegOf, endsOf, isOver, type Call, type Device } from "./call";
 import { effectsBetween, type Effect } from "./effects";
 import { rebindCaller, rebindLeg, renewLeg } from "./legs";
 import type { Situation } from "./situation";
