@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 import { build } from "esbuild";
 import { quietExpo, root, run } from "./run.mjs";
+import { trimIconFont } from "./trim-icon-font.mjs";
 
 const at = (...segments) => join(root, ...segments);
 
@@ -11,6 +12,8 @@ function filesIn(path) {
   if (!existsSync(at(path))) return [];
   return statSync(at(path)).isDirectory() ? readdirSync(at(path)).flatMap((name) => filesIn(join(path, name))) : [path];
 }
+
+const pathsIn = (folders) => folders.flatMap(filesIn).map((file) => at(file));
 
 function precompress(folder) {
   const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
@@ -20,6 +23,8 @@ function precompress(folder) {
     writeFileSync(at(`${file}.br`), brotliCompressSync(content, { params }));
   }
 }
+
+const APP_SOURCES = ["app", "components", "constants", "hooks", "lib"];
 
 const parts = {
   server: {
@@ -43,12 +48,13 @@ const parts = {
     make: () => run(process.execPath, ["--import", "tsx", "scripts/build-visitor.ts"]),
   },
   app: {
-    inputs: ["app", "assets", "components", "constants", "hooks", "lib", "public"],
+    inputs: [...APP_SOURCES, "assets", "public", "scripts/trim-icon-font.mjs"],
     output: "dist/app",
-    make(output) {
+    async make(output) {
       // The web build talks to whichever server serves it.
       const env = { ...quietExpo, EXPO_PUBLIC_SERVER_URL: undefined };
       run(at("node_modules/.bin/expo"), ["export", "--platform", "web", "--output-dir", output], env);
+      await trimIconFont(pathsIn([output]), pathsIn(APP_SOURCES));
       precompress(output);
     },
   },
