@@ -12,7 +12,7 @@ import { labelOf } from "./callers";
 import { ringsOf } from "./routing/call";
 import { calls, IS_ANSWERED, IS_UNANSWERED } from "./tables";
 
-export interface Reader {
+interface Reader {
   userId: string;
   standing: DecodedStanding;
 }

@@ -2,7 +2,7 @@ import { createTransport } from "nodemailer";
 import type { Settings } from "./settings";
 import type { Tasks } from "./tasks";
 
-export interface Mail {
+interface Mail {
   to: string;
   subject: string;
   text: string;

@@ -11,7 +11,7 @@ interface RateLimit {
   message: string;
 }
 
-export interface Limiter {
+interface Limiter {
   /** Counts one use, or several, and refuses what goes past the limit. */
   take(key: string, uses?: number): Promise<void>;
   /** Runs an attempt, which counts as a use only if it is turned down. */
