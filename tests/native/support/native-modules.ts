@@ -1,5 +1,7 @@
 // Stand-ins for the modules that need a phone. Where a library ships its own, that one is used.
 require("@shopify/flash-list/jestSetup");
+// That setup replaces FlashList with an export that the package does not have; only its measurements are wanted.
+jest.dontMock("@shopify/flash-list");
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
