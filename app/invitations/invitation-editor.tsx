@@ -2,16 +2,36 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { isManager } from "@shared/access/authority";
-import type { Invitation } from "@shared/invitations/api";
+import { invitationsApi, type Invitation } from "@shared/invitations/api";
 import { unitsApi } from "@shared/units/api";
 import { InvitationDetails } from "@/components/invitations/invitation-details";
 import { InvitationForm } from "@/components/invitations/invitation-form";
-import { Banner, Button, EmptyState, Page, QueryFallback, UpgradePrompt } from "@/components/ui";
+import { Banner, Button, EmptyState, isReadable, Page, QueryFallback, UpgradePrompt } from "@/components/ui";
+import { showToast } from "@/lib/feedback/toast";
 import { useInviting } from "@/lib/invitations/use-inviting";
 import { useRecord } from "@/lib/queries/hooks";
 import { useStanding } from "@/lib/session/me";
+import type { ScreenProps } from "../navigation/types";
 
-export function InvitationEditor() {
+function EditInvitation({ id }: { id: string }) {
+  const { t } = useTranslation("invitations");
+  const navigation = useNavigation();
+  const query = useRecord("invitations", invitationsApi.read, { params: { id } });
+
+  function finish() {
+    showToast(t("edited"));
+    navigation.goBack();
+  }
+
+  if (query.data && isReadable(query)) return <InvitationForm invitation={query.data} onSaved={finish} />;
+  return (
+    <Page title={t("editTitle")}>
+      <QueryFallback query={query} />
+    </Page>
+  );
+}
+
+function NewInvitation() {
   const { t } = useTranslation(["invitations", "common"]);
   const navigation = useNavigation();
   const standing = useStanding();
@@ -37,11 +57,24 @@ export function InvitationEditor() {
   if (refusal?.code === "upgrade_required") return instead(<UpgradePrompt refusal={refusal} />);
   if (refusal) return instead(<EmptyState icon="lock-outline" title={t("notPermitted")} />);
   if (standing.accessPointIds.length === 0) {
-    return instead(<EmptyState icon="sensor-door" title={t("noPoints")} hint={t("noPointsHint")} />);
+    return instead(
+      <EmptyState icon="sensor-door" title={t("noPoints")} hint={t(manages ? "noPointsManagerHint" : "noPointsHint")}>
+        {manages && <Button worksOffline label={t("toPoints")} onPress={() => navigation.navigate("AccessPoints")} />}
+      </EmptyState>,
+    );
   }
   if (!units) return instead(<QueryFallback query={siteUnits} />);
-  if (units.length === 0) return instead(<EmptyState icon="home" title={t("noUnits")} hint={t("noUnitsHint")} />);
+  if (units.length === 0)
+    return instead(
+      <EmptyState icon="home" title={t("noUnits")} hint={t("noUnitsHint")}>
+        <Button label={t("toUnits")} onPress={() => navigation.navigate("AddUnits")} />
+      </EmptyState>,
+    );
 
   const defaultUnit = units.length === 1 ? units[0] : units.find(({ id }) => id === ownUnits[0]?.id);
   return <InvitationForm units={units} defaultUnitId={defaultUnit?.id} onSaved={setSaved} />;
+}
+
+export function InvitationEditor({ route: { params } }: ScreenProps<"InvitationEditor">) {
+  return params?.invitationId ? <EditInvitation id={params.invitationId} /> : <NewInvitation />;
 }

@@ -26,15 +26,17 @@ export function Invitations() {
         !refusal && <Button icon="add" label={t("create")} onPress={() => navigation.navigate("InvitationEditor")} />
       }
     >
-      {refusal?.code === "upgrade_required" && (
-        <View className="p-4">
-          <UpgradePrompt compact refusal={refusal} />
-        </View>
-      )}
       <PagedList
         list={list}
         keyOf={({ id }) => id}
         renderItem={(invitation) => <InvitationRow invitation={invitation} onPress={() => setOpenId(invitation.id)} />}
+        header={
+          refusal?.code === "upgrade_required" ? (
+            <View className="p-4">
+              <UpgradePrompt compact refusal={refusal} />
+            </View>
+          ) : undefined
+        }
         empty={
           <EmptyState
             icon="add-link"

@@ -2,9 +2,9 @@ import type { Screens } from "../navigation/types";
 import { InvitationEditor } from "./invitation-editor";
 import { Invitations } from "./invitations";
 
-export type InvitationRoutes = { Invitations: undefined; InvitationEditor: undefined };
+export type InvitationRoutes = { Invitations: undefined; InvitationEditor: { invitationId?: string } | undefined };
 
 export const invitationScreens: Screens<InvitationRoutes> = {
   Invitations: { path: "invitations", component: Invitations },
-  InvitationEditor: { path: "invitations/new", component: InvitationEditor },
+  InvitationEditor: { path: "invitation", component: InvitationEditor },
 };

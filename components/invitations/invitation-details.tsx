@@ -1,7 +1,7 @@
 import * as Linking from "expo-linking";
 import { useTranslation } from "react-i18next";
 import type { Invitation } from "@shared/invitations/api";
-import { Button, Card, CardRow, LinkPanel, Text } from "@/components/ui";
+import { Card, CardRow, LinkPanel, Text } from "@/components/ui";
 import { showFailure } from "@/lib/feedback/toast";
 import { useAccessPoints } from "@/lib/gates/use-gates";
 import { describeSchedule } from "@/lib/invitations/schedule";
@@ -21,21 +21,18 @@ export function InvitationDetails({ invitation }: { invitation: Invitation }) {
       {!!link && <LinkPanel url={link} message={t("shareMessage", { site: site.name })} />}
       <Card>
         <CardRow icon="schedule" title={dates} detail={times} />
-        {points.length > 0 && <CardRow icon="sensor-door" title={points.map(({ name }) => name).join(", ")} />}
+        {points.length > 0 && (
+          <CardRow icon="sensor-door" title={t("opens")} detail={points.map(({ name }) => name).join(", ")} />
+        )}
         <CardRow
           icon="person-outline"
           title={t(`kinds.${kind}`)}
           detail={t("madeBy", { unit: unitLabel, name: createdByName })}
         />
+        {!!link && (
+          <CardRow icon="open-in-new" title={t("openLink")} onPress={() => Linking.openURL(link).catch(showFailure)} />
+        )}
       </Card>
-      {!!link && (
-        <Button
-          variant="secondary"
-          icon="open-in-new"
-          label={t("openLink")}
-          onPress={() => Linking.openURL(link).catch(showFailure)}
-        />
-      )}
       {state === "active" && !url && <Text variant="detail">{t("onlyCreator", { name: createdByName })}</Text>}
     </>
   );

@@ -2,8 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { WEEKDAYS } from "@shared/api/week-fields";
 import { isManager } from "@shared/access/authority";
-import { id } from "@shared/api/fields";
-import { invitationForm, invitationKinds, invitationsApi, type Invitation } from "@shared/invitations/api";
+import { invitationKinds, invitationsApi, type Invitation } from "@shared/invitations/api";
 import type { Unit } from "@shared/units/api";
 import { AccessPointPicker } from "@/components/gates/access-point-picker";
 import {
@@ -20,56 +19,45 @@ import {
 import { UnitField } from "@/components/units/unit-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { request } from "@/lib/api/request";
-import { DATE_FORMAT, inZone, weekdayName } from "@/lib/dates";
+import { weekdayName } from "@/lib/dates";
+import { draftOf, draftSchema } from "@/lib/invitations/draft";
 import { useStanding } from "@/lib/session/me";
+import { timeZoneLabel } from "@/lib/sites/time-zones";
 
 type NamedUnit = Pick<Unit, "id" | "label">;
-
-const schema = invitationForm.safeExtend({ unitId: id });
 
 const optionOf = (unit: NamedUnit) => ({ value: unit.id, label: unit.label });
 
 interface Props {
-  /** Those to choose from; for a manager, the first page of them. */
-  units: NamedUnit[];
-  defaultUnitId: string | undefined;
+  /** The one to edit; with none, the form makes one. */
+  invitation?: Invitation;
+  /** Those that a new one can call; for a manager, the first page of them. */
+  units?: NamedUnit[];
+  defaultUnitId?: string;
   onSaved(invitation: Invitation): void;
 }
 
-export function InvitationForm({ units, defaultUnitId, onSaved }: Props) {
+export function InvitationForm({ invitation, units = [], defaultUnitId, onSaved }: Props) {
   const { t } = useTranslation("invitations");
   const standing = useStanding();
   const { site, accessPointIds } = standing;
-  const today = inZone(site.timezone).format(DATE_FORMAT);
   const form = useSchemaForm({
-    schema,
-    defaults: {
-      unitId: defaultUnitId,
-      guestName: "",
-      kind: "visitor",
-      startDate: today,
-      endDate: today,
-      weekdays: WEEKDAYS,
-      timeFrom: "00:00",
-      timeTo: "24:00",
-      accessPointIds: accessPointIds.length === 1 ? accessPointIds : [],
-    },
-    save: ({ unitId, ...body }) => request(invitationsApi.create, { params: { id: unitId }, body }),
+    schema: draftSchema(site.timezone),
+    defaults: { ...draftOf(invitation, standing), unitId: invitation?.unitId ?? defaultUnitId },
+    save: ({ unitId, ...body }) =>
+      invitation
+        ? request(invitationsApi.edit, { params: { id: invitation.id }, body })
+        : request(invitationsApi.create, { params: { id: unitId }, body }),
     refreshes: ["invitations"],
     onSaved,
   });
 
-  // The form is taller than a phone, so a field's error may be out of sight.
-  const hasErrors = invitationForm.keyof().options.some((name) => form.field(name).error);
-  const footer = (
-    <>
-      {hasErrors && <FieldNote error={t("checkFields")} />}
-      <SubmitButton form={form} />
-    </>
-  );
-
   return (
-    <Page title={t("create")} footer={footer}>
+    <Page
+      title={t(invitation ? "editTitle" : "create")}
+      subtitle={invitation && t("sameLink")}
+      footer={<SubmitButton form={form} />}
+    >
       <TextField label={t("name")} autoCapitalize="words" {...form.field("guestName")} />
       <ChoicePills
         label={t("kind")}
@@ -100,7 +88,7 @@ export function InvitationForm({ units, defaultUnitId, onSaved }: Props) {
           <TimeField className="flex-1" label={t("timeFrom")} {...form.field("timeFrom")} />
           <TimeField endOfDay className="flex-1" label={t("timeTo")} {...form.field("timeTo")} />
         </View>
-        <FieldNote hint={t("siteTime", { zone: site.timezone.replaceAll("_", " ") })} />
+        <FieldNote hint={t("siteTime", { zone: timeZoneLabel(site.timezone) })} />
       </View>
       <AccessPointPicker among={accessPointIds} {...form.field("accessPointIds")} />
     </Page>

@@ -57,7 +57,7 @@ test("a home", async () => {
   await saveStrip(browser, "overview", [door, ring, home, await snapOf(phone, "would ring first")]);
   await goTo(phone, `calls/${town.home.callId}`);
   const timeline = await snapOf(phone, "Call started");
-  await goTo(phone, "invitations/new");
+  await goTo(phone, "invitation");
   await saveStrip(browser, "resident", [talk, timeline, await snapOf(phone, "Start date")]);
 });
 

@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
+import { SECOND } from "@shared/durations";
 import { systemClock } from "@/server/platform/clock";
-import { button, expectAccessible, field, fillIn, openApp, press, see } from "../../support/app-driver";
+import { button, expectAccessible, field, fillIn, openApp, press, see, shown } from "../../support/app-driver";
 import { sharedBrowser } from "../../support/browser";
 import { gatedSite, grant, plugIn } from "../../support/gates";
 import { sharedServer } from "../../support/test-server";
@@ -31,6 +32,14 @@ it("6. An invitation that ends before it starts is blocked with a field error", 
 
   await press(app, "Done");
   await app.getByRole("button", { name: "Paula" }).click();
+  await press(app, "Edit");
+  await fillIn(app, { "Guest's name": "Paula Dias", "Start date": "2099-06-01" });
+  await press(app, "Save");
+  // Sooner than the page would ask again by itself.
+  await shown(visitor, "Paula Dias").waitFor({ timeout: 10 * SECOND });
+  expect(await button(visitor, "Open Front gate").isDisabled()).toBe(true);
+
+  await app.getByRole("button", { name: "Paula Dias" }).click();
   await press(app, "Revoke");
   await press(app, "Revoke invitation");
   await see(visitor, "This link is no longer valid");
