@@ -51,13 +51,13 @@ export function ComposeAlert() {
   const unitWord = site.type === "hotel" ? "room" : "unit";
   const unitField = { ...form.field("unitId"), onChange: (chosen: string) => address("unit", chosen) };
   return (
-    <Page title={t("compose")} footer={<SubmitButton form={form} icon="send" label={t("send")} />}>
+    <Page title={t("compose")} subtitle={site.name} footer={<SubmitButton form={form} icon="send" label={t("send")} />}>
       {wholeSite ? (
         <>
           <ChoicePills
             label={t("fields.scope")}
             options={[
-              { value: "site", label: t("scopes.site", { site: site.name }) },
+              { value: "site", label: t("scopes.site") },
               { value: "unit", label: t(`scopes.${unitWord}`) },
             ]}
             value={scope}

@@ -33,7 +33,7 @@ export function Subscription() {
     onError: (error) => showFailure(error),
     async onSuccess(restored) {
       await refreshTopics("me");
-      const { title } = describeSubscription(restored, site.timezone);
+      const { title } = describeSubscription({ ...standing, subscription: restored });
       showToast(restored.status === "expired" ? t("nothingToRestore") : t("restored", { title }));
     },
   });
@@ -41,7 +41,7 @@ export function Subscription() {
 
   return (
     <Page title={t("title")} subtitle={site.name}>
-      <Banner {...describeSubscription(standing.subscription, site.timezone)} />
+      <Banner {...describeSubscription(standing)} />
       <Text variant="detail">{t(mayBuy ? "local.notice" : isManager(standing) ? "manual" : "managersOnly")}</Text>
       <QueryState query={offers}>
         {(plans) =>
@@ -49,6 +49,7 @@ export function Subscription() {
             <PlanCard key={offer.plan} offer={offer}>
               {mayBuy && (
                 <Button
+                  variant={offer.plan === standing.subscription.plan ? "primary" : "secondary"}
                   label={t("buy", { plan: t(`plans.${offer.plan}`) })}
                   busy={purchase.isPending && purchase.variables === offer.plan}
                   disabled={purchase.isPending}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { alertsApi } from "@shared/alerts/api";
 import {
+  BarText,
   Button,
   CheckRow,
   EmptyState,
@@ -52,8 +53,10 @@ function RecipientsSheet({ unitId, value = [], onChange, onClose }: Props & { on
         empty={<EmptyState icon="search-off" title={t(search ? "common:noMatches" : "recipients.none")} />}
       />
       <View className="gap-2 p-4">
-        <Text variant="detail">{t("recipients.hint")}</Text>
-        <Button worksOffline label={t("common:done")} onPress={onClose} />
+        <BarText>
+          <Text variant="detail">{t("recipients.hint")}</Text>
+          <Button worksOffline label={t("common:done")} onPress={onClose} />
+        </BarText>
       </View>
     </Sheet>
   );

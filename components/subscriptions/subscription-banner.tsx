@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { isManager } from "@shared/access/authority";
 import { Card, CardRow } from "@/components/ui";
+import { isOnlyGuest } from "@/lib/home/tabs";
 import { useStanding } from "@/lib/session/me";
 import { describeSubscription } from "@/lib/subscriptions/words";
 
-/** Managers always see it; everyone else once gates are about to stop. */
+/** For all who live or work in the site. A hotel's plan is no concern of its guests. */
 export function SubscriptionBanner() {
   const standing = useStanding();
   const navigation = useNavigation();
-  if (standing.subscription.status === "active" && !isManager(standing)) return null;
+  if (isOnlyGuest(standing)) return null;
 
-  const { title, message, tone } = describeSubscription(standing.subscription, standing.site.timezone);
+  const { title, message, tone } = describeSubscription(standing);
   return (
     <Card>
       <CardRow

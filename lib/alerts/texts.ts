@@ -6,7 +6,7 @@ export const alertTexts = {
   from: "{{sender}} · {{site}} · {{time}}",
   formerMember: "A former member",
   fields: { scope: "Send to", unit: "Unit", room: "Room or service", title: "Title", body: "Message" },
-  scopes: { site: "Everyone in {{site}}", unit: "One unit", room: "One room or service" },
+  scopes: { site: "Everyone", unit: "One unit", room: "One room or service" },
   length: "{{used}} of {{most}}",
   recipients: {
     label: "Recipients",

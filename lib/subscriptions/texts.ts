@@ -2,9 +2,21 @@ export const subscriptionTexts = {
   title: "Subscription",
   plans: { basic: "Basic", plus: "Plus" },
   status: {
-    active: { title: "{{plan}} until {{renewsOn}}", message: "Unless it is renewed, gates stop on {{stopsOn}}." },
-    grace: { title: "{{plan}} ran out on {{renewsOn}}", message: "Renew it, or gates stop on {{stopsOn}}." },
-    expired: { title: "Subscription expired", message: "Gates stopped on {{stopsOn}}. Visitors' calls still ring." },
+    active: {
+      title: "{{plan}} until {{renewsOn}}",
+      manager: "Unless it is renewed, gates stop on {{stopsOn}}.",
+      member: "A manager renews it. If not, gates stop on {{stopsOn}}.",
+    },
+    grace: {
+      title: "{{plan}} ran out on {{renewsOn}}",
+      manager: "Renew it, or gates stop on {{stopsOn}}.",
+      member: "Ask a manager to renew it, or gates stop on {{stopsOn}}.",
+    },
+    expired: {
+      title: "Subscription expired",
+      manager: "Gates stopped on {{stopsOn}}. Visitors' calls still ring.",
+      member: "Gates stopped on {{stopsOn}}, until a manager renews it. Visitors' calls still ring.",
+    },
   },
   features: {
     calls: "Visitors' calls, always",
