@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import type { AccessPoint } from "@shared/gates/api";
 import { AccessPointRow } from "@/components/gates/access-point-row";
 import { AccessPointSheet } from "@/components/gates/access-point-sheet";
 import { DeviceAddressSheet, type DeviceAddress } from "@/components/gates/device-address-sheet";
-import { Button, Card, CardRow, EmptyState, Page, QueryState, Text, UpgradePrompt } from "@/components/ui";
+import { Banner, Button, Card, EmptyState, Page, QueryState, Text, UpgradePrompt } from "@/components/ui";
 import { useAccessPoints } from "@/lib/gates/use-gates";
 import { translateMessage } from "@/lib/i18n";
 import { useRefusal, useStanding } from "@/lib/session/me";
@@ -17,6 +18,7 @@ export function AccessPoints() {
   const refusal = useRefusal("gates.manage");
   const [editing, setEditing] = useState<{ point?: AccessPoint }>();
   const [address, setAddress] = useState<DeviceAddress>();
+  const [addedName, setAddedName] = useState<string>();
 
   if (refusal?.code === "forbidden") {
     return (
@@ -27,8 +29,14 @@ export function AccessPoints() {
   }
 
   function closeEditor(made?: DeviceAddress) {
+    if (made && !editing?.point) setAddedName(made.name);
     setEditing(undefined);
     setAddress(made);
+  }
+
+  function chooseWhoElse() {
+    setAddedName(undefined);
+    navigation.navigate("Permissions");
   }
 
   return (
@@ -37,6 +45,31 @@ export function AccessPoints() {
       footer={!refusal && <Button icon="add" label={t("points.add")} onPress={() => setEditing({})} />}
     >
       {refusal && <UpgradePrompt compact refusal={refusal} />}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          compact
+          worksOffline
+          className="grow"
+          variant="secondary"
+          icon="key"
+          label={t("points.permissions")}
+          onPress={chooseWhoElse}
+        />
+        <Button
+          compact
+          worksOffline
+          className="grow"
+          variant="secondary"
+          icon="history"
+          label={t("log.title")}
+          onPress={() => navigation.navigate("AccessLog")}
+        />
+      </View>
+      {!!addedName && (
+        <Banner title={t("points.onlyYou", { name: addedName })} message={t("points.onlyYouHint")}>
+          <Button compact worksOffline label={t("points.chooseWho")} onPress={chooseWhoElse} />
+        </Banner>
+      )}
       <QueryState query={points}>
         {({ items }) =>
           items.length === 0 ? (
@@ -51,14 +84,6 @@ export function AccessPoints() {
               <Text variant="detail" className="px-1">
                 {t("points.testHint")}
               </Text>
-              <Card>
-                <CardRow
-                  icon="key"
-                  title={t("points.permissions")}
-                  onPress={() => navigation.navigate("Permissions")}
-                />
-                <CardRow icon="history" title={t("log.title")} onPress={() => navigation.navigate("AccessLog")} />
-              </Card>
             </>
           )
         }

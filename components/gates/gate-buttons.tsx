@@ -1,10 +1,24 @@
 import { clsx } from "clsx";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import { Icon, QueryState, Section, Spinner, Text, UpgradePrompt, type IconName, type TextTone } from "@/components/ui";
+import {
+  Button,
+  Icon,
+  QueryState,
+  Section,
+  Spinner,
+  Text,
+  UpgradePrompt,
+  type IconName,
+  type TextTone,
+} from "@/components/ui";
+import { useLargeText } from "@/hooks/use-large-text";
 import { useGates, type Gate } from "@/lib/gates/use-gates";
 import { useStanding } from "@/lib/session/me";
 import type { ColorToken } from "@/constants/theme";
+
+const SHOWN_AT_FIRST = 6;
 
 const failed = { icon: "error-outline", ground: "bg-danger/10", ink: "danger-text", tone: "danger" } as const;
 const unavailable = { icon: "cloud-off", ground: "bg-border/60", ink: "muted", tone: "muted" } as const;
@@ -20,14 +34,14 @@ const looks: Record<Gate["state"], { icon: IconName; ground: string; ink: ColorT
   disconnected: unavailable,
 };
 
-function GateButton({ gate: { name, state, words, disabled, open }, alone }: { gate: Gate; alone: boolean }) {
+function GateButton({ gate: { name, state, words, disabled, open }, fullWidth }: { gate: Gate; fullWidth: boolean }) {
   const { t } = useTranslation("gates");
   const { icon, ground, ink, tone } = looks[state];
   return (
     <View
       className={clsx(
-        "min-w-[140px] flex-1 gap-3 rounded-2xl border border-border bg-surface p-4",
-        alone && "flex-row items-center",
+        "gap-3 rounded-2xl border border-border bg-surface p-4",
+        fullWidth ? "w-full flex-row items-center" : "min-w-[140px] flex-1",
       )}
     >
       <View className={clsx("h-11 w-11 items-center justify-center rounded-full", ground)}>
@@ -59,17 +73,29 @@ export function GateButtons() {
   const { t } = useTranslation("gates");
   const { site, accessPointIds } = useStanding();
   const { gates, refusal, query } = useGates(site.id);
+  const large = useLargeText();
+  const [showsAll, setShowsAll] = useState(false);
   if (accessPointIds.length === 0 || (query.data && !refusal && gates.length === 0)) return null;
+
+  const more = gates.length > SHOWN_AT_FIRST && (
+    <Button
+      compact
+      worksOffline
+      variant="plain"
+      label={showsAll ? t("showFewer") : t("showAll", { count: gates.length })}
+      onPress={() => setShowsAll(!showsAll)}
+    />
+  );
   return (
-    <Section label={t(`home.${site.type}`)}>
+    <Section label={t(`home.${site.type}`)} action={more}>
       {refusal ? (
         <UpgradePrompt compact refusal={refusal} />
       ) : (
         <QueryState query={query}>
           {() => (
             <View className="flex-row flex-wrap gap-3">
-              {gates.map((gate) => (
-                <GateButton key={gate.id} gate={gate} alone={gates.length === 1} />
+              {(showsAll ? gates : gates.slice(0, SHOWN_AT_FIRST)).map((gate) => (
+                <GateButton key={gate.id} gate={gate} fullWidth={large || gates.length === 1} />
               ))}
             </View>
           )}

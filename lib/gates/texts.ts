@@ -1,6 +1,8 @@
 export const gateTexts = {
   home: { home: "Gates and doors", condominium: "Gates and doors", hotel: "Doors" },
   open: "Open {{name}}",
+  showAll: "Show all {{count}}",
+  showFewer: "Show fewer",
   opening: {
     idle: "Tap to open",
     opening: "Opening…",
@@ -23,10 +25,16 @@ export const gateTexts = {
     test: "Test",
     testNamed: "Test {{name}}",
     testHint: "Test opens the gate. Choose who else may open it under Permissions.",
+    onlyYou: "Only you can open {{name}}",
+    onlyYouHint: "Nobody else gets its button, on Home or in a call, until you allow it.",
+    chooseWho: "Choose who else",
     tested: "{{name}}: {{result}}",
     last: { ok: "Last opened: {{when}}", fail: "Last attempt failed: {{when}}", none: "Not used yet" },
     permissions: "Permissions",
     choose: "Access points",
+    search: "Search access points",
+    more: "Search to find {{count}} more.",
+    noMatches: "No access point has that name.",
     noneToChoose: "This site has no access points yet.",
   },
   address: {

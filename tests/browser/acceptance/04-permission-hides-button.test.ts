@@ -25,7 +25,8 @@ it("4. A resident who lacks permission for Garage is not shown its button", asyn
   expect(await button(home, "Open Front gate").isDisabled()).toBe(true);
   expect(await home.getByText("Garage").count()).toBe(0);
 
-  await press(desk, "Permissions");
+  await see(desk, "Only you can open Garage");
+  await press(desk, "Choose who else");
   const toggle = desk.getByRole("switch", { name: "Garage for Rui" });
   await toggle.click();
   await press(home, "Open Garage");
