@@ -2,14 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { roomFilters, staysApi, type RoomFilter } from "@shared/stays/api";
+import { roomFilters, type Room, type RoomFilter } from "@shared/stays/api";
 import { HotelPlanPrompt } from "@/components/stays/hotel-plan-prompt";
-import { RoomRow } from "@/components/stays/room-row";
+import { ReservationList } from "@/components/stays/reservation-list";
+import { RoomHeadings, RoomRow } from "@/components/stays/room-row";
+import { RoomSheet } from "@/components/stays/room-sheet";
 import { Button, ChoicePills, EmptyState, IconButton, Page, PagedList, SearchField } from "@/components/ui";
 import { useDebounced } from "@/hooks/use-debounced";
 import { useWideLayout } from "@/hooks/use-wide-layout";
-import { usePagedList } from "@/lib/queries/hooks";
-import { useCan, useStanding } from "@/lib/session/me";
+import { useCan } from "@/lib/session/me";
+import { useRooms } from "@/lib/stays/queries";
 
 const LabelledAction = (props: ComponentProps<typeof IconButton>) => <Button compact variant="plain" {...props} />;
 
@@ -20,13 +22,11 @@ export function Rooms() {
   const [search, setSearch] = useState("");
   const [filter, setFilter] = useState<RoomFilter | "all">("all");
   const q = useDebounced(search.trim()) || undefined;
-  const rooms = usePagedList("stays", staysApi.rooms, {
-    params: { id: useStanding().site.id },
-    query: { q, filter: filter === "all" ? undefined : filter },
-    transient: !!q,
-  });
+  const rooms = useRooms({ q, filter: filter === "all" ? undefined : filter });
+  const [opened, setOpened] = useState<Room>();
+  const wide = useWideLayout();
 
-  const Action = useWideLayout() ? LabelledAction : IconButton;
+  const Action = wide ? LabelledAction : IconButton;
   const actions = (
     <>
       <Action
@@ -38,18 +38,16 @@ export function Rooms() {
       {mayBook && <Action icon="add" label={t("book")} onPress={() => navigation.navigate("Reservation")} />}
     </>
   );
-  const empty =
-    q || filter !== "all" ? (
-      <EmptyState icon="search-off" title={t("rooms.noMatches")} />
-    ) : (
-      <EmptyState icon="hotel" title={t("rooms.empty.title")} hint={t("rooms.empty.hint")}>
-        <Button label={t("rooms.empty.action")} onPress={() => navigation.navigate("AddUnits")} />
-      </EmptyState>
-    );
+  const noMatches = <EmptyState icon="search-off" title={t(q ? "rooms.noMatches" : `rooms.none.${filter}`)} />;
+  const noRooms = (
+    <EmptyState icon="hotel" title={t("rooms.none.all")} hint={t("rooms.addHint")}>
+      <Button label={t("rooms.add")} onPress={() => navigation.navigate("AddUnits")} />
+    </EmptyState>
+  );
+  const searchesGuests = !!q && filter === "all" && rooms.isSuccess && rooms.items.length === 0;
 
   return (
     <Page wide title={t("rooms.title")} scroll={false} actions={actions}>
-      <HotelPlanPrompt />
       <View className="gap-1 px-4 pt-3">
         <SearchField label={t("rooms.search")} value={search} onChange={setSearch} />
         <ChoicePills<RoomFilter | "all">
@@ -60,7 +58,28 @@ export function Rooms() {
           onChange={setFilter}
         />
       </View>
-      <PagedList list={rooms} keyOf={({ id }) => id} renderItem={(room) => <RoomRow room={room} />} empty={empty} />
+      {searchesGuests ? (
+        <ReservationList q={q} empty={noMatches} />
+      ) : (
+        <PagedList
+          list={rooms}
+          keyOf={({ id }) => id}
+          header={
+            <>
+              <HotelPlanPrompt />
+              {wide && rooms.items.length > 0 && <RoomHeadings />}
+            </>
+          }
+          renderItem={(room) => <RoomRow room={room} wide={wide} onPress={() => setOpened(room)} />}
+          empty={q || filter !== "all" ? noMatches : noRooms}
+        />
+      )}
+      {opened && (
+        <RoomSheet
+          room={rooms.items.find(({ id }) => id === opened.id) ?? opened}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
     </Page>
   );
 }

@@ -17,9 +17,9 @@ export function Services() {
 
   return (
     <Page title={t("services.title")} subtitle={site.name} scroll={false}>
-      <HotelPlanPrompt>{stay && <VisitorPageButton stay={stay} />}</HotelPlanPrompt>
       <PagedList
         list={services}
+        header={<HotelPlanPrompt>{stay && <VisitorPageButton stay={stay} />}</HotelPlanPrompt>}
         keyOf={({ id }) => id}
         renderItem={(unit) => (
           <ListRow

@@ -169,7 +169,6 @@ test("a hotel sets up its rooms and desk; a guest claims a stay, calls the desk 
 
   await button(desk.getByRole("dialog", { name: "Give this to the guest" }), "Close").click();
   await pressRow(desk, /^202/);
-  await pressRow(desk, /Room 202 · /);
   await press(desk, "Check out now");
   await button(desk.getByRole("dialog").last(), "Check out").click();
   await guest.getByRole("tab", { name: "Services", includeHidden: true }).waitFor({ state: "detached" });
