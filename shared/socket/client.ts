@@ -6,11 +6,11 @@ import type { ServerEvent } from "./events";
 import type { ClientFrame } from "./frames";
 
 /** `connecting` lasts until the first success or failure; `offline` keeps trying; `stopped` is final. */
-export type SocketStatus = "connecting" | "online" | "offline" | "stopped";
+type SocketStatus = "connecting" | "online" | "offline" | "stopped";
 
-export type Credentials = { token: string } | { linkToken: string };
+type Credentials = { token: string } | { linkToken: string };
 
-export interface SocketOptions {
+interface SocketOptions {
   url: string;
   /**
    * Asked before each connection; `refused` says that the server turned the last answer down.
