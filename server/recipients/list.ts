@@ -12,7 +12,7 @@ import type { Platform } from "../platform/platform";
 import type { units } from "../units/tables";
 import { loadRoster } from "./roster";
 
-export interface UnitView {
+interface UnitView {
   unit: typeof units.$inferSelect;
   standing: DecodedStanding;
 }

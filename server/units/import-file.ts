@@ -12,7 +12,7 @@ import { inBatches } from "../platform/batches";
 import { Refusal } from "../platform/errors";
 import { siteIsFull } from "./store";
 
-export interface ListedUnit {
+interface ListedUnit {
   line: number;
   label: string;
   /** Only when the file states it. */
