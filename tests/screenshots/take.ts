@@ -1,8 +1,9 @@
-import { beforeAll, test } from "vitest";
+import { afterAll, beforeAll, test } from "vitest";
 import { packagePath } from "@/server/platform/package-root";
 import { button, fillIn, goTo, openApp, openTab, press, see } from "../support/app-driver";
 import { sharedBrowser } from "../support/browser";
 import { DESKTOP } from "../support/chromium";
+import { startCoturn } from "../support/coturn";
 import { plugIn } from "../support/gates";
 import { sharedServer } from "../support/test-server";
 import { buildTown, townClock } from "../support/town";
@@ -12,7 +13,12 @@ import { filmDoorstep, saveStrip, snap } from "./pictures";
 const film = packagePath(".cache", "doorstep.mjpeg");
 beforeAll(() => filmDoorstep(film));
 
-const server = sharedServer({ clock: townClock(), env: { PUBLIC_URL: "https://intercom.example.com" } });
+// At a public address, the visitor's live picture comes before Answer only through a relay.
+const coturn = await startCoturn();
+afterAll(() => coturn.stop());
+
+const env = { ...coturn.env, PUBLIC_URL: "https://intercom.example.com", TRUST_PROXY: "1" };
+const server = sharedServer({ clock: townClock(), env });
 const browser = sharedBrowser([`--use-file-for-fake-video-capture=${film}`]);
 const TALL_PHONE = { viewport: { width: 360, height: 720 } };
 
@@ -54,6 +60,8 @@ test("a home", async () => {
   await press(phone, "End call");
 
   await goTo(phone, `units/${unit.id}/recipients`);
+  // A trial click waits until the rows have slid into place.
+  await phone.getByTestId("drag-handle").last().click({ trial: true });
   await saveStrip(browser, "overview", [door, ring, home, await snapOf(phone, "would ring first")]);
   await goTo(phone, `calls/${town.home.callId}`);
   const timeline = await snapOf(phone, "Call started");
