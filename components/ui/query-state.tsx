@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { failedWith, messageOf } from "@/lib/api/errors";
+import { failedWith, isWithdrawn, messageOf } from "@/lib/api/errors";
 import { useOnline } from "@/lib/network/online";
 import { Button } from "./button";
 import { EmptyState } from "./empty-state";
@@ -14,9 +14,8 @@ export interface Loadable<Data> {
   refetch(): unknown;
 }
 
-/** What is stored stays readable when a reload fails, unless the server says it is gone or no longer ours. */
-export const isReadable = ({ data, error }: Loadable<unknown>) =>
-  data !== undefined && !failedWith(error, "forbidden") && !failedWith(error, "not_found");
+/** What is stored stays readable when a reload fails, unless it is withdrawn. */
+export const isReadable = ({ data, error }: Loadable<unknown>) => data !== undefined && !isWithdrawn(error);
 
 /** Why a query has nothing to show: it is loading, it failed, or the device is offline. */
 export function QueryFallback({ query: { error, refetch } }: { query: Loadable<unknown> }) {

@@ -16,4 +16,7 @@ export class RequestError extends Error {
 export const failedWith = (error: unknown, code: RequestError["code"]) =>
   error instanceof RequestError && error.code === code;
 
+/** The server says that what was asked for is gone, or no longer ours. */
+export const isWithdrawn = (error: unknown) => failedWith(error, "forbidden") || failedWith(error, "not_found");
+
 export const messageOf = (error: unknown) => (error instanceof RequestError ? error.message : i18n.t("unexpected"));

@@ -7,6 +7,7 @@ import {
   type PersistedClient,
 } from "@tanstack/react-query-persist-client";
 import Constants from "expo-constants";
+import { isWithdrawn } from "../api/errors";
 import { reportError } from "../crash-reports";
 import { queryClient } from "./client";
 
@@ -41,7 +42,7 @@ export async function openCache(userId: string) {
   const stopStoring = persistQueryClientSubscribe({
     ...options,
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ state, meta }) => state.status !== "pending" && !!state.data && !meta?.transient,
+      shouldDehydrateQuery: ({ state, meta }) => !!state.data && !isWithdrawn(state.error) && !meta?.transient,
       shouldDehydrateMutation: () => false,
     },
   });

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import { recordError, setUserId } from "@react-native-firebase/crashlytics";
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
 import * as SecureStore from "expo-secure-store";
 import { accountsApi } from "@shared/accounts/api";
@@ -129,6 +129,16 @@ test("a screen that crashes is reported with the user's id alone, and the way Ho
   await screen.findByText(me.user.email);
   expect(recordError).toHaveBeenCalledWith("crashlytics", expect.any(Error));
   expect(setUserId).toHaveBeenLastCalledWith("crashlytics", me.user.id);
+});
+
+test("a reply that the server has since refused is not kept for reading offline", async () => {
+  const stored = () => AsyncStorage.getItem(`cache:${signedIn.user.id}`);
+  await renderApp(meWith(standingOf()));
+  await waitFor(async () => expect(await stored()).toContain("Test home"));
+
+  server.answer(accountsApi.me, { error: { code: "forbidden", message: "Not yours" } });
+  await server.emit({ type: "changed", topics: ["me"] });
+  await waitFor(async () => expect(await stored()).not.toContain("Test home"));
 });
 
 test("an invitation link goes to the visitor page", async () => {
