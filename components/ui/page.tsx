@@ -5,6 +5,7 @@ import { useContext, useState, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWideLayout } from "@/hooks/use-wide-layout";
 import { useOnline } from "@/lib/network/online";
 import { Banner } from "./banner";
 import { IconButton } from "./button";
@@ -39,6 +40,7 @@ export function Page(props: Props) {
   const navigation = useNavigation();
   const { key } = useRoute();
   const inTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const aboveTabBar = !useWideLayout() && inTab;
   const [hasWayBack] = useState(() => !inTab && navigation.getState()?.routes[0]?.key !== key);
   const column = clsx("w-full self-center", wide ? "max-w-6xl" : narrow ? "max-w-md" : "max-w-3xl");
 
@@ -50,7 +52,7 @@ export function Page(props: Props) {
           paddingTop: insets.top,
           paddingLeft: insets.left,
           paddingRight: insets.right,
-          paddingBottom: inTab ? 0 : insets.bottom,
+          paddingBottom: aboveTabBar ? 0 : insets.bottom,
         }}
       >
         <BarText>

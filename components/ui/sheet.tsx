@@ -17,17 +17,15 @@ interface Props {
   onClose(): void;
   /** False for a sheet that holds its own list: it is then tall, and has no padding. */
   scroll?: boolean;
-  /** Belongs to a call screen, and so does not make way for one. */
-  overCall?: boolean;
   children: ReactNode;
 }
 
-export function Sheet({ title, visible = true, onClose, scroll = true, overCall, children }: Props) {
+export function Sheet({ title, visible = true, onClose, scroll = true, children }: Props) {
   const { t } = useTranslation();
   const wide = useWideLayout();
   const insets = useSafeAreaInsets();
   const covered = useIsCovered();
-  if (!visible || (covered && !overCall)) return null;
+  if (!visible || covered) return null;
 
   return (
     <Overlay fades label={title} onClose={onClose}>

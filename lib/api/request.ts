@@ -24,7 +24,7 @@ export type RequestParts<E extends Endpoint> = (keyof ParamsOf<E> extends never 
 export type PartsArgument<E extends Endpoint, Extra = unknown> =
   object extends RequestParts<E> ? [parts?: RequestParts<E> & Extra] : [parts: RequestParts<E> & Extra];
 
-export interface LooseParts extends Pick<AxiosRequestConfig, "signal" | "onUploadProgress"> {
+export interface LooseParts extends Pick<AxiosRequestConfig, "signal"> {
   params?: Record<string, string>;
   query?: object;
   body?: unknown;
@@ -52,7 +52,5 @@ export async function sendRequest<E extends Endpoint>(endpoint: E, { params, que
 }
 
 /** Calls an endpoint, or throws a RequestError. A write is refused while offline, and never queued. */
-export const request = <E extends Endpoint>(
-  endpoint: E,
-  ...[parts]: PartsArgument<E, Pick<LooseParts, "signal" | "onUploadProgress">>
-) => sendRequest(endpoint, (parts ?? {}) as LooseParts);
+export const request = <E extends Endpoint>(endpoint: E, ...[parts]: PartsArgument<E, Pick<LooseParts, "signal">>) =>
+  sendRequest(endpoint, (parts ?? {}) as LooseParts);

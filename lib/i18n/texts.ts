@@ -6,7 +6,6 @@ export const commonTexts = {
   done: "Done",
   add: "Add",
   edit: "Edit",
-  remove: "Remove",
   delete: "Delete",
   search: "Search",
   clearSearch: "Clear search",
