@@ -14,15 +14,24 @@ export function stayInStep() {
     closeSocket = session && openSocket();
   });
 
-  onServerEvent("changed", ({ topics }) => void refreshTopics(...topics));
+  // Out of sight, lists wait: all of a site's phones would otherwise ask at once, after a change or a restart.
+  let isBehind = false;
+  function refreshIfSeen(refresh: () => Promise<void>) {
+    if (focusManager.isFocused()) void refresh();
+    else isBehind = true;
+  }
+
+  onServerEvent("changed", ({ topics }) => refreshIfSeen(() => refreshTopics(...topics)));
   // Whatever changed while there was no socket was announced to nobody.
-  onServerEvent("ready", () => void refreshEverything());
+  onServerEvent("ready", () => refreshIfSeen(refreshEverything));
 
   watchNetwork(reconnectNow);
   AppState.addEventListener("change", (state) => {
     focusManager.setFocused(state === "active");
     if (state !== "active") return;
     reconnectNow();
+    if (isBehind) void refreshEverything();
+    isBehind = false;
     // The secure store cannot be read between a restart and the first unlock.
     if (!useSession.getState().session) void restoreSession();
   });

@@ -2,6 +2,7 @@ import { and, eq, or, sql, type SQL } from "drizzle-orm";
 import type { Topic } from "@shared/socket/events";
 import { memberships } from "../people/tables";
 import { anyId, prepared, slot } from "../platform/database/prepared";
+import { onlyRow } from "../platform/database/rows";
 import type { Db } from "../platform/database/types";
 import type { Platform } from "../platform/platform";
 
@@ -16,9 +17,10 @@ export interface Audience {
   everyone?: boolean;
 }
 
+/** As one row, since twenty thousand would hold up calls while they were read. */
 const selectMembers = (db: Db, which?: SQL) =>
   db
-    .select({ userId: memberships.userId })
+    .select({ userIds: sql<string[]>`coalesce(json_agg(${memberships.userId}), '[]')` })
     .from(memberships)
     .where(and(eq(memberships.siteId, slot("siteId", "uuid")), sql`${memberships.active}`, which));
 
@@ -35,6 +37,6 @@ export function announceChange({ db, sockets, tasks }: Platform, audience: Audie
   const { siteId, unitIds = [], userIds = [], everyone } = audience;
   void tasks.run(async () => {
     const members = await (everyone ? allMembers : managersAndMembersOfUnits)(db).execute({ siteId, unitIds });
-    sockets.tellUsers([...userIds, ...members.map(({ userId }) => userId)], { type: "changed", topics });
+    sockets.tellUsers([...userIds, ...onlyRow(members).userIds], { type: "changed", topics });
   });
 }

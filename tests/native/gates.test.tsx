@@ -1,4 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import { accountsApi } from "@shared/accounts/api";
 import { gatesApi } from "@shared/gates/api";
 import { GATE_TIMEOUT_MS } from "@shared/gates/rules";
 import { permissionsApi } from "@shared/permissions/api";
@@ -158,4 +160,18 @@ describe("a reservation", () => {
     await press("Save reservation");
     expect(server.requests.find(({ method }) => method === "PATCH").body).toEqual({ checkOut: "2099-01-05T11:00:00Z" });
   });
+});
+
+test("out of sight the app asks for nothing, and catches up when it is opened", async () => {
+  const moveTo = (state) =>
+    act(async () => AppState.addEventListener.mock.calls.forEach(([kind, tell]) => kind === "change" && tell(state)));
+  await renderApp(meWith(standingOf("manager", "home")));
+  await moveTo("background");
+  server.requests.length = 0;
+  server.answer(accountsApi.me, meWith(standingOf("manager", "hotel")));
+  await server.emit({ type: "changed", topics: ["me"] });
+  await server.emit({ type: "ready" });
+  expect(server.requests.filter(({ method }) => method === "GET")).toEqual([]);
+  await moveTo("active");
+  await screen.findByRole("tab", { name: "Rooms" });
 });
