@@ -17,13 +17,16 @@ function EditInvitation({ id }: { id: string }) {
   const { t } = useTranslation("invitations");
   const navigation = useNavigation();
   const query = useRecord("invitations", invitationsApi.read, { params: { id } });
+  // Saving replaces every term, so the form must not start from a stored copy that is being loaded again.
+  const [loaded, setLoaded] = useState(false);
+  if (!loaded && !query.isFetching) setLoaded(true);
 
   function finish() {
     showToast(t("edited"));
     navigation.goBack();
   }
 
-  if (query.data && isReadable(query)) return <InvitationForm invitation={query.data} onSaved={finish} />;
+  if (query.data && loaded && isReadable(query)) return <InvitationForm invitation={query.data} onSaved={finish} />;
   return (
     <Page title={t("editTitle")}>
       <QueryFallback query={query} />

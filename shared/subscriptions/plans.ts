@@ -7,7 +7,7 @@ export const planFeatures = ["gates", "invitations", "alerts", "hotel"] as const
 export type PlanFeature = (typeof planFeatures)[number];
 
 export const subscriptionStatuses = ["active", "grace", "expired"] as const;
-export type SubscriptionStatus = (typeof subscriptionStatuses)[number];
+type SubscriptionStatus = (typeof subscriptionStatuses)[number];
 
 export const featuresOfPlan: Record<Plan, PlanFeature[]> = {
   basic: ["gates", "invitations"],
