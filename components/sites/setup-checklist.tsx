@@ -27,7 +27,7 @@ function Steps() {
         <CardRow
           icon="check"
           tone="success"
-          title={title}
+          title={name === "unit" || name === "code" ? t(`${name}Done`) : title}
           trailing={<Tag tone="success" label={t("done")} />}
           onPress={onPress}
         />
@@ -62,13 +62,12 @@ function Steps() {
       }
     >
       <Card>
-        {step("unit", "add-home", done.unit ? t("unitDone") : t("unit"), t(`unitHint.${site.type}`), () =>
-          navigate("AddUnits"),
-        )}
+        {step("unit", "add-home", t("unit"), t(`unitHint.${site.type}`), () => navigate("AddUnits"))}
         {/* A hotel's code calls nothing until there is a desk. */}
         {site.type === "hotel" && people}
         {step("code", "qr-code-2", t("code"), t("codeHint"), () => navigate("QrCode"))}
         {site.type !== "hotel" && people}
+        {done.unit && step("gate", "sensor-door", t("gate"), t("gateHint"), () => navigate("AccessPoints"))}
       </Card>
     </Section>
   );

@@ -7,6 +7,7 @@ import { ChoicePills, SubmitButton, TextField } from "@/components/ui";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { request } from "@/lib/api/request";
 import { showToast } from "@/lib/feedback/toast";
+import { useRecord } from "@/lib/queries/hooks";
 import { useStanding } from "@/lib/session/me";
 
 /** In a home it leads on to the QR code. Elsewhere it stays, ready for the next unit. */
@@ -14,9 +15,11 @@ export function OneUnitForm({ service, autoFocus }: { service: boolean; autoFocu
   const { t } = useTranslation(["units", "common"]);
   const navigation = useNavigation();
   const { id, type } = useStanding().site;
+  const units = useRecord("units", unitsApi.list, { params: { id }, enabled: type === "home" }).data;
+  const isFirstOfHome = type === "home" && units?.items.length === 0;
   const form = useSchemaForm({
     schema: unitsApi.create.body,
-    defaults: { label: "", kind: service ? "serviceUnit" : defaultKindIn(type) },
+    defaults: { label: isFirstOfHome ? t("houseLabel") : "", kind: service ? "serviceUnit" : defaultKindIn(type) },
     save: (body) => request(unitsApi.create, { params: { id }, body }),
     refreshes: ["units", "recipients"],
     onSaved({ label, kind }) {
@@ -31,6 +34,7 @@ export function OneUnitForm({ service, autoFocus }: { service: boolean; autoFocu
     <>
       <TextField
         autoFocus={autoFocus}
+        selectTextOnFocus={isFirstOfHome}
         label={t("label")}
         hint={t(`labelHint.${form.values.kind ?? defaultKindIn(type)}`)}
         submitBehavior="submit"

@@ -22,9 +22,9 @@ export const qrCodeTexts = {
   unreachable: {
     title: "Other phones cannot use this code",
     local:
-      "It points to {{host}}, which a visitor's phone cannot reach. Have the server's PUBLIC_URL set to a public HTTPS address before you print.",
+      "You can try it from here, but a visitor's phone cannot reach {{host}}. Before you print, whoever runs the server must set its PUBLIC_URL to a public HTTPS address.",
     insecure:
-      "Browsers allow calls only over HTTPS. Have the server's PUBLIC_URL set to an HTTPS address before you print.",
+      "Browsers allow calls only over HTTPS. Before you print, whoever runs the server must set its PUBLIC_URL to an HTTPS address.",
   },
   sign: { call: "Scan to call", how: "Point your phone's camera here. No app is needed." },
   slip: {

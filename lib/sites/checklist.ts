@@ -5,6 +5,7 @@ import type { Standing } from "@shared/access/standing";
 import { qrCodesApi } from "@shared/qr-codes/api";
 import { recipientsApi } from "@shared/recipients/api";
 import { unitsApi } from "@shared/units/api";
+import { useAccessPoints } from "../gates/use-gates";
 import { useRecord } from "../queries/hooks";
 import { onSignOut } from "../session/store";
 
@@ -33,6 +34,7 @@ export function useSetupProgress({ id, type }: Standing["site"]) {
     enabled,
   }).data;
   const roster = useRecord("recipients", recipientsApi.list, { params: { id: homeUnitId ?? "" }, enabled }).data;
+  const gates = useAccessPoints(id, !hidden).data;
   if (!units || (hidden && units.length > 0)) return undefined;
   if (!hidden && (!siteCodes || (enabled && (!unitCodes || !roster)))) return undefined;
 
@@ -45,6 +47,8 @@ export function useSetupProgress({ id, type }: Standing["site"]) {
     unit: units.length > 0,
     code: !!siteCodes?.items.length || !!unitCodes?.items.length,
     people: peopleAnswer[type],
+    gate: !!gates?.items.length,
   };
+  // Many sites have no gate, so that step does not keep the list open.
   return done.unit && done.code && done.people ? undefined : { done, homeUnitId };
 }

@@ -71,6 +71,9 @@ export const siteTexts = {
       hotel: "Your rooms, by range or from a file",
     },
     code: "Print your QR code",
+    codeDone: "QR code made",
+    gate: "Connect a gate",
+    gateHint: "Optional: open it from your phone",
     codeHint: "Visitors scan it to call, with no app",
     people: { home: "Add someone who answers", condominium: "Bring in the residents", hotel: "Add the front desk" },
     peopleHint: {

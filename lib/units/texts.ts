@@ -32,6 +32,7 @@ export const unitTexts = {
     deleted: "{{label}} was deleted",
   },
   label: "Name",
+  houseLabel: "House",
   labelHint: {
     residence: "Visitors see this. For example “House” or “12B”.",
     room: "For example “101”.",

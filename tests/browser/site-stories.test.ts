@@ -51,7 +51,7 @@ test("a family goes from registering to a printed sign, and answers its first vi
   await expectAccessible(ana);
 
   await pressRow(ana, "Add your first unit");
-  await fillIn(ana, { Name: "House" });
+  expect(await field(ana, "Name").inputValue()).toBe("House");
   await press(ana, "Add");
   const url = await makeSiteCode(ana);
   await expectAccessible(ana);
