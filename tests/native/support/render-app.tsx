@@ -15,7 +15,7 @@ export { server };
 
 export const SERVER_URL = "http://127.0.0.1:1";
 
-export const user = {
+const user = {
   id: "user",
   email: "ana@example.com",
   displayName: "Ana",
