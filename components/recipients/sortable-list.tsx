@@ -19,13 +19,14 @@ interface RowProps {
 }
 
 function SortableRow({ id, drag, heights, draggable, onMeasured, children }: RowProps) {
-  const { order, held, heldId, gestureOf } = drag;
+  const { order, held, glides, heldId, gestureOf } = drag;
   const lifted = heldId === id;
   const placement = useAnimatedStyle(() => {
     const row = held.get();
     const resting = heightOf(order.get().slice(0, order.get().indexOf(id)), heights);
     const isHeld = row?.id === id;
-    return { transform: [{ translateY: isHeld ? row.top : withTiming(resting, SETTLE) }], zIndex: isHeld ? 1 : 0 };
+    const top = isHeld ? row.top : glides.get() ? withTiming(resting, SETTLE) : resting;
+    return { transform: [{ translateY: top }], zIndex: isHeld ? 1 : 0 };
   });
 
   return (

@@ -46,6 +46,8 @@ export function useRowDrag({ ids, heights, page: pageRef, onDrop }: Options) {
   const offset = useScrollOffset(page);
   const order = useSharedValue(ids);
   const held = useSharedValue<Held | null>(null);
+  // Until a first drag, rows move only because they were measured, and should be in place at once.
+  const glides = useSharedValue(false);
   const [preview, setPreview] = useState<{ heldId: string; order: string[] }>();
   const heldId = preview?.heldId;
   const signature = ids.join();
@@ -85,6 +87,7 @@ export function useRowDrag({ ids, heights, page: pageRef, onDrop }: Options) {
         ? { viewTop: pageBox.pageY - listBox.pageY, viewHeight: pageBox.height }
         : { viewTop: 0, viewHeight: listHeight };
     const grip = { rowTop, rowHeight: heightOf([id], heights), listHeight, ...view };
+    glides.set(true);
     held.set({ id, grip, heights, startOrder, startOffset: offset.get(), travel: 0, top: rowTop });
     scheduleOnRN(setPreview, { heldId: id, order: startOrder });
     scheduleOnRN(tick);
@@ -110,7 +113,7 @@ export function useRowDrag({ ids, heights, page: pageRef, onDrop }: Options) {
         scheduleOnRN(setPreview, undefined);
       });
 
-  return { list, order, held, heldId, shownOrder: preview?.order ?? ids, gestureOf };
+  return { list, order, held, glides, heldId, shownOrder: preview?.order ?? ids, gestureOf };
 }
 
 export type RowDrag = ReturnType<typeof useRowDrag>;
