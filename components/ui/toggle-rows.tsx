@@ -8,7 +8,7 @@ import { Field, type FieldProps } from "./field";
 import { Icon, type IconName } from "./icon";
 import { pressedBySpaceToo } from "./keyboard";
 import { RowText } from "./list-row";
-import { toggled, type Option } from "./options";
+import type { Option } from "./options";
 
 interface Props {
   title: string;
@@ -67,27 +67,6 @@ export function CheckRow({ role = "checkbox", ...props }: Props & { role?: keyof
     <Icon name={marks[role][props.value ? "on" : "off"]} size={24} color={props.value ? "primary" : "muted"} />
   );
   return <ToggleRow worksOffline role={role} mark={mark} {...props} />;
-}
-
-/** Any number of a few options, as a field. */
-export function CheckList<Value extends string>(props: FieldProps<Value[]> & { options: Option<Value>[] }) {
-  const { options, value, onChange, ...frame } = props;
-  return (
-    <Field {...frame}>
-      <Card>
-        {options.map((option) => (
-          <CheckRow
-            key={option.value}
-            title={option.label}
-            detail={option.detail}
-            icon={option.icon}
-            value={value?.includes(option.value)}
-            onChange={() => onChange(toggled(value ?? [], option.value))}
-          />
-        ))}
-      </Card>
-    </Field>
-  );
 }
 
 /** One of a few options that each need a line of explanation, as a field. */
