@@ -1,6 +1,7 @@
 import { existsSync } from "node:fs";
 import type { ExpoConfig } from "expo/config";
 import { palette } from "./theme.config.cjs";
+import packageJson from "./package.json";
 
 const applicationId = process.env.APP_ID ?? "org.example.intercom";
 const googleFiles = { ios: "./GoogleService-Info.plist", android: "./google-services.json" };
@@ -23,7 +24,7 @@ const firebasePlugins: ExpoConfig["plugins"] = [
 const config: ExpoConfig = {
   name: "Intercom",
   slug: "residential-intercom",
-  version: "1.0.0",
+  version: packageJson.version,
   scheme: "intercom",
   icon: "./assets/images/icon.png",
   userInterfaceStyle: "automatic",
