@@ -1,9 +1,9 @@
 import { accountsApi } from "@shared/accounts/api";
 import { addressKey } from "../platform/addresses";
 import { fieldRefusal } from "../platform/errors";
+import { createGuessGuard } from "../platform/guesses";
 import { route } from "../platform/http/route";
 import type { Platform } from "../platform/platform";
-import { countingFailures } from "../platform/rate-limits";
 import { createResetLink, hashPassword, passwordMatches, redeemResetToken, replacePassword } from "./passwords";
 import { endSession, refreshSession, startSession } from "./sessions";
 import { users } from "./tables";
@@ -17,18 +17,6 @@ export function signInRoutes(platform: Platform) {
     seconds: 3600,
     message: "Too many new accounts from this address: the limit is 100 an hour",
   });
-  const accountFailures = limiter({
-    name: "sign-ins-by-account",
-    times: 10,
-    seconds: 900,
-    message: "Too many wrong passwords: the limit is 10 in 15 minutes",
-  });
-  const addressFailures = limiter({
-    name: "sign-ins-by-address",
-    times: 100,
-    seconds: 900,
-    message: "Too many wrong passwords from this address: the limit is 100 in 15 minutes",
-  });
   const resetRequests = limiter({
     name: "password-resets",
     times: 10,
@@ -36,14 +24,9 @@ export function signInRoutes(platform: Platform) {
     message: "Too many password reset mails: the limit is 10 an hour",
   });
 
+  const guard = createGuessGuard(platform, "passwords");
   const guessing = <Result>(address: string, account: string, attempt: () => Promise<Result>) =>
-    countingFailures(
-      [
-        [accountFailures, `${addressKey(address)} ${account}`],
-        [addressFailures, addressKey(address)],
-      ],
-      attempt,
-    );
+    guard(`${addressKey(address)} ${account}`, address, attempt);
 
   return [
     route(accountsApi.register, async ({ body: { password, ...profile }, address }) => {

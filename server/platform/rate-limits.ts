@@ -68,13 +68,3 @@ export const createLimiters =
       },
     };
   };
-
-/** Runs an attempt under several limits on failures at once. */
-export function countingFailures<Result>(
-  [first, ...others]: [Limiter, string][],
-  attempt: () => Promise<Result>,
-): Promise<Result> {
-  if (!first) return attempt();
-  const [limiter, key] = first;
-  return limiter.takeIfRefused(key, () => countingFailures(others, attempt));
-}
