@@ -77,6 +77,7 @@ export const texts = {
     title: "Call ended",
     titles: {
       no_answer: "No answer",
+      moved: "The call is in your other tab",
       media_failed: "Sound could not get through",
       cut_off: "The call was cut off",
       offline: "No connection",

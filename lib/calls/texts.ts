@@ -38,6 +38,7 @@ export const callTexts = {
   },
   notices: {
     gateOpened: "They opened the gate for you",
+    backMuted: "You are muted, so they can't hear you.",
     weakLink: "Weak connection. Your picture is paused to keep the sound.",
     cameraFailed: "Your camera is unavailable, so they only hear you.",
   },
@@ -60,6 +61,7 @@ export const callTexts = {
     ended: "Call ended",
     hung_up: "Call ended",
     no_answer: "No answer",
+    moved: "The call is in your other tab",
     media_failed: "The call ended because no sound got through",
     offline: "The call ended because the connection was lost",
     cut_off: "The call was cut off",

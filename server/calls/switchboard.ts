@@ -55,7 +55,7 @@ export function createSwitchboard({ bus, serverId, sockets, settings, clock }: P
     if (!isOver(call) && serversOf(call).includes(serverId)) ownCalls.set(call.id, call);
     else ownCalls.delete(call.id);
 
-    const ends = [...(told?.legs ?? []), ...endsOf(call)];
+    const ends = [...(told?.legs ?? []), ...endsOf(call), ...(told ? [told.callerEnd] : [])];
     for (const socketId of new Set(ends.map((end) => end.socketId))) {
       const client = sockets.local.get(socketId);
       if (client) tellSocket(client, told, call);

@@ -13,6 +13,8 @@ export type Ending =
   /** This side hung up. */
   | "hung_up"
   | "no_answer"
+  /** The call goes on in a copy of this tab. */
+  | "moved"
   /** 30 seconds passed, and sound never came. */
   | "media_failed"
   /** The sound stopped for 30 seconds. */

@@ -109,6 +109,7 @@ export function placeCall(platform: CallPlatform, { media, cameraOn = true, call
     if (isOurState(event)) onState(event);
     else if (event.type === "call.leg" && event.callId === callId) onLeg(event);
     else if (event.type === "call.signal" && event.callId === callId) legs.get(event.legId)?.receive(event);
+    else if (event.type === "call.moved" && event.callId === callId) session.finish("moved");
     else if (event.type === "error" && event.requestId === request.requestId && !session.isAnswered()) {
       // The socket renews its token by itself, and the call is then sent again.
       if (event.code !== "unauthenticated") session.finish("refused", { problem: event });

@@ -106,6 +106,8 @@ export type ServerEvent =
   | FrameOf<"call.signal">
   /** The other party's socket went away, or came back. */
   | { type: "call.peer"; callId: string; connected: boolean }
+  /** To a caller's socket: another has sent the same `call.start`, and has the call now. */
+  | { type: "call.moved"; callId: string }
   /** To the caller: the person who answered opened a gate. */
   | { type: "call.gateOpened"; callId: string }
   | { type: "gate.result"; accessPointId: string; result: GateResult }

@@ -104,6 +104,12 @@ describe("while it rings", () => {
     expect(server.sent("call.start").map(({ fresh }) => fresh)).toEqual([true, undefined]);
   });
 
+  test("a call that another tab takes up frees everything here, and is left to go on", async () => {
+    const { server, view, leftovers } = await ringing();
+    await server.tell({ type: "call.moved", callId: "call" });
+    expect([view().ending, server.sent("call.end"), leftovers()]).toEqual(["moved", [], NOTHING]);
+  });
+
   test("a hang-up before the server has named the call still ends it", async () => {
     const { server, call, leftovers } = await placed();
     call.hangUp();

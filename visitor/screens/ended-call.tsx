@@ -37,10 +37,12 @@ export function EndedCall({ unit, view, serviceUnits, onCall, onDone }: Props) {
         <p>{view.gateOpened ? title : (adviceOf({ ...view, ending }) ?? unit.label)}</p>
       </div>
       <div class="actions">
-        <button class="solid" onClick={() => onCall(unit)}>
-          <Icon name="phone" />
-          {words.again}
-        </button>
+        {ending !== "moved" && (
+          <button class="solid" onClick={() => onCall(unit)}>
+            <Icon name="phone" />
+            {words.again}
+          </button>
+        )}
         {others.length > 0 && <h2>{texts.otherUnits}</h2>}
         {others.map((other) => (
           <button key={other.id} class="soft" onClick={() => onCall(other)}>

@@ -100,6 +100,7 @@ export function eventsFor(socketId: string, told: Call | undefined, call: Call, 
   if (call.callerEnd.socketId === socketId) {
     return callerEvents(told?.callerEnd.socketId === socketId ? told : undefined, call, telling);
   }
+  if (told?.callerEnd.socketId === socketId) return [{ type: "call.moved", callId: call.id }];
   const [toldLeg, leg] = [told, call].map((version) => version?.legs.find((each) => each.socketId === socketId));
   if (leg) return legEvents(told, toldLeg, call, leg, telling);
 

@@ -50,7 +50,7 @@ export function createWorld(observer) {
     if (call === before) return;
 
     const told = before.version > 0 ? before : undefined;
-    for (const socketId of new Set([...before.legs, ...endsOf(call)].map((end) => end.socketId))) {
+    for (const socketId of new Set([...before.legs, ...endsOf(call), before.callerEnd].map((end) => end.socketId))) {
       const events = eventsFor(socketId, told, call, { now: world.now, ice: NO_TURN });
       for (const each of events) observer.onEvent(socketId, each, call);
     }

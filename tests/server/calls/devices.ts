@@ -131,6 +131,19 @@ export function deviceTests(server) {
     expect(await dial(await anotherVisitor(), unit, start)).toMatchObject({ callId, state: "ended" });
   });
 
+  test("a page whose call is taken up in a copy of it is told so, and can no longer end it", async () => {
+    const { unit, phones, visitor, anotherVisitor } = await doorstepOf(server, "Ana");
+    const { callId, start } = await dial(visitor, unit);
+    const copy = await anotherVisitor();
+    await dial(copy, unit, { ...start, fresh: true });
+    await visitor.next("call.moved", { callId });
+    visitor.send({ type: "call.end", callId });
+    await visitor.flush();
+    copy.send(start);
+    await copy.next("call.state", { state: "ringing" });
+    expect([copy.all("call.moved"), phones[0].all("call.cancelled")]).toEqual([[], []]);
+  });
+
   test("a phone that changes network resumes its leg, and the caller restarts ICE", async () => {
     const { unit, people, phones, visitor } = await doorstepOf(server, "Ana");
     const { callId } = await dial(visitor, unit);
