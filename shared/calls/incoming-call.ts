@@ -50,6 +50,7 @@ export function receiveCall(platform: CallPlatform, opening: Ring | AnsweredCall
 
   function onRing(latest: Ring) {
     if (session.isAnswered()) return;
+    if (latest.legId !== leg?.id) session.update({ still: undefined });
     switchToLeg(latest.legId, latest, latest.preview);
     cancelWaitLimit?.();
     cancelWaitLimit = session.after(latest.remainingMs + TURN_GRACE_MS, () =>

@@ -55,6 +55,14 @@ describe("while it rings", () => {
     expect(connection.localDescription.sdp).not.toContain("m=audio");
   });
 
+  test("a still goes with its leg, since a caller who has reloaded may send no other", async () => {
+    const { server, view } = await ringing();
+    await server.tell(signal({ still: "/9j/face" }), ring());
+    expect(view().still).toBe("/9j/face");
+    await server.tell(ring({ legId: "b" }));
+    expect(view().still).toBeUndefined();
+  });
+
   test("an iPhone does not even read the offer for sound until Answer", async () => {
     const { server, call, connection, answers } = await ringing({ soundOpensMicrophone: true });
     await server.tell(offer(1, "video"), offer(2, "video", "audio"));
