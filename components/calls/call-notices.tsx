@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Linking, Platform, View } from "react-native";
 import type { CallView, MicrophoneFault } from "@shared/calls/call-view";
 import { Text, Icon, type IconName } from "@/components/ui";
-import type { ActiveCall } from "@/lib/calls/active-call";
+import { useCallStore, type ActiveCall } from "@/lib/calls/active-call";
 import { useCallSummary } from "@/lib/calls/history";
 import { translateMessage } from "@/lib/i18n";
 import { PillButton } from "./call-buttons";
@@ -53,6 +53,7 @@ function HoldingNotice({ siteId }: { siteId: string }) {
 export function CallNotices({ call, view }: { call: ActiveCall; view: CallView }) {
   const { t } = useTranslation("calls");
   const live = view.phase !== "ended";
+  const takenUp = useCallStore((store) => store.takenUpKey === call.key);
   const ownCallWaits = view.phase === "ringing" && call.direction === "outgoing";
   return (
     <>
@@ -60,6 +61,7 @@ export function CallNotices({ call, view }: { call: ActiveCall; view: CallView }
       {view.microphoneFault && (
         <MicrophoneNotice fault={view.microphoneFault} onRetry={live ? call.line.retryMicrophone : undefined} />
       )}
+      {live && takenUp && view.muted && <Notice icon="mic-off" text={t("notices.backMuted")} />}
       {live && view.cameraFailed && !view.microphoneFault && (
         <Notice icon="videocam-off" text={t("notices.cameraFailed")} />
       )}

@@ -26,6 +26,8 @@ interface CallStore {
   call?: ActiveCall;
   /** The key of the latest call, which outlasts its screen. */
   lastKey?: string;
+  /** The key of the call that the app found under way when it started, and muted. */
+  takenUpKey?: string;
   /** The call has the microphone and the speaker. */
   talking: boolean;
   speakerOn: boolean;

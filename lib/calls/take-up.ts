@@ -10,7 +10,7 @@ import { presentIncoming, presentOutgoing } from "./present-call";
 
 /**
  * The server tells each new socket of the call that its sign-in is in. After a reload or a crash nobody is at this end,
- * so the call is taken up again, with the camera off since it may have been.
+ * so the call is taken up again. It comes back muted and unseen: whoever opens the app may believe the call long over.
  */
 export async function takeUpIfLost(current: EventOf<"call.current">) {
   const { callId, media, unit } = current;
@@ -20,9 +20,12 @@ export async function takeUpIfLost(current: EventOf<"call.current">) {
 
   // No microphone opens unseen, nor after a hang-up that never reached the server.
   const unwanted = AppState.currentState === "background" || useCallStore.getState().lastKey === key;
-  if (unwanted) socket.send({ type: "call.end", callId });
-  else if ("requestId" in current) {
+  if (unwanted) return void socket.send({ type: "call.end", callId });
+
+  if ("requestId" in current) {
     const request = { unitId: unit.id, requestId: key, callId, media, fresh: true, cameraOn: false };
     presentOutgoing(placeCall({ socket, rtc }, request), current);
   } else presentIncoming(receiveCall({ socket, rtc }, current, false), current);
+  useCallStore.getState().call?.line.setMuted(true);
+  useCallStore.setState({ takenUpKey: key });
 }

@@ -71,7 +71,7 @@ test("a person's devices ring together, and the history tells the story", async 
   await expectAccessible(phone);
 });
 
-test("a second tab leaves a call alone, and a reload takes it up again, unseen", async () => {
+test("a second tab leaves a call alone, and a reload takes it up again, muted and unseen", async () => {
   const { people, qrCode } = await homeOf(server, "Ana");
   const [desk, visitor] = await Promise.all([
     deviceOf(people[0]),
@@ -89,7 +89,8 @@ test("a second tab leaves a call alone, and a reload takes it up again, unseen",
   expect(sent).toEqual(["auth"]);
 
   await desk.reload();
-  await see(desk, "Connected");
+  await Promise.all([see(desk, "Connected"), see(desk, "You are muted")]);
+  await desk.getByRole("switch", { name: "Mute" }).click();
   await Promise.all([expectSound(desk, visitor), expectPicture(desk)]);
   expect((await mediaStats(desk)).askedFor).toEqual(["audio"]);
 
@@ -101,6 +102,10 @@ test("a second tab leaves a call alone, and a reload takes it up again, unseen",
         .then(({ y, height }) => y + height),
     )
     .toBeLessThan(320);
+  // The face is in the upper half of the picture.
+  expect((await desk.getByRole("dialog").getByRole("heading", { name: "Visitor" }).boundingBox()).y).toBeGreaterThan(
+    160,
+  );
   await press(desk, "End call");
   await see(visitor, "Call ended");
 });

@@ -160,8 +160,9 @@ test("a ring stops by itself when the server falls silent", async () => {
 describe("an app that restarts in a call", () => {
   const current = (fields) => server.emit({ type: "call.current", ...heading, ...fields });
   const callFrames = () => server.frames.filter(({ type }) => type.startsWith("call."));
+  const isHeard = () => [...rig.openDevices].some(({ enabled }) => enabled);
 
-  test("takes up one that it answered, unseen, but not one that it has or has hung up", async () => {
+  test("takes up one that it answered, unseen and unheard, but not one that it has or has hung up", async () => {
     await renderApp(meWith(standingOf()));
     await current({ callId: "lost", legId });
     await server.emit({ type: "call.state", callId: "lost", state: "answered", media: "video", legId: "new", ...ice });
@@ -169,6 +170,10 @@ describe("an app that restarts in a call", () => {
     expect(callFrames()).toEqual([{ type: "call.resume", callId: "lost", legId, fresh: true }]);
     expect([openDevices(), ringtoneSounds()]).toEqual([["audio"], false]);
     expect(InCallManager.start).toHaveBeenCalledTimes(1);
+    expect(isHeard()).toBe(false);
+    expect(screen.getByText(/^You are muted/)).toBeTruthy();
+    await press("Mute", "switch");
+    expect([isHeard(), screen.queryByText(/^You are muted/)]).toEqual([true, null]);
 
     await press("End call");
     await current({ callId: "lost", legId: "new" });
@@ -180,6 +185,7 @@ describe("an app that restarts in a call", () => {
     await renderApp(meWith(standingOf()));
     await current({ requestId: "placed" });
     expect(callFrames()).toEqual([{ type: "call.start", unitId: "unit", requestId: "placed", fresh: true }]);
+    expect([openDevices(), isHeard()]).toEqual([["audio"], false]);
     const state = { type: "call.state", callId, requestId: "placed", media: "video" };
     const [start, stop] = onAndroid
       ? [InCallManager.startRingback, InCallManager.stopRingback]
