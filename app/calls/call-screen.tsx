@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -5,7 +6,7 @@ import { useStore } from "zustand";
 import { CallBar } from "@/components/calls/call-bar";
 import { PillButton } from "@/components/calls/call-buttons";
 import { CallControls } from "@/components/calls/call-controls";
-import { CallFrame } from "@/components/calls/call-frame";
+import { CallFrame, useControlsBeside } from "@/components/calls/call-frame";
 import { CallNotices } from "@/components/calls/call-notices";
 import { callerIcons } from "@/components/calls/caller-icons";
 import { RingStatus, StatusLine } from "@/components/calls/status-line";
@@ -17,6 +18,7 @@ import type { ActiveCall } from "@/lib/calls/active-call";
 export function CallScreen({ call }: { call: ActiveCall }) {
   const { t } = useTranslation("calls");
   const wide = useWideLayout();
+  const beside = useControlsBeside();
   const [folded, setFolded] = useState(false);
   const view = useStore(call.line.view);
   const { phase, pictureLive, remoteVideo, localVideo } = view;
@@ -42,7 +44,10 @@ export function CallScreen({ call }: { call: ActiveCall }) {
               <View
                 role="img"
                 aria-label={t("selfView")}
-                className="h-[140px] w-[100px] overflow-hidden rounded-xl border border-call-text/30 bg-call-ground"
+                className={clsx(
+                  "overflow-hidden rounded-xl border border-call-text/30 bg-call-ground",
+                  beside ? "h-[84px] w-[60px]" : "h-[140px] w-[100px]",
+                )}
               >
                 <VideoView own stream={localVideo} fit="cover" />
               </View>

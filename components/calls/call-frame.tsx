@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BarText, scrolledByKeys, type IconName } from "@/components/ui";
 import type { Party } from "@/lib/calls/active-call";
 import { useCoverRoutes } from "@/lib/feedback/layers";
-import { PartyHeading } from "./party-heading";
+import { PartyCaption, PartyHeading } from "./party-heading";
 import { Fade } from "./fade";
 
 interface Props {
@@ -26,6 +26,12 @@ interface Props {
 /** Below this height, as on a phone that lies on its side, the controls leave no room above them. */
 export const SHORT_SCREEN = 520;
 
+/** Whether the controls stand beside the picture, which is then small. */
+export function useControlsBeside() {
+  const { width, height } = useWindowDimensions();
+  return width > height && height < SHORT_SCREEN;
+}
+
 /** Takes the keyboard's focus, and keeps Android's back button from moving the routes beneath. */
 function useTakeOver() {
   const frame = useRef<View>(null);
@@ -42,8 +48,9 @@ function useTakeOver() {
 export function CallFrame({ party, icon, status, picture, showsPicture = false, corner, notices, children }: Props) {
   const frame = useTakeOver();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  const beside = width > height && height < SHORT_SCREEN;
+  const { height } = useWindowDimensions();
+  const beside = useControlsBeside();
+  const captioned = beside && showsPicture;
   const [room, setRoom] = useState(height / 2);
 
   return (
@@ -68,21 +75,28 @@ export function CallFrame({ party, icon, status, picture, showsPicture = false, 
             <ScrollView
               {...scrolledByKeys}
               bounces={false}
-              contentContainerClassName={clsx("grow", !showsPicture && "justify-center")}
+              contentContainerClassName={clsx("grow", !showsPicture && "justify-center", captioned && "justify-end")}
               onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height - top)}
             >
-              <View style={{ paddingTop: top, paddingLeft: left }}>
-                {showsPicture && <Fade color="call-ground" opacities={[0.9, 0.85, 0.8, 0.7, 0]} />}
-                <PartyHeading party={party} icon={icon} room={room} overPicture={showsPicture} hasCorner={!!corner}>
-                  {status}
-                </PartyHeading>
-              </View>
+              {captioned ? (
+                <View style={{ paddingLeft: left }}>
+                  <Fade color="call-ground" opacities={[0, 0.7, 0.8, 0.85, 0.85, 0.85]} />
+                  <PartyCaption party={party}>{status}</PartyCaption>
+                </View>
+              ) : (
+                <View style={{ paddingTop: top, paddingLeft: left }}>
+                  {showsPicture && <Fade color="call-ground" opacities={[0.9, 0.85, 0.8, 0.7, 0]} />}
+                  <PartyHeading party={party} icon={icon} room={room} overPicture={showsPicture} hasCorner={!!corner}>
+                    {status}
+                  </PartyHeading>
+                </View>
+              )}
             </ScrollView>
             <View
-              className="w-full max-w-md gap-2 self-center px-4"
-              style={beside && { paddingBottom: bottom + 16, paddingLeft: left + 16 }}
+              className={clsx(captioned && "bg-call-ground/85")}
+              style={beside && { paddingBottom: bottom + 12, paddingLeft: left }}
             >
-              {notices}
+              <View className="w-full max-w-md gap-2 self-center px-4">{notices}</View>
             </View>
             {!!corner && (
               <View className="absolute right-4 items-end gap-2" style={{ top: top + 16 }}>

@@ -21,6 +21,29 @@ interface Props {
 const AVATAR_HEIGHT = 130;
 const WORDS_HEIGHT = 160;
 
+/** Who is at the other end, in the fewest lines: for the foot of a small picture. */
+export function PartyCaption({ party, children }: Pick<Props, "party" | "children">) {
+  const { t } = useTranslation("calls");
+  return (
+    <View className="px-4 pb-1 pt-6">
+      <View className="flex-row items-baseline gap-2">
+        <Text role="heading" variant="strong" tone="call" numberOfLines={1} className="shrink">
+          {party.name}
+        </Text>
+        <Text variant="detail" tone="call-muted" numberOfLines={1} className="flex-1">
+          {party.place}
+        </Text>
+      </View>
+      {!!party.claimedName && (
+        <Text variant="detail" tone="call" numberOfLines={1} className="italic">
+          {t("claim", { name: party.claimedName })}
+        </Text>
+      )}
+      <View className="flex-row flex-wrap gap-x-2">{children}</View>
+    </View>
+  );
+}
+
 /** Who is at the other end. */
 export function PartyHeading({ party, icon, room, overPicture, hasCorner, children }: Props) {
   const { t } = useTranslation("calls");

@@ -178,6 +178,10 @@ video {
   .remote {
     object-fit: contain;
   }
+
+  .self ~ .hero {
+    padding: 0 56px;
+  }
 }
 
 @media (prefers-reduced-motion: no-preference) {
