@@ -23,7 +23,6 @@ export const project = (name: string, folder: string, options: TestUserConfig = 
 });
 
 export default defineConfig({
-  resolve,
   test: {
     // Vitest would leave a core idle, which on two cores is half of them.
     maxWorkers: Math.min(availableParallelism(), 8),
