@@ -1,8 +1,9 @@
 import { clsx } from "clsx";
-import { useState } from "react";
+import { memo, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
+import type { CallView } from "@shared/calls/call-view";
 import { CallBar } from "@/components/calls/call-bar";
 import { PillButton } from "@/components/calls/call-buttons";
 import { CallControls } from "@/components/calls/call-controls";
@@ -15,12 +16,11 @@ import { useWideLayout } from "@/hooks/use-wide-layout";
 import type { ActiveCall } from "@/lib/calls/active-call";
 
 /** One screen from the first ring to the last word, so that the picture never restarts. */
-export function CallScreen({ call }: { call: ActiveCall }) {
+const CallAsViewed = memo(function CallAsViewed({ call, view }: { call: ActiveCall; view: CallView }) {
   const { t } = useTranslation("calls");
   const wide = useWideLayout();
   const beside = useControlsBeside();
   const [folded, setFolded] = useState(false);
-  const view = useStore(call.line.view);
   const { phase, pictureLive, remoteVideo, localVideo } = view;
   const incoming = call.direction === "incoming";
   const turnEndsAt = incoming && phase === "ringing" ? call.turnEndsAt : undefined;
@@ -60,4 +60,9 @@ export function CallScreen({ call }: { call: ActiveCall }) {
       <CallControls call={call} view={view} />
     </CallFrame>
   );
+});
+
+/** Drawn in slices that give way to the call's own steps, which one long render after Answer would hold up. */
+export function CallScreen({ call }: { call: ActiveCall }) {
+  return <CallAsViewed call={call} view={useDeferredValue(useStore(call.line.view))} />;
 }
