@@ -155,6 +155,8 @@ test("another maker's caller is seen while it rings, and not heard until Answer 
   await expectPicture(phone);
   const heard = () => phone.evaluate(() => document.querySelector("audio")?.srcObject?.getTracks()[0].enabled ?? false);
   expect([await heard(), (await mediaStats(phone)).askedFor]).toEqual([false, []]);
+  // As in a tab that nobody has used, where autoplay is refused. To Chromium, a test's own scripts count as use.
+  await phone.evaluate(() => document.querySelector("audio").pause());
   await press(phone, "Answer");
   await Promise.all([expectSound(phone, caller), expectPicture(phone, caller)]);
   expect(await heard()).toBe(true);
