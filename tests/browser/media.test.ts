@@ -152,11 +152,11 @@ test("another maker's caller is seen while it rings, and not heard until Answer 
   const { unit, qrCode, people } = await homeOf(server, "Ana");
   const [phone, caller] = await Promise.all([openApp(await newPage(), server, people[0]), plainPage()]);
   await runPlainClient(caller, { linkToken: qrCode.token }, { unitId: unit.id });
+  // The phone's tab is left unused until it has the sound, so autoplay is refused. A test's script counts as use.
+  await expect.poll(async () => (await mediaStats(caller)).paths).not.toEqual([]);
   await expectPicture(phone);
   const heard = () => phone.evaluate(() => document.querySelector("audio")?.srcObject?.getTracks()[0].enabled ?? false);
   expect([await heard(), (await mediaStats(phone)).askedFor]).toEqual([false, []]);
-  // As in a tab that nobody has used, where autoplay is refused. To Chromium, a test's own scripts count as use.
-  await phone.evaluate(() => document.querySelector("audio").pause());
   await press(phone, "Answer");
   await Promise.all([expectSound(phone, caller), expectPicture(phone, caller)]);
   expect(await heard()).toBe(true);
