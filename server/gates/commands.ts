@@ -1,11 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { GATE_TIMEOUT_MS } from "@shared/gates/rules";
 import type { GateResult } from "@shared/socket/events";
+import type { Arrival } from "../platform/arrival";
 import { channel } from "../platform/bus/bus";
 import type { Platform } from "../platform/platform";
 import { serverOfSocket } from "../platform/sockets/client";
 import type { DeviceLink } from "./device-link";
 import { statusOf } from "./points";
+import { createPulseSharing } from "./pulse-sharing";
 import type { AccessPointRow } from "./tables";
 
 interface Command {
@@ -14,6 +16,8 @@ interface Command {
   /** A command is for one connection, so it cannot follow a device that reconnects. */
   connectionId: string;
   deadline: number;
+  /** Since the press arrived. Unlike an instant, it holds between servers whose clocks differ. */
+  waitedMs: number;
   replyTo: string;
 }
 
@@ -21,26 +25,26 @@ const commands = channel<Command>("gates.command");
 const outcomes = channel<{ id: string; result: GateResult }>("gates.outcome");
 
 /** Carries out the commands for this server's devices. Presses from all servers meet here, and share one pulse. */
-export function serveCommands({ bus, clock }: Platform, links: ReadonlyMap<string, DeviceLink>) {
-  const pulses = new Map<string, { link: DeviceLink; result: Promise<GateResult> }>();
+export function serveCommands({ bus, clock, tasks }: Platform, links: ReadonlyMap<string, DeviceLink>) {
+  const shareOrStart = createPulseSharing(tasks);
+  const pulsing = new Set<DeviceLink>();
 
-  function carryOut({ accessPointId, connectionId, deadline }: Command) {
-    const pending = pulses.get(accessPointId);
-    if (pending) return pending.result;
+  async function pulse({ connectionId, deadline }: Command) {
     const link = links.get(connectionId);
     if (!link) return "fail";
-    const result = link.pulse(deadline).finally(() => pulses.delete(accessPointId));
-    pulses.set(accessPointId, { link, result });
-    return result;
+    pulsing.add(link);
+    return link.pulse(deadline).finally(() => pulsing.delete(link));
   }
 
   bus.subscribe(commands, async (command) => {
-    if (clock.now().getTime() >= command.deadline) return;
-    bus.publish(outcomes, { id: command.id, result: await carryOut(command) }, command.replyTo);
+    const { id, accessPointId, deadline, waitedMs, replyTo } = command;
+    if (clock.now().getTime() >= deadline) return;
+    const result = await shareOrStart(accessPointId, performance.now() - waitedMs, () => pulse(command));
+    bus.publish(outcomes, { id, result }, replyTo);
   });
 
   // A pulse can outlast its socket, and so its place among the links.
-  return { stop: () => pulses.forEach(({ link }) => link.hangUp()) };
+  return { stop: () => pulsing.forEach((link) => link.hangUp()) };
 }
 
 /** Sends a command, once, to the server that holds the point's device. */
@@ -50,20 +54,22 @@ export function createCommandSender({ bus, clock, tasks, serverId }: Platform) {
 
   bus.subscribe(outcomes, ({ id, result }) => waiting.get(id)?.(result));
 
-  function send(point: AccessPointRow, pressedAt: Date) {
+  function send(point: AccessPointRow, arrival: Arrival) {
     return new Promise<GateResult>((resolve) => {
       const { connectionId } = point;
       if (stopped || !connectionId || statusOf(point, clock.now()) !== "online") return resolve("fail");
+      const deadline = arrival.at.getTime() + GATE_TIMEOUT_MS;
+      if (clock.now().getTime() >= deadline) return resolve("timeout");
 
       const id = randomUUID();
-      const deadline = pressedAt.getTime() + GATE_TIMEOUT_MS;
       const cancelTimer = tasks.after(deadline - clock.now().getTime(), () => waiting.get(id)?.("timeout"));
       waiting.set(id, (result) => {
         cancelTimer();
         waiting.delete(id);
         resolve(result);
       });
-      const command = { id, accessPointId: point.id, connectionId, deadline, replyTo: serverId };
+      const waitedMs = performance.now() - arrival.tick;
+      const command = { id, accessPointId: point.id, connectionId, deadline, waitedMs, replyTo: serverId };
       bus.publish(commands, command, serverOfSocket(connectionId));
     });
   }

@@ -2,17 +2,25 @@ import { randomUUID } from "node:crypto";
 import { Counter } from "prom-client";
 import type { Problem } from "@shared/api/errors";
 import type { AccessEvent } from "@shared/gates/api";
-import type { GateResult } from "@shared/socket/events";
+import type { Arrival } from "../platform/arrival";
 import { Refusal } from "../platform/errors";
 import type { Platform } from "../platform/platform";
 import { logPending, logResult, type Attempt, type Presser } from "./access-log";
 import { createCommandSender } from "./commands";
+import { createPulseSharing } from "./pulse-sharing";
 import type { AccessPointRow } from "./tables";
 
+interface Press extends Presser {
+  point: AccessPointRow;
+  arrival: Arrival;
+}
+
+const attemptOf = (press: Press): Attempt => ({ ...press, id: randomUUID(), at: press.arrival.at });
+
 function createOpener(platform: Platform) {
-  const { clock, tasks } = platform;
+  const { tasks } = platform;
   const sender = createCommandSender(platform);
-  const underWay = new Map<string, Promise<GateResult>>();
+  const shareOrStart = createPulseSharing(tasks);
   const attempts = new Counter({
     name: "intercom_gate_attempts_total",
     help: "Attempts to open an access point, by result",
@@ -26,39 +34,27 @@ function createOpener(platform: Platform) {
     return tasks.run(() => logResult(platform, attempt, result));
   }
 
-  /**
-   * Call as soon as a press arrives, and then `open` or `refuse` it. A press that arrives before an earlier one has
-   * been answered shares its result, however long its own checks then take.
-   */
-  function press(accessPointId: string) {
-    const arrival = { id: randomUUID(), at: clock.now() };
-    const earlier = underWay.get(accessPointId);
-
-    return {
-      /** Resolves once the command is on its way. The attempt is stored first, so no crash can hide an opening. */
-      async open(point: AccessPointRow, presser: Presser) {
-        const attempt = { ...arrival, ...presser, point };
-        const logged = tasks.run(() => logPending(platform, attempt));
-        const shared = earlier ?? underWay.get(accessPointId);
-        const pulse = shared ?? logged.then(() => sender.send(point, arrival.at));
-        if (!shared) underWay.set(accessPointId, pulse);
-        await logged;
-        const outcome = pulse.then(async (result) => {
-          await record(attempt, result);
-          if (!shared) underWay.delete(accessPointId);
-          return result;
-        });
-        return { outcome };
-      },
-      /** Logs the attempt, and gives the refusal to throw. */
-      async refuse(point: AccessPointRow, presser: Presser, { code, message }: Problem) {
-        await record({ ...arrival, ...presser, point }, "refused");
-        return new Refusal(code, message);
-      },
-    };
+  /** Resolves once the command is on its way. The attempt is stored first, so no crash can hide an opening. */
+  async function open(press: Press) {
+    const { point, arrival } = press;
+    const attempt = attemptOf(press);
+    const logged = tasks.run(() => logPending(platform, attempt));
+    const pulse = shareOrStart(point.id, arrival.tick, () => logged.then(() => sender.send(point, arrival)));
+    await logged;
+    const outcome = pulse.then(async (result) => {
+      await record(attempt, result);
+      return result;
+    });
+    return { outcome };
   }
 
-  return { press, stop: sender.stop };
+  /** Logs the attempt, and gives the refusal to throw. */
+  async function refuse(press: Press, { code, message }: Problem) {
+    await record(attemptOf(press), "refused");
+    return new Refusal(code, message);
+  }
+
+  return { open, refuse, stop: sender.stop };
 }
 
 const openers = new WeakMap<Platform, ReturnType<typeof createOpener>>();

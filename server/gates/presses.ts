@@ -4,6 +4,7 @@ import type { Problem } from "@shared/api/errors";
 import { gatesApi } from "@shared/gates/api";
 import { loadPlaces, standingsOf } from "../access";
 import { tellCallerGateOpened } from "../calls";
+import type { Arrival } from "../platform/arrival";
 import { Refusal } from "../platform/errors";
 import type { Feature } from "../platform/feature";
 import { route } from "../platform/http/route";
@@ -30,25 +31,30 @@ export function memberPresses(platform: Platform) {
   });
 
   /** Resolves once the press is allowed and under way; its result comes later. */
-  async function start(userId: string, accessPointId: string, means: keyof typeof actionOf, client?: Client) {
-    const press = opener.press(accessPointId);
+  async function start(
+    userId: string,
+    accessPointId: string,
+    means: keyof typeof actionOf,
+    arrival: Arrival,
+    client?: Client,
+  ) {
     await limiter.take(userId);
     const point = await loadPoint(db, accessPointId);
     const now = clock.now();
     const places = await loadPlaces(db, now, userId, point.siteId);
     const [standing] = await standingsOf(db, now, places);
-    const presser = { means, userId, actor: standing?.places[0]?.membershipId ?? places[0]?.id };
+    const press = { point, arrival, means, userId, actor: standing?.places[0]?.membershipId ?? places[0]?.id };
 
     const problem = refusalOf(standing, actionOf[means], { accessPointId }) ?? (client && refusalIfGone(client));
-    if (problem) throw await press.refuse(point, presser, problem);
-    return { siteId: point.siteId, ...(await press.open(point, presser)) };
+    if (problem) throw await opener.refuse(press, problem);
+    return { siteId: point.siteId, ...(await opener.open(press)) };
   }
 
   const frames: Feature["frames"] = {
-    async "gate.open"(client, { accessPointId }) {
+    async "gate.open"(client, { accessPointId }, arrival) {
       if (client.identity.kind !== "user") throw new Refusal("forbidden", "Sign in to open an access point");
       const { userId } = client.identity;
-      const { siteId, outcome } = await start(userId, accessPointId, "app", client);
+      const { siteId, outcome } = await start(userId, accessPointId, "app", arrival, client);
       void tasks.run(async () => {
         const result = await outcome;
         client.tell({ type: "gate.result", accessPointId, result });
@@ -57,8 +63,8 @@ export function memberPresses(platform: Platform) {
     },
   };
 
-  const testRoute = route(gatesApi.test, async ({ actor, params }) => {
-    const { outcome } = await start(actor.userId, params.id, "test");
+  const testRoute = route(gatesApi.test, async ({ actor, params, arrival }) => {
+    const { outcome } = await start(actor.userId, params.id, "test", arrival);
     return { result: await outcome };
   });
 

@@ -86,8 +86,7 @@ export function invitedOpenRoute(platform: Platform) {
     return isQrCode ? new Refusal("forbidden", "A QR code can call, and cannot open anything") : deadLink();
   }
 
-  return route(invitationsApi.open, async ({ params: { token }, body: { accessPointId }, address }) => {
-    const press = opener.press(accessPointId);
+  return route(invitationsApi.open, async ({ params: { token }, body: { accessPointId }, address, arrival }) => {
     await limiter.take(addressKey(address));
     const [record] = await selectInvitations(db, eq(invitations.token, token));
     if (!record) throw await refusalOfOtherToken(token);
@@ -99,13 +98,15 @@ export function invitedOpenRoute(platform: Platform) {
       throw new Refusal(code, message);
     }
 
-    const presser = {
+    const press = {
+      point,
+      arrival,
       means: "invitation",
       actor: record.invitation.id,
       guestName: record.invitation.guestName,
     } as const;
-    if (problem) throw await press.refuse(point, presser, problem);
-    const { outcome } = await press.open(point, presser);
+    if (problem) throw await opener.refuse(press, problem);
+    const { outcome } = await opener.open(press);
     return { result: await outcome };
   });
 }

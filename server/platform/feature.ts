@@ -2,12 +2,15 @@ import type { IncomingMessage } from "node:http";
 import type { Duplex } from "node:stream";
 import type { Router } from "express";
 import type { ClientFrame, FrameOf } from "@shared/socket/frames";
+import type { Arrival } from "./arrival";
 import type { Route } from "./http/route";
 import type { Platform } from "./platform";
 import type { Client } from "./sockets/client";
 
 /** A handler may throw a Refusal. The socket's next frame waits for it, so long waits belong in a task. */
-export type FrameHandlers = { [Type in ClientFrame["type"]]?: (client: Client, frame: FrameOf<Type>) => unknown };
+export type FrameHandlers = {
+  [Type in ClientFrame["type"]]?: (client: Client, frame: FrameOf<Type>, arrival: Arrival) => unknown;
+};
 
 export type UpgradeHandler = (request: IncomingMessage, stream: Duplex, head: Buffer) => void;
 

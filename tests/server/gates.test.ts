@@ -1,12 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
+import { request } from "node:http";
+import { json } from "node:stream/consumers";
 import { describe, expect, it, onTestFinished } from "vitest";
 import { WebSocket } from "ws";
 import { simulateDevice } from "@/server/gates";
 import { logPending, pruneAccessLog } from "@/server/gates/access-log";
 import { accessPoints } from "@/server/gates/tables";
 import { DAY, SECOND } from "@shared/durations";
-import { addPoint, gatedSite, grant, plugIn, press, relayUrl } from "../support/gates";
+import { addPoint, gatedSite, grant, invitationTo, plugIn, press, relayUrl } from "../support/gates";
 import { manualClock } from "../support/manual-clock";
 import { sharedServer, startTestServer } from "../support/test-server";
 
@@ -110,6 +112,41 @@ describe("opening", () => {
     expect(devices.map(({ commands }) => commands)).toEqual([0, 1, 0]);
     expect(await log()).toMatchObject([event, event]);
     expect((await points())[1]).toMatchObject({ lastResult: "ok", lastAt: at });
+  });
+
+  it("gives one pulse to a second tap that still waits its turn when the device answers the first", async () => {
+    const { manager, point } = await gatedSite(server);
+    const device = await plugIn(server, point);
+    const socket = await manager.connect();
+    socket.send({ type: "gate.open", accessPointId: point.id });
+    for (let ahead = 0; ahead < 12; ahead += 1) socket.send({ type: "call.end", callId: randomUUID() });
+    socket.send({ type: "gate.open", accessPointId: point.id });
+    await socket.next("gate.result", { result: "ok" });
+    await socket.next("gate.result", { result: "ok" });
+    expect(device.commands).toBe(1);
+
+    expect(await press(socket, point)).toBe("ok");
+    expect(device.commands).toBe(2);
+  });
+
+  it("times a request's press from its arrival: it shares a pulse answered since, and opens nothing after 8 s", async () => {
+    const { manager, unit, point } = await gatedSite(server);
+    const device = await plugIn(server, point);
+    const { token } = await manager.post(`/units/${unit.id}/invitations`, invitationTo(point));
+    async function pressHeldUpBy(meanwhile) {
+      const held = request(`${server.url}/visit/${token}/open`, {
+        method: "POST",
+        headers: { expect: "100-continue" },
+      });
+      await once(held, "continue");
+      await meanwhile();
+      const [response] = await once(held.end(JSON.stringify({ accessPointId: point.id })), "response");
+      return json(response);
+    }
+
+    expect(await pressHeldUpBy(() => manager.post(`/access-points/${point.id}/test`))).toEqual({ result: "ok" });
+    expect(await pressHeldUpBy(() => server.clock.advance(8 * SECOND))).toEqual({ result: "timeout" });
+    expect(device.commands).toBe(1);
   });
 
   it("refuses and logs a press with no permission, and a visitor's socket opens nothing", async () => {

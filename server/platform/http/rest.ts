@@ -4,6 +4,7 @@ import type { Endpoint } from "@shared/api/endpoint";
 import { id } from "@shared/api/fields";
 import { limits } from "@shared/limits";
 import { clientAddress } from "../addresses";
+import { arrivalNow } from "../arrival";
 import { checked, deadLink, Refusal } from "../errors";
 import type { Platform } from "../platform";
 import type { Actor } from "../sockets/client";
@@ -43,13 +44,14 @@ function bearerToken(request: Request) {
   return token;
 }
 
-export function createRestRouter({ settings }: Platform, routes: Route[], authenticate: Authenticate) {
+export function createRestRouter({ settings, clock }: Platform, routes: Route[], authenticate: Authenticate) {
   const router = Router();
   for (const { endpoint, handle } of routes) {
     const method = endpoint.method.toLowerCase() as Lowercase<Endpoint["method"]>;
     router[method](endpoint.path, async (request, response) => {
       response.set("cache-control", "no-store");
       const reply = await handle({
+        arrival: arrivalNow(clock),
         actor: endpoint.public ? undefined : await authenticate(bearerToken(request)),
         address: clientAddress(request, settings.trustProxy),
         params: readParams(request),

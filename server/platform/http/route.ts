@@ -1,4 +1,5 @@
 import type { Decoded, Endpoint, ParamsOf } from "@shared/api/endpoint";
+import type { Arrival } from "../arrival";
 import type { Actor } from "../sockets/client";
 
 /** A request whose parts have passed the endpoint's schemas. */
@@ -8,6 +9,7 @@ interface CheckedRequest<E extends Endpoint> {
   body: E["upload"] extends string ? Buffer : Decoded<E, "body">;
   actor: E["public"] extends true ? undefined : Actor;
   address: string;
+  arrival: Arrival;
 }
 
 export interface Route {

@@ -1,5 +1,6 @@
 import type { RawData } from "ws";
 import { clientFrameSchema, type ClientFrame, type FrameOf } from "@shared/socket/frames";
+import type { Arrival } from "../arrival";
 import { checked, problemOf, Refusal } from "../errors";
 import type { Feature, FrameHandlers } from "../feature";
 import type { Platform } from "../platform";
@@ -47,22 +48,27 @@ export function createFrameReceiver({ log, sockets }: Platform, features: Featur
     for (const feature of features) await feature.onReady?.(client);
   }
 
-  async function dispatch<Type extends ClientFrame["type"]>(client: Client, type: Type, frame: FrameOf<Type>) {
+  async function dispatch<Type extends ClientFrame["type"]>(
+    client: Client,
+    type: Type,
+    frame: FrameOf<Type>,
+    arrival: Arrival,
+  ) {
     const handler = handlers[type];
     if (!handler) throw new Refusal("invalid", `${type} is not expected here`);
     // Signals must not wait for the database; a revoked socket is closed and loses its leg.
     if (type !== "call.signal") await doorkeeper.confirm(client.identity);
-    await handler(client, frame);
+    await handler(client, frame, arrival);
   }
 
-  return async function receive(socket: ClientSocket, data: RawData) {
+  return async function receive(socket: ClientSocket, data: RawData, arrival: Arrival) {
     const client = socket.isAuthenticated() ? socket : undefined;
     let frame: ClientFrame | undefined;
     try {
       frame = readFrame(data);
       if (!client) await admit(socket, frame);
       else if (frame.type === "ping") client.tell({ type: "pong" });
-      else await dispatch(client, frame.type, frame);
+      else await dispatch(client, frame.type, frame, arrival);
     } catch (error) {
       const problem = { ...problemOf(error, log), ...(frame && referencesOf(frame)) };
       if (!client || problem.code === "unauthenticated" || problem.code === "link_invalid") socket.dismiss(problem);

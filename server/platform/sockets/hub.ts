@@ -2,6 +2,7 @@ import { WebSocketServer, type RawData, type WebSocket } from "ws";
 import { SECOND } from "@shared/durations";
 import { limits } from "@shared/limits";
 import { clientAddress, comesFromLocalNetwork } from "../addresses";
+import { arrivalNow } from "../arrival";
 import { batchesOf } from "../batches";
 import { busRestored } from "../bus/bus";
 import { problemOf, Refusal } from "../errors";
@@ -33,7 +34,7 @@ function pingEach(sockets: ClientSocket[]) {
 
 /** The sockets at `/ws`: their admission, the order of their frames, and their liveness. */
 export function createSocketHub(platform: Platform, features: Feature[], doorkeeper: Doorkeeper) {
-  const { settings, publicUrl, serverId, tasks, networkTasks, sockets, bus, log } = platform;
+  const { settings, publicUrl, serverId, clock, tasks, networkTasks, sockets, bus, log } = platform;
   const options = { noServer: true, maxPayload: limits.socketFrameBytes, closeTimeout: CLOSE_DEADLINE_MS };
   const server = new WebSocketServer({ ...options, WebSocket: ClientSocket });
   const receive = createFrameReceiver(platform, features, doorkeeper);
@@ -64,7 +65,8 @@ export function createSocketHub(platform: Platform, features: Feature[], doorkee
     if (socket.framesSincePing > frameLimit) {
       socket.dismiss({ code: "rate_limited", message: `A socket may send at most ${frameLimit} frames in 15 seconds` });
     } else {
-      inTurn(socket, () => receive(socket, data));
+      const arrival = arrivalNow(clock);
+      inTurn(socket, () => receive(socket, data, arrival));
     }
   }
 
