@@ -14,6 +14,7 @@ import { RingStatus, StatusLine } from "@/components/calls/status-line";
 import { VideoView } from "@/components/calls/video-view";
 import { useWideLayout } from "@/hooks/use-wide-layout";
 import type { ActiveCall } from "@/lib/calls/active-call";
+import { useCallKeys } from "@/lib/calls/keys";
 
 /** One screen from the first ring to the last word, so that the picture never restarts. */
 const CallAsViewed = memo(function CallAsViewed({ call, view }: { call: ActiveCall; view: CallView }) {
@@ -64,5 +65,6 @@ const CallAsViewed = memo(function CallAsViewed({ call, view }: { call: ActiveCa
 
 /** Drawn in slices that give way to the call's own steps, which one long render after Answer would hold up. */
 export function CallScreen({ call }: { call: ActiveCall }) {
+  useCallKeys(call);
   return <CallAsViewed call={call} view={useDeferredValue(useStore(call.line.view))} />;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Platform, Pressable, View } from "react-native";
 import { Text, Icon, Spinner, type IconName } from "@/components/ui";
 import { useWideLayout } from "@/hooks/use-wide-layout";
-import { hasShortcuts, useShortcut } from "@/lib/calls/device/shortcuts";
+import { hasShortcuts } from "@/lib/calls/device/shortcuts";
 
 interface Control {
   label: string;
@@ -13,7 +13,7 @@ interface Control {
   onPress(): void;
   /** Makes it a switch. */
   on?: boolean;
-  /** The letter that presses it, with Alt. */
+  /** The letter to show under it, which does the same with Alt. */
   shortcut?: string;
   disabled?: boolean;
 }
@@ -25,7 +25,6 @@ function useControl({ label, spokenLabel = label, onPress, on, shortcut, disable
     onPress();
     if (Platform.OS !== "web") void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
   }
-  useShortcut(disabled ? undefined : shortcut, press);
   const role = on === undefined ? ("button" as const) : ("switch" as const);
   return {
     pressable: { role, "aria-label": spokenLabel, "aria-checked": on, disabled, onPress: press },

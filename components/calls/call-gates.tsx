@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Text, scrolledByKeys } from "@/components/ui";
+import { useShortcut } from "@/lib/calls/device/shortcuts";
+import { callKeys } from "@/lib/calls/keys";
 import { useGates } from "@/lib/gates/use-gates";
 import { PillButton } from "./call-buttons";
 import { SHORT_SCREEN } from "./call-frame";
@@ -24,7 +26,10 @@ export function CallGates({ siteId }: { siteId: string }) {
   const { t } = useTranslation(["calls", "gates"]);
   const { gates } = useGates(siteId);
   const { height } = useWindowDimensions();
-  if (gates.length === 0) return null;
+  const [first] = gates;
+  // Unlike the other keys, it acts only on what is drawn: nobody opens a gate whose name they have not been shown.
+  useShortcut(callKeys.gate, () => first?.disabled || first?.open());
+  if (!first) return null;
   return (
     <View role="group" aria-label={t("openGate")} className="gap-2">
       <Text variant="strong" tone="call" className="text-center">
@@ -45,7 +50,7 @@ export function CallGates({ siteId }: { siteId: string }) {
             detail={state === "idle" ? undefined : words}
             spokenLabel={state === "idle" ? t("gates:open", { name }) : t("gateState", { name, words })}
             even
-            shortcut={index === 0 ? "G" : undefined}
+            shortcut={index === 0 ? callKeys.gate : undefined}
             busy={state === "opening"}
             disabled={disabled}
             onPress={open}

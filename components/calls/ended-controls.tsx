@@ -5,6 +5,7 @@ import type { Ending } from "@shared/calls/call-view";
 import { unitsApi } from "@shared/units/api";
 import { closeCallScreen, type ActiveCall, type DialledUnit } from "@/lib/calls/active-call";
 import { callUnit } from "@/lib/calls/call-unit";
+import { callKeys } from "@/lib/calls/keys";
 import { usePagedList } from "@/lib/queries/hooks";
 import { useStandingIn } from "@/lib/session/me";
 import { PillButton, RoundButton } from "./call-buttons";
@@ -39,7 +40,7 @@ export function EndedControls({ call, ending }: { call: ActiveCall; ending: Endi
     <>
       {dialled && ending === "no_answer" && <OtherServices {...dialled} />}
       <View className="flex-row justify-center gap-[80px]">
-        <RoundButton icon="close" label={t("common:close")} shortcut="X" onPress={closeCallScreen} />
+        <RoundButton icon="close" label={t("common:close")} shortcut={callKeys.end} onPress={closeCallScreen} />
         {dialled && (
           <RoundButton
             kind="answer"

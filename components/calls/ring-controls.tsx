@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { CallView } from "@shared/calls/call-view";
 import type { IncomingCall } from "@shared/calls/incoming-call";
+import { callKeys } from "@/lib/calls/keys";
 import { showToast } from "@/lib/feedback/toast";
 import { useRingPreferences } from "@/lib/ringing/preferences";
 import { PillButton, RoundButton } from "./call-buttons";
@@ -10,8 +11,8 @@ export function AnswerButtons({ onAnswer, onDecline }: { onAnswer(): void; onDec
   const { t } = useTranslation("calls");
   return (
     <View className="flex-row justify-center gap-[80px]">
-      <RoundButton kind="end" icon="call-end" label={t("decline")} shortcut="X" onPress={onDecline} />
-      <RoundButton kind="answer" icon="call" label={t("answer")} shortcut="A" onPress={onAnswer} />
+      <RoundButton kind="end" icon="call-end" label={t("decline")} shortcut={callKeys.end} onPress={onDecline} />
+      <RoundButton kind="answer" icon="call" label={t("answer")} shortcut={callKeys.answer} onPress={onAnswer} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import type { CallView } from "@shared/calls/call-view";
 import { useCallStore, type ActiveCall } from "@/lib/calls/active-call";
 import { audioRoute } from "@/lib/calls/device/audio-route";
+import { callKeys } from "@/lib/calls/keys";
 import { chooseSpeaker } from "@/lib/calls/present-call";
 import { RoundButton } from "./call-buttons";
 
@@ -22,7 +23,7 @@ export function TalkControls({ line, view: { media, muted, cameraOn } }: Props) 
         spokenLabel={t("mute")}
         on={muted}
         lit={muted}
-        shortcut="M"
+        shortcut={callKeys.mute}
         onPress={() => line.setMuted(!muted)}
       />
       {audioRoute.canChooseSpeaker && (
@@ -49,7 +50,7 @@ export function TalkControls({ line, view: { media, muted, cameraOn } }: Props) 
         icon="call-end"
         label={t("endShort")}
         spokenLabel={t("end")}
-        shortcut="X"
+        shortcut={callKeys.end}
         onPress={line.hangUp}
       />
     </View>

@@ -1,4 +1,4 @@
 export const hasShortcuts: boolean = false;
 
 /** Alt and a letter, in a browser. */
-export function useShortcut(_letter: string | undefined, _act: () => void) {}
+export function useShortcut(_letter: string, _act: () => void) {}

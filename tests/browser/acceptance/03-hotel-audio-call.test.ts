@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { systemClock } from "@/server/platform/clock";
-import { expectAccessible, openApp, openTab, press, see } from "../../support/app-driver";
+import { button, expectAccessible, openApp, openTab, press, see } from "../../support/app-driver";
 import { sharedBrowser } from "../../support/browser";
 import { dial } from "../../support/calls";
 import { DESKTOP } from "../../support/chromium";
@@ -78,4 +78,22 @@ test("the front desk works by keyboard, sees who holds, and calls a room back", 
   await expectAccessible(desk);
   await press(desk, "Call back 102");
   expect((await hanasPhone.next("call.ring")).caller.kind).toBe("staff");
+});
+
+test("keys that are pressed faster than the screen is drawn all count", async () => {
+  const hotel = await hotelOf(server);
+  const { guest } = await hotel.checkIn("Gil");
+  const [desk, phone] = await Promise.all([deviceOf(hotel.manager, DESKTOP), guest.connect()]);
+  async function ringAndType(keys) {
+    const { callId } = await dial(phone, hotel.desk);
+    await button(desk, "Answer").waitFor();
+    await desk.evaluate((typed) => {
+      for (const key of typed) document.dispatchEvent(new KeyboardEvent("keydown", { key, altKey: true }));
+    }, keys);
+    return callId;
+  }
+
+  await phone.next("call.state", { callId: await ringAndType("ax"), state: "ended" });
+  await ringAndType("ammm");
+  await desk.getByRole("switch", { name: "Mute", checked: true }).waitFor();
 });
