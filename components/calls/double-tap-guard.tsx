@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
-
-export const DOUBLE_TAP_MS = 500;
+import { DOUBLE_TAP_MS } from "@shared/double-tap";
 
 /** Ignores touches for a moment after it appears: End and Open gate stand where Answer just stood. */
 export function DoubleTapGuard({ children }: { children: ReactNode }) {

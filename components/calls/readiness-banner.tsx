@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { DOUBLE_TAP_MS } from "@shared/double-tap";
 import { Banner, Button } from "@/components/ui";
 import { useOnline } from "@/lib/network/online";
 import { reconnectNow } from "@/lib/realtime/socket";
 import { useRingWarnings } from "@/lib/ringing/use-ring-warnings";
-import { DOUBLE_TAP_MS } from "./double-tap-guard";
 
 /** Says so whenever this device would not ring, before a courier finds out. */
 export function ReadinessBanner() {

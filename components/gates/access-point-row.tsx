@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { isDoubleTap } from "@shared/double-tap";
 import { gatesApi, type AccessPoint } from "@shared/gates/api";
 import { Button, CardRow } from "@/components/ui";
 import { formatDateTime } from "@/lib/dates";
@@ -41,7 +42,7 @@ export function AccessPointRow({ point, onPress }: { point: AccessPoint; onPress
           spokenLabel={t("points.testNamed", { name })}
           disabled={!mayTest || status !== "online"}
           busy={test.isPending}
-          onPress={() => test.mutate({ params: { id } })}
+          onPress={() => isDoubleTap(test.submittedAt) || test.mutate({ params: { id } })}
         />
       }
     />

@@ -1,6 +1,7 @@
 import * as Haptics from "expo-haptics";
 import { AccessibilityInfo } from "react-native";
 import { create } from "zustand";
+import { isDoubleTap } from "@shared/double-tap";
 import { SECOND } from "@shared/durations";
 import { GATE_TIMEOUT_MS } from "@shared/gates/rules";
 import type { GateResult } from "@shared/socket/events";
@@ -14,6 +15,7 @@ const SHOWN_FOR_MS = { ok: 4 * SECOND, fail: 15 * SECOND, timeout: 15 * SECOND }
 export interface Opening {
   state: "opening" | GateResult;
   words: string;
+  pressedAt: number;
 }
 
 /** The latest press of each access point, while it is under way and for a moment after. */
@@ -27,12 +29,10 @@ function show(accessPointId: string, opening: Opening, forMs: number, then: () =
   useOpenings.setState({ [accessPointId]: opening });
 }
 
-const stateOf = (accessPointId: string) => useOpenings.getState()[accessPointId]?.state;
-
 function conclude(accessPointId: string, state: GateResult, words: string = i18n.t(`gates:opening.${state}`)) {
-  const before = stateOf(accessPointId);
-  if (!before || before === state) return;
-  show(accessPointId, { state, words }, SHOWN_FOR_MS[state], () =>
+  const before = useOpenings.getState()[accessPointId];
+  if (!before || before.state === state) return;
+  show(accessPointId, { ...before, state, words }, SHOWN_FOR_MS[state], () =>
     useOpenings.setState({ [accessPointId]: undefined }),
   );
   AccessibilityInfo.announceForAccessibility(words);
@@ -42,8 +42,9 @@ function conclude(accessPointId: string, state: GateResult, words: string = i18n
 
 /** Sends the press now, or not at all. */
 export function openGate(accessPointId: string) {
-  if (stateOf(accessPointId) === "opening") return;
-  const opening = { state: "opening", words: i18n.t("gates:opening.opening") } as const;
+  const before = useOpenings.getState()[accessPointId];
+  if (before?.state === "opening" || isDoubleTap(before?.pressedAt)) return;
+  const opening = { state: "opening", words: i18n.t("gates:opening.opening"), pressedAt: Date.now() } as const;
   show(accessPointId, opening, GATE_TIMEOUT_MS, () => conclude(accessPointId, "timeout"));
   if (!isOnline() || !sendFrame({ type: "gate.open", accessPointId })) return conclude(accessPointId, "fail");
   // If the socket only looks open, this closes it, and the server refuses a press that arrives with that close.

@@ -1,5 +1,6 @@
 import { gzipSync } from "node:zlib";
 import { describe, expect, test } from "vitest";
+import { DOUBLE_TAP_MS } from "@shared/double-tap";
 import { GATE_TIMEOUT_MS } from "@shared/gates/rules";
 import { button, expectAccessible, field, press, see } from "../support/app-driver";
 import { sharedBrowser } from "../support/browser";
@@ -177,17 +178,22 @@ describe("calling", () => {
   });
 });
 
-test("an invitation's button opens its gate once, says when the gate is silent, and goes with the invitation", async () => {
+test("an invitation's button opens once for a double tap, says when the gate is silent, and goes with the invitation", async () => {
   const { manager, unit, point } = await gatedSite(server);
   const device = await plugIn(server, point);
   const invitation = await manager.post(`/units/${unit.id}/invitations`, invitationTo(point));
   const page = await visit(invitation);
-  await press(page, "Open Front gate");
-  await see(page, "Opened");
+  const tappedAt = Date.now();
+  await page.clock.setFixedTime(tappedAt);
+  for (let tap = 0; tap < 2; tap += 1) {
+    await press(page, "Open Front gate");
+    await see(page, "Opened");
+  }
   expect(device.commands).toBe(1);
   await expectAccessible(page);
 
   device.behaviour = "silent";
+  await page.clock.setFixedTime(tappedAt + DOUBLE_TAP_MS);
   await press(page, "Open Front gate");
   await expect.poll(() => device.commands).toBe(2);
   await server.clock.advance(GATE_TIMEOUT_MS);

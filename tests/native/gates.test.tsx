@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { accountsApi } from "@shared/accounts/api";
+import { DOUBLE_TAP_MS } from "@shared/double-tap";
 import { gatesApi } from "@shared/gates/api";
 import { GATE_TIMEOUT_MS } from "@shared/gates/rules";
 import { permissionsApi } from "@shared/permissions/api";
@@ -14,6 +15,7 @@ import { goTo, meWith, press, renderApp, server, standingOf } from "./support/re
 const pointOf = (name, status = "online") => ({ id: name, name, status, lastResult: null, lastAt: null });
 const gateButton = (name) => screen.getByRole("button", { name: `Open ${name}` });
 const presses = () => server.frames.filter(({ type }) => type === "gate.open");
+const freezeTime = () => jest.useFakeTimers({ doNotFake: ["queueMicrotask", "nextTick", "setImmediate"] });
 
 async function renderHome(changes = {}) {
   server.answer(gatesApi.list, { items: [pointOf("Front"), pointOf("Garage"), pointOf("Shed", "offline")] });
@@ -26,8 +28,10 @@ afterEach(() => {
 });
 
 describe("Home's gate buttons", () => {
-  it("offer only permitted points, send one press, and say opened on the device's word", async () => {
+  it("offer only permitted points, send one press for a double tap, and say opened on the device's word", async () => {
     await renderHome();
+    await screen.findByText("Tap to open");
+    freezeTime();
     await press("Open Front");
     await press("Open Front");
     expect(presses()).toEqual([{ type: "gate.open", accessPointId: "Front" }]);
@@ -38,6 +42,10 @@ describe("Home's gate buttons", () => {
     await server.emit({ type: "gate.result", accessPointId: "Front", result: "ok" });
     expect(screen.getByText("Opened")).toBeVisible();
     await press("Open Front");
+    expect(presses()).toHaveLength(1);
+    await act(async () => jest.advanceTimersByTime(DOUBLE_TAP_MS));
+    await press("Open Front");
+    expect(presses()).toHaveLength(2);
     await server.emit({ type: "error", code: "forbidden", message: "No permission", accessPointId: "Front" });
     expect(screen.getByText("No permission")).toBeVisible();
   });
@@ -45,7 +53,7 @@ describe("Home's gate buttons", () => {
   it("give up on a silent server after 8 s, and send nothing again", async () => {
     await renderHome();
     await screen.findByText("Tap to open");
-    jest.useFakeTimers({ doNotFake: ["queueMicrotask", "nextTick", "setImmediate"] });
+    freezeTime();
     await press("Open Front");
     await act(async () => jest.advanceTimersByTime(GATE_TIMEOUT_MS - 1));
     expect(screen.getByText("Opening…")).toBeVisible();

@@ -1,5 +1,6 @@
 /** @jsxImportSource preact */
 import { useEffect, useState } from "preact/hooks";
+import { isDoubleTap } from "@shared/double-tap";
 import { SECOND } from "@shared/durations";
 import type { Visit } from "@shared/visits/api";
 import { openGate } from "../link";
@@ -28,6 +29,7 @@ interface GateProps {
 
 function Gate({ point, disabled, onRefused }: GateProps) {
   const [pending, setPending] = useState(false);
+  const [pressedAt, setPressedAt] = useState<number>();
   const [outcome, setOutcome] = useState<{ opened: boolean; message: string }>();
 
   useEffect(() => {
@@ -37,6 +39,8 @@ function Gate({ point, disabled, onRefused }: GateProps) {
   }, [outcome]);
 
   async function open() {
+    if (isDoubleTap(pressedAt)) return;
+    setPressedAt(Date.now());
     setOutcome(undefined);
     setPending(true);
     const answer = await openGate(point.id);
