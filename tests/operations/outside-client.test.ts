@@ -14,7 +14,7 @@ import { openSocket } from "../support/test-socket";
 let server, marta, rui, site, unit, qrCode, point, invitation;
 
 beforeAll(async () => {
-  server = await startServerProcess({ env: { RING_SECONDS: "2", RATE_LIMIT_FACTOR: "1" } });
+  server = await startServerProcess({ env: { RING_SECONDS: "5", RATE_LIMIT_FACTOR: "1" } });
 });
 afterAll(() => server.stop());
 

@@ -1,4 +1,5 @@
 import { spawn } from "node:child_process";
+import { randomInt } from "node:crypto";
 import { once } from "node:events";
 import { mkdtempSync, rmSync } from "node:fs";
 import { createServer } from "node:net";
@@ -24,10 +25,20 @@ export function removeFolder(folder) {
   rmSync(folder, { recursive: true, force: true, maxRetries: 3 });
 }
 
+const PORTS_EACH = 2000;
+const firstPort = 11_000 + Number(process.env.VITEST_POOL_ID ?? 0) * PORTS_EACH;
+let portsTried = randomInt(PORTS_EACH);
+
+/** Each worker has its own, below those that the system hands out, so none is taken while its program restarts. */
 export async function freePort() {
-  const probe = createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address();
+  const port = firstPort + ((portsTried += 1) % PORTS_EACH);
+  const probe = createServer().listen(port, "127.0.0.1");
+  try {
+    await once(probe, "listening");
+  } catch (error) {
+    if (error.code === "EADDRINUSE") return freePort();
+    throw error;
+  }
   await new Promise((resolve) => probe.close(resolve));
   return port;
 }

@@ -1,6 +1,6 @@
 import { tmpdir } from "node:os";
 import { packagePath } from "@/server/platform/package-root";
-import { launch, removeFolder, temporaryFolder } from "./processes";
+import { freePort, launch, removeFolder, temporaryFolder } from "./processes";
 import { anonymous, register } from "./rest-client";
 import { seedDataFolder } from "./test-database";
 import { connect } from "./test-socket";
@@ -22,14 +22,14 @@ export const runCli = (args, env?) => launchCli(args, env).exited;
  */
 export async function startServerProcess({ env = {}, command = BUILT_CLI } = {}) {
   const ownFolder = env.DATA_DIR ? undefined : temporaryFolder();
-  const settings = { PORT: "0", DATA_DIR: ownFolder, RATE_LIMIT_FACTOR: "1000", ...env };
+  const settings = { PORT: String(await freePort()), DATA_DIR: ownFolder, RATE_LIMIT_FACTOR: "1000", ...env };
   if (ownFolder && !env.DATABASE_URL) await seedDataFolder(ownFolder);
   let child;
 
   /** On the same port and data as before. */
   async function start() {
     child = launchCli(["serve"], settings, command);
-    [, settings.PORT] = await child.printed(/"port":(\d+).*Ready at/);
+    await child.printed(/Ready at/);
   }
   await start();
   const url = `http://127.0.0.1:${settings.PORT}`;
