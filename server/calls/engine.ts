@@ -124,9 +124,8 @@ export function createEngine(platform: Platform) {
     return call;
   }
 
-  /** Gives the call as the event leaves it, or undefined if it was over. On one server, a call's events take turns. */
-  function advance(callId: string, event: CallEvent | Parameters<typeof step>[1]): Promise<Call | undefined> {
-    const run = () => untilStored(() => step(callId, typeof event === "function" ? event : () => event));
+  /** On one server a call's steps take turns, so that they are acted on in the order in which they were stored. */
+  function inTurn<Result>(callId: string, run: () => Promise<Result>) {
     const done = queues.get(callId)?.then(run, run) ?? run();
     const leave = () => queues.get(callId) === done && queues.delete(callId);
     queues.set(callId, done);
@@ -134,12 +133,19 @@ export function createEngine(platform: Platform) {
     return done;
   }
 
+  /** Gives the call as the event leaves it, or undefined if it was over. */
+  function advance(callId: string, event: CallEvent | Parameters<typeof step>[1]): Promise<Call | undefined> {
+    return inTurn(callId, () => untilStored(() => step(callId, typeof event === "function" ? event : () => event)));
+  }
+
   /** Stores a new call along with its first step. It throws if it loses a race: see `untilStored`. */
-  async function open(unrouted: Call, event: CallEvent, provenance: Provenance) {
-    const { call, effects } = await decide(unrouted, event);
-    await store.insert(call, provenance);
-    await act(unrouted, call, effects);
-    return call;
+  function open(unrouted: Call, event: CallEvent, provenance: Provenance) {
+    return inTurn(unrouted.id, async () => {
+      const { call, effects } = await decide(unrouted, event);
+      await store.insert(call, provenance);
+      await act(unrouted, call, effects);
+      return call;
+    });
   }
 
   /** Drops the timers of calls that another server has finished or taken on. */

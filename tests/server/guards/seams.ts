@@ -151,7 +151,7 @@ export function seamTests(server) {
     const visitor = await server.visit(token);
     await Promise.all([
       manager.delete(`/memberships/${membership.id}`),
-      dial(visitor, unit),
+      visitor.send({ type: "call.start", unitId: unit.id, requestId: unit.id }),
       ...ROUNDS.map(() => rui.request("POST", `/sites/${site.id}/qr-codes`, { unitId: unit.id })),
     ]);
     expect((await manager.get(`/sites/${site.id}/qr-codes?unitId=${unit.id}`)).items).toEqual([]);
@@ -180,6 +180,29 @@ export function seamTests(server) {
     const client = [...server.platform().sockets.local.values()].find(({ identity }) => identity.userId === rui.id);
     await start(client, { unitId: desk.id, requestId: desk.id });
     await phone.next("call.state", { state: "missed" });
+  });
+
+  test("a page hears of its call, though a copy takes it up before the database has confirmed it", async () => {
+    const { unit, qrCode, visitor, anotherVisitor } = await doorstepOf(server, "Ana");
+    const copy = await anotherVisitor();
+    const platform = server.platform();
+    const clients = [...platform.sockets.local.values()].filter(({ identity }) => identity.linkId === qrCode.id);
+    const engine = createEngine({ ...platform, metrics: new Registry() });
+    const start = createCallStarter(platform, engine, createAdmission(platform));
+    const frame = { unitId: unit.id, requestId: unit.id };
+    const { insert } = engine.store;
+    let takenUp;
+    vi.spyOn(engine.store, "insert").mockImplementationOnce(async (...call) => {
+      await insert(...call);
+      takenUp = start(clients[1], frame);
+      await server.get("/health");
+    });
+    await start(clients[0], frame);
+    await takenUp;
+
+    await Promise.all([visitor.flush(), copy.flush()]);
+    expect([visitor.all("call.state"), copy.all("call.state")]).toMatchObject([[{ state: "ringing" }], [{}]]);
+    expect(visitor.all("call.moved")).toHaveLength(1);
   });
 
   test("a guest sees none of the room's calls from before the stay was theirs", async () => {
