@@ -41,7 +41,7 @@ describe("permissions", () => {
     const socket = await resident.connect();
 
     await grant(manager, membership, point, point, "alerts");
-    expect((await socket.next("changed")).topics).toContain("me");
+    await socket.next("changed", { topics: "me" });
     expect(await press(socket, point)).toBe("ok");
     await grant(manager, membership, garage);
     expect(await press(socket, point)).toBe("forbidden");

@@ -238,7 +238,7 @@ describe("availability", () => {
       { label: "Desk", available: false, othersOn: true },
       { label: "Spa", available: false, othersOn: false },
     ]);
-    expect((await bensPhone.next("changed")).topics).toContain("recipients");
+    await bensPhone.next("changed", { topics: "recipients" });
     expect((await ana.get(listPath(house))).items[0].available).toBe(true);
   });
 

@@ -70,6 +70,7 @@ describe("a stay", () => {
   it("holds from its check-in until just before its check-out, and tells the guest's open app", async () => {
     const { manager, checkIn, fromNow } = await hotelOf(server);
     const { guest, stay } = await checkIn("Gil", { checkIn: fromNow(HOUR), checkOut: fromNow(2 * HOUR) });
+    await server.settled();
     const socket = await guest.connect();
     const seen = async () => [(await manager.get(`/reservations/${stay.id}`)).state, await roomOf(guest)];
 
@@ -78,7 +79,7 @@ describe("a stay", () => {
     await server.clock.advance(1);
     expect(await seen()).toEqual(["inStay", "101"]);
     await server.clock.advance(10 * SECOND);
-    expect((await socket.next("changed")).topics).toContain("me");
+    await socket.next("changed", { topics: "me" });
     await server.clock.advance(HOUR - 10 * SECOND - 1);
     expect(await seen()).toEqual(["inStay", "101"]);
     await server.clock.advance(1);

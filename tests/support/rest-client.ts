@@ -48,7 +48,10 @@ export function signedInDevice(baseUrl, { user, ...tokens }) {
     /** `url` may name another server of the same deployment. */
     async connect({ url = baseUrl, ...options } = {}) {
       await request("GET", "/me", undefined);
-      return connect(url, { token: tokens.accessToken }, options);
+      const socket = await connect(url, { token: tokens.accessToken }, options);
+      // After `ready` the server still looks for a call under way, and could find one that the test starts next.
+      await socket.flush();
+      return socket;
     },
     anotherDevice: () => signIn(baseUrl, user.email),
   };

@@ -36,8 +36,14 @@ export async function startTestServer({ env = {}, clock = manualClock(), ...part
     ...anonymous(url),
     register: (displayName?, email?) => register(url, displayName, email),
     visit: (linkToken, options?) => connect(url, { linkToken }, options),
-    /** Resolves once the server has no background work under way. */
-    settled: () => running.platform.tasks.settled(),
+    /** Resolves once the server has no background work under way, that of sockets which have just closed included. */
+    async settled() {
+      const { sockets, tasks } = running.platform;
+      // A client can see its socket closed before the server does.
+      const closing = [...sockets.local.values()].filter((socket) => socket.readyState === socket.CLOSING);
+      await Promise.all(closing.map((socket) => new Promise((resolve) => socket.once("close", resolve))));
+      await tasks.settled();
+    },
     async restart(whileDown = async () => {}) {
       await running.stop();
       // `fetch` shares this process, and would reuse its closed connections until the event loop has polled them.

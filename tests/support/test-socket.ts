@@ -23,9 +23,10 @@ export async function openSocket(baseUrl, options = {}) {
 
   const send = (frame) => socket.send(JSON.stringify(frame));
 
-  /** The oldest event of this type, with these fields, that no earlier `next` took. */
+  /** The oldest event of this type, with these fields, that no earlier `next` took. A list need only hold the value. */
   function next(type, fields = {}) {
-    const matches = (event) => Object.entries({ type, ...fields }).every(([name, value]) => event[name] === value);
+    const matches = (event) =>
+      Object.entries({ type, ...fields }).every(([name, value]) => [event[name]].flat().includes(value));
     const index = unread.findIndex(matches);
     if (index >= 0) return Promise.resolve(unread.splice(index, 1)[0]);
     const missing = new Error(`No ${type} ${JSON.stringify(fields)} came`);

@@ -6,7 +6,6 @@ export function deviceTests(server) {
   /** Closes a socket and waits until the server has dealt with that. */
   async function drop(socket) {
     await socket.close();
-    await server.get("/health");
     await server.settled();
   }
 

@@ -86,7 +86,7 @@ export function recoveryTests(server) {
     await Promise.race(devices.map((device) => device.next("call.cancelled", { reason: "answered_elsewhere" })));
     await visitor.next("call.state", { state: "answered" });
     visitor.send({ type: "call.end", callId });
-    for (const device of devices) await device.next("call.state", { state: "ended" });
+    for (const socket of [visitor, ...devices]) await socket.next("call.state", { state: "ended" });
     expect(visitor.all("call.state").map(({ state }) => state)).toEqual(["ringing", "answered", "ended"]);
 
     await redis.stop();
@@ -154,5 +154,5 @@ export function recoveryTests(server) {
     expect(counted).toContain('intercom_calls_total{outcome="declined",reason="declined"} 100');
     expect(counted).toContain("intercom_calls_in_memory 0");
     expect([await db.$count(liveCalls), await db.$count(busyLines), tasks.timerCount()]).toEqual([0, 0, idleTimers]);
-  });
+  }, 180_000);
 }

@@ -70,7 +70,6 @@ export function routingTests(server) {
     const quietHours = [{ weekdays: [1, 2, 3, 4, 5, 6, 7], timeFrom: "00:00", timeTo: "24:00" }];
     await ben.patch(`/units/${unit.id}/recipients/${ben.id}`, { quietHours });
     await phones[2].close();
-    await phones[0].flush();
     await server.settled();
     await server.clock.advance(30 * SECOND);
 

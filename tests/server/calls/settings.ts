@@ -132,9 +132,9 @@ export function settingsTests(shared) {
     const silent = await people[1].connect({ autoPong: false });
     for (let ping = 0; ping < 3; ping += 1) await networkClock.advance(15 * SECOND);
     await silent.closed;
+    await server.settled();
 
     const watcher = await people[0].connect();
-    await watcher.flush();
     await networkClock.advance(SECOND);
     await watcher.next("changed");
     await server.clock.advance(30 * SECOND);
@@ -146,6 +146,6 @@ export function settingsTests(shared) {
     watcher.send({ type: "call.decline", callId });
     await watcher.next("call.state", { state: "declined" });
     expect(await storyOf(people[0], callId)).toEqual(["Ana declined", "Ben unreachable"]);
-    expect(watcher.all("changed").flatMap(({ topics }) => topics)).toContain("calls");
+    await watcher.next("changed", { topics: "calls" });
   });
 }
