@@ -8,11 +8,13 @@ import InCallManager from "react-native-incall-manager";
 import notifyKit, { AndroidForegroundServiceType } from "react-native-notify-kit";
 import { callsApi } from "@shared/calls/api";
 import { gatesApi } from "@shared/gates/api";
+import { useCallStore } from "@/lib/calls/active-call";
 import { confirm } from "@/lib/feedback/confirm";
 import { watchNetwork } from "@/lib/network/watch-network";
+import { useRingPreferences } from "@/lib/ringing/preferences";
 import { system } from "./support/fake-notifications";
 import { mediaDevices, rig } from "./support/fake-webrtc";
-import { goTo, meWith, press, renderApp, server, standingOf } from "./support/render-app";
+import { goTo, meWith, pass, press, renderApp, server, standingOf } from "./support/render-app";
 
 const onAndroid = Platform.OS === "android";
 const callId = "call";
@@ -57,7 +59,6 @@ async function answer(media = "video") {
   await server.emit({ type: "call.state", callId, legId, state: "answered", media });
 }
 
-const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const openDevices = () => [...rig.openDevices].map(({ kind }) => kind);
 const answerButton = () => screen.queryByRole("button", { name: "Answer" });
 const notified = () => [...system.tray.values()].map(({ request }) => request.content.data.title);
@@ -71,15 +72,13 @@ function ringtoneSounds() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ["queueMicrotask"] });
   jest.clearAllMocks();
   jest.spyOn(PermissionsAndroid, "check").mockResolvedValue(true);
   AppState.currentState = "active";
   system.permission = { granted: true, canAskAgain: true };
   rig.soundArrives = false;
+  for (const store of [useCallStore, useRingPreferences]) store.setState(store.getInitialState(), true);
 });
-
-afterAll(() => jest.useRealTimers());
 
 test("a ring is answered, talked through and ended, and nothing opens before Answer or stays open after", async () => {
   await renderApp(meWith(standingOf()));
@@ -332,7 +331,6 @@ test("Home warns of refused notifications, and the settings ring a test and keep
   } else expect(screen.getByText("Keep the app open to hear calls")).toBeTruthy();
 
   await press(/Test the ring/);
-  await pass(0);
   expect(ringtoneSounds()).toBe(true);
   await press("Answer");
   expect(ringtoneSounds()).toBe(false);

@@ -10,28 +10,23 @@ import { MAX_BAR_TEXT_SCALE } from "@/constants/theme";
 import { useConnectivity } from "@/lib/network/online";
 import { columnsFor, fitColumns } from "@/lib/permissions/columns";
 import { draftOf, nightsOf } from "@/lib/stays/draft";
-import { goTo, meWith, press, renderApp, server, standingOf } from "./support/render-app";
+import { goTo, meWith, pass, press, renderApp, server, standingOf } from "./support/render-app";
 
 const pointOf = (name, status = "online") => ({ id: name, name, status, lastResult: null, lastAt: null });
 const gateButton = (name) => screen.getByRole("button", { name: `Open ${name}` });
 const presses = () => server.frames.filter(({ type }) => type === "gate.open");
-const freezeTime = () => jest.useFakeTimers({ doNotFake: ["queueMicrotask", "nextTick", "setImmediate"] });
 
 async function renderHome(changes = {}) {
   server.answer(gatesApi.list, { items: [pointOf("Front"), pointOf("Garage"), pointOf("Shed", "offline")] });
   await renderApp(meWith({ ...standingOf(), accessPointIds: ["Front", "Shed"], ...changes }));
 }
 
-afterEach(() => {
-  jest.useRealTimers();
-  act(() => useConnectivity.setState({ hasNetwork: true }));
-});
+afterEach(() => act(async () => useConnectivity.setState({ hasNetwork: true })));
 
 describe("Home's gate buttons", () => {
   it("offer only permitted points, send one press for a double tap, and say opened on the device's word", async () => {
     await renderHome();
     await screen.findByText("Tap to open");
-    freezeTime();
     await press("Open Front");
     await press("Open Front");
     expect(presses()).toEqual([{ type: "gate.open", accessPointId: "Front" }]);
@@ -43,7 +38,7 @@ describe("Home's gate buttons", () => {
     expect(screen.getByText("Opened")).toBeVisible();
     await press("Open Front");
     expect(presses()).toHaveLength(1);
-    await act(async () => jest.advanceTimersByTime(DOUBLE_TAP_MS));
+    await pass(DOUBLE_TAP_MS);
     await press("Open Front");
     expect(presses()).toHaveLength(2);
     await server.emit({ type: "error", code: "forbidden", message: "No permission", accessPointId: "Front" });
@@ -53,11 +48,10 @@ describe("Home's gate buttons", () => {
   it("give up on a silent server after 8 s, and send nothing again", async () => {
     await renderHome();
     await screen.findByText("Tap to open");
-    freezeTime();
     await press("Open Front");
-    await act(async () => jest.advanceTimersByTime(GATE_TIMEOUT_MS - 1));
+    await pass(GATE_TIMEOUT_MS - 1);
     expect(screen.getByText("Opening…")).toBeVisible();
-    await act(async () => jest.advanceTimersByTime(1));
+    await pass(1);
     expect(screen.getByText("Gate did not respond")).toBeVisible();
     expect(presses()).toHaveLength(1);
   });
@@ -139,7 +133,7 @@ describe("a reservation", () => {
     ["2031-03-29T23:00:00Z", "2031-03-30T11:00:00+01:00"],
     ["2031-03-30T09:00:00+01:00", "2031-03-31T11:00:00+01:00"],
   ])("for a walk-in at %s is one night, until %s", (now, checkOut) => {
-    jest.useFakeTimers({ now: new Date(now) });
+    jest.setSystemTime(new Date(now));
     const draft = draftOf(undefined, undefined, "Europe/Lisbon");
     expect([draft.checkOut, nightsOf(draft, "Europe/Lisbon")]).toEqual([checkOut, 1]);
   });

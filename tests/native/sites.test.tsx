@@ -93,7 +93,7 @@ test("an import says which invites were not mailed, and asks before their codes 
     `"1A","true@example.com","https://door.example.com/c/CODE","CODE","yes"`,
     `"'=1""B","false@example.com","https://door.example.com/c/CODE","CODE","no"`,
   ]);
-  await waitFor(() => expect(screen.getByRole("button", { name: "Save all links as CSV" })).not.toBeBusy());
+  expect(screen.getByRole("button", { name: "Save all links as CSV" })).not.toBeBusy();
   await press("Done");
   await screen.findByRole("tab", { name: "Home" });
 });

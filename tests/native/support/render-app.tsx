@@ -40,8 +40,10 @@ export const meWith = (...standings) => ({
   server: { pushGateway: false, mail: false, billing: "local" },
 });
 
-// React Native loads its parts on first use, and with a cold cache Jest compiles them in the middle of a test.
-configure({ asyncUtilTimeout: 60_000 });
+// Time moves only by `pass`, or while a `findBy` or `waitFor` waits, so a slow machine fires no timer that a fast one spares.
+beforeEach(() => jest.useFakeTimers({ now: new Date("2027-03-03T12:00:00Z"), doNotFake: ["queueMicrotask"] }));
+afterAll(() => jest.useRealTimers());
+configure({ asyncUtilTimeout: 10_000 });
 // A pending clean-up timer would keep Jest from ending.
 const { queries, mutations } = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({
@@ -70,12 +72,17 @@ export async function renderApp(me?) {
   await (me ? screen.findByRole("tab", { name: "Home" }) : screen.findByRole("button", { name: "Sign in" }));
 }
 
+export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
 export const goTo = (route, params?) => act(async () => navigationRef.navigate(route, params));
 
 export async function press(name, role = "button") {
   // A dialog comes last, and covers a control of the same name.
   const control = (await screen.findAllByRole(role, { name })).at(-1);
   await act(async () => void fireEvent.press(control));
+  // React Query tells the screen of a write's progress through a timer. `pass` would draw in mid-tick, where a new
+  // timer is put off by 1 ms, and Reanimated's frames would run out of order.
+  await act(async () => jest.advanceTimersByTime(0));
 }
 
 export async function fillIn(values) {
