@@ -50,16 +50,15 @@ export function serveCommands({ bus, clock, tasks }: Platform, links: ReadonlyMa
 /** Sends a command, once, to the server that holds the point's device. */
 export function createCommandSender({ bus, clock, tasks, serverId }: Platform) {
   const waiting = new Map<string, (result: GateResult) => void>();
+  const shareOrStart = createPulseSharing(tasks);
   let stopped = false;
 
   bus.subscribe(outcomes, ({ id, result }) => waiting.get(id)?.(result));
 
-  function send(point: AccessPointRow, arrival: Arrival) {
+  function publish(point: AccessPointRow, arrival: Arrival, deadline: number) {
     return new Promise<GateResult>((resolve) => {
       const { connectionId } = point;
       if (stopped || !connectionId || statusOf(point, clock.now()) !== "online") return resolve("fail");
-      const deadline = arrival.at.getTime() + GATE_TIMEOUT_MS;
-      if (clock.now().getTime() >= deadline) return resolve("timeout");
 
       const id = randomUUID();
       const cancelTimer = tasks.after(deadline - clock.now().getTime(), () => waiting.get(id)?.("timeout"));
@@ -72,6 +71,13 @@ export function createCommandSender({ bus, clock, tasks, serverId }: Platform) {
       const command = { id, accessPointId: point.id, connectionId, deadline, waitedMs, replyTo: serverId };
       bus.publish(commands, command, serverOfSocket(connectionId));
     });
+  }
+
+  async function send(point: AccessPointRow, arrival: Arrival): Promise<GateResult> {
+    const deadline = arrival.at.getTime() + GATE_TIMEOUT_MS;
+    // An overdue press is pending no more, so those that came after it must not share its timeout.
+    if (clock.now().getTime() >= deadline) return "timeout";
+    return shareOrStart(point.id, arrival.tick, () => publish(point, arrival, deadline));
   }
 
   function stop() {

@@ -7,7 +7,6 @@ import { Refusal } from "../platform/errors";
 import type { Platform } from "../platform/platform";
 import { logPending, logResult, type Attempt, type Presser } from "./access-log";
 import { createCommandSender } from "./commands";
-import { createPulseSharing } from "./pulse-sharing";
 import type { AccessPointRow } from "./tables";
 
 interface Press extends Presser {
@@ -20,7 +19,6 @@ const attemptOf = (press: Press): Attempt => ({ ...press, id: randomUUID(), at: 
 function createOpener(platform: Platform) {
   const { tasks } = platform;
   const sender = createCommandSender(platform);
-  const shareOrStart = createPulseSharing(tasks);
   const attempts = new Counter({
     name: "intercom_gate_attempts_total",
     help: "Attempts to open an access point, by result",
@@ -36,12 +34,9 @@ function createOpener(platform: Platform) {
 
   /** Resolves once the command is on its way. The attempt is stored first, so no crash can hide an opening. */
   async function open(press: Press) {
-    const { point, arrival } = press;
     const attempt = attemptOf(press);
-    const logged = tasks.run(() => logPending(platform, attempt));
-    const pulse = shareOrStart(point.id, arrival.tick, () => logged.then(() => sender.send(point, arrival)));
-    await logged;
-    const outcome = pulse.then(async (result) => {
+    await tasks.run(() => logPending(platform, attempt));
+    const outcome = sender.send(press.point, press.arrival).then(async (result) => {
       await record(attempt, result);
       return result;
     });

@@ -133,20 +133,28 @@ describe("opening", () => {
     const { manager, unit, point } = await gatedSite(server);
     const device = await plugIn(server, point);
     const { token } = await manager.post(`/units/${unit.id}/invitations`, invitationTo(point));
-    async function pressHeldUpBy(meanwhile) {
+    /** Resolves once the press has arrived, to a way to send the rest of it and get its result. */
+    async function heldPress() {
       const held = request(`${server.url}/visit/${token}/open`, {
         method: "POST",
         headers: { expect: "100-continue" },
       });
       await once(held, "continue");
-      await meanwhile();
-      const [response] = await once(held.end(JSON.stringify({ accessPointId: point.id })), "response");
-      return json(response);
+      return async () => {
+        const [response] = await once(held.end(JSON.stringify({ accessPointId: point.id })), "response");
+        return (await json(response)).result;
+      };
     }
 
-    expect(await pressHeldUpBy(() => manager.post(`/access-points/${point.id}/test`))).toEqual({ result: "ok" });
-    expect(await pressHeldUpBy(() => server.clock.advance(8 * SECOND))).toEqual({ result: "timeout" });
-    expect(device.commands).toBe(1);
+    const overtaken = await heldPress();
+    await manager.post(`/access-points/${point.id}/test`);
+    expect([await overtaken(), device.commands]).toEqual(["ok", 1]);
+
+    const overdue = await heldPress();
+    await server.clock.advance(8 * SECOND);
+    const fresh = await heldPress();
+    expect([await overdue(), device.commands]).toEqual(["timeout", 1]);
+    expect([await fresh(), device.commands]).toEqual(["ok", 2]);
   });
 
   it("refuses and logs a press with no permission, and a visitor's socket opens nothing", async () => {
