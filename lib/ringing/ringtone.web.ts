@@ -1,5 +1,6 @@
 import { Asset } from "expo-asset";
 import chimeFile from "@/assets/sounds/ring.wav";
+import { onEveryGesture } from "./gestures.web";
 import { useRingObstacles } from "./obstacles";
 import { VIBRATION_PATTERN, type Ringtone } from "./ringer";
 
@@ -9,9 +10,7 @@ const noteWhetherBlocked = () => useRingObstacles.setState({ soundBlocked: conte
 context.onstatechange = noteWhetherBlocked;
 noteWhetherBlocked();
 
-for (const gesture of ["click", "keydown"]) {
-  document.addEventListener(gesture, () => context.state === "running" || void context.resume(), { capture: true });
-}
+onEveryGesture(() => context.state === "running" || void context.resume());
 
 async function fetchChime() {
   const response = await fetch(Asset.fromModule(chimeFile).uri);

@@ -1,14 +1,14 @@
 import { browserRingback } from "@shared/calls/browser-ringback";
+import { onEveryGesture } from "../../ringing/gestures.web";
 import type { AudioRoute } from "./audio-route";
 
 const speaker = Object.assign(document.createElement("audio"), { autoplay: true });
 document.body.append(speaker);
 
 // The sound is attached while it rings. In a tab that nobody has used yet, autoplay is refused, and never tried again.
-function resume() {
+onEveryGesture(() => {
   if (speaker.srcObject && speaker.paused) speaker.play().catch(() => {});
-}
-for (const gesture of ["click", "keydown"]) addEventListener(gesture, resume, { capture: true });
+});
 
 /** A browser plays through whatever the system has chosen. */
 export const audioRoute: AudioRoute = {
