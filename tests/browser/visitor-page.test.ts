@@ -202,3 +202,18 @@ test("an invitation's button opens once for a double tap, says when the gate is 
   await manager.post(`/invitations/${invitation.id}/revoke`);
   await see(page, "This link is no longer valid");
 });
+
+test("an invitation's page learns of an edit that was made before its socket had connected", async () => {
+  const { manager, unit, point } = await gatedSite(server);
+  const invitation = await manager.post(`/units/${unit.id}/invitations`, invitationTo(point));
+  async function editThenConnect(socket) {
+    await manager.put(`/invitations/${invitation.id}`, invitationTo(point, { guestName: "Paula Dias" }));
+    socket.connectToServer();
+  }
+  async function prepare(page) {
+    // The page also asks every little while, which would hide the fault.
+    await page.addInitScript(() => (window.setInterval = () => 0));
+    await page.routeWebSocket(/\/ws$/, editThenConnect);
+  }
+  await see(await visit(invitation, { prepare }), "Invitation for Paula Dias");
+});
