@@ -10,6 +10,7 @@ import {
   openTab,
   press,
   see,
+  seeBriefly,
   shown,
   socketReady,
 } from "../support/app-driver";
@@ -31,6 +32,13 @@ async function signIn(page, email, password = PASSWORD) {
   await press(page, "Sign in");
 }
 
+/** An open app would notice the hour pass, and renew its token before the test is ready. */
+async function closeForAnHour(page) {
+  await cached(page, "Test home");
+  await page.goto(`${server.url}/health`);
+  await server.clock.advance(HOUR);
+}
+
 async function managerInApp(path?) {
   const { people, site } = await homeOf(server, "Ana");
   return { ana: people[0], site, page: await openApp(await browser.newPage(), server, people[0], path) };
@@ -38,19 +46,19 @@ async function managerInApp(path?) {
 
 test("requests that get a 401 together share one refresh, whose lost reply signs nobody out", async () => {
   const { page } = await managerInApp();
-  await cached(page, "Test home");
-  // An open app would notice the hour pass, and might refresh before anything is counted.
-  await page.goto(`${server.url}/health`);
-  await server.clock.advance(HOUR);
+  await closeForAnHour(page);
   // Long enough for the stored lists to be stale, and too short for the app to doubt its token.
   await page.clock.setSystemTime(Date.now() + 5 * MINUTE);
 
   let refusals = 0;
   let refreshes = 0;
   page.on("response", (response) => (refusals += Number(response.status() === 401)));
+  const manyRefusals = () => expect.poll(() => refusals).toBeGreaterThanOrEqual(5);
+  // Once its socket is refused the app is offline, and makes no more requests.
+  await page.routeWebSocket(/\/ws$/, (socket) => manyRefusals().then(() => socket.connectToServer()));
   await page.route("**/auth/refresh", async (route) => {
     if (++refreshes > 1) return route.continue();
-    await expect.poll(() => refusals).toBeGreaterThanOrEqual(5);
+    await manyRefusals();
     expect(refreshes).toBe(1);
     await route.fetch();
     await route.abort();
@@ -65,12 +73,11 @@ test("requests that get a 401 together share one refresh, whose lost reply signs
 
 test("with the server down at a cold start and a refresh, lists stay readable and nobody is signed out", async () => {
   const { page } = await managerInApp();
-  await cached(page, "Test home");
-  await server.clock.advance(HOUR);
+  await closeForAnHour(page);
   await page.clock.setSystemTime(Date.now() + HOUR);
   // A phone holds the app's own files; here they alone still arrive.
   await page.route(/^http:\/\/[^/]+\/(?!app)/, (route) => route.fulfill({ status: 502, body: "Bad gateway" }));
-  await page.reload();
+  await page.goto(`${server.url}/app/`);
 
   await see(page, "You're offline");
   await see(page, "Test home");
@@ -139,12 +146,10 @@ test("the account is renamed, given a new password and deleted", async () => {
   await see(page, "This is not your current password");
   await expectAccessible(page);
   await fillIn(page, { "Current password": PASSWORD });
-  await press(page, "Save");
-  await see(page, "Password changed");
+  await seeBriefly(page, "Password changed", () => press(page, "Save"));
 
   await press(page, "Delete account");
-  await press(page, "Delete for good");
-  await see(page, "Your account has been deleted");
+  await seeBriefly(page, "Your account has been deleted", () => press(page, "Delete for good"));
   const login = await server.request("POST", "/auth/login", { email: ana.email, password: "another password" });
   expect(login.status).toBe(401);
 });
@@ -172,6 +177,7 @@ test("the tabs follow the site, outlast a reload, and stay beside a desktop's fo
   await page.getByRole("radio", { name: "Test hotel" }).click();
   await openTab(page, "Rooms");
   await page.waitForURL(/rooms$/);
+  await cached(page, "Test hotel");
   await page.reload();
   await page.getByRole("tab", { name: "Rooms", selected: true }).waitFor();
 

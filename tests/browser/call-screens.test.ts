@@ -1,7 +1,17 @@
 import { expect, test } from "vitest";
 import { systemClock } from "@/server/platform/clock";
 import { setSubscription } from "@/server/subscriptions";
-import { button, expectAccessible, goTo, openApp, openTab, press, see, socketReady } from "../support/app-driver";
+import {
+  button,
+  expectAccessible,
+  goTo,
+  openApp,
+  openTab,
+  press,
+  see,
+  seeBriefly,
+  socketReady,
+} from "../support/app-driver";
 import { sharedBrowser } from "../support/browser";
 import { dial, pickUp } from "../support/calls";
 import { DESKTOP } from "../support/chromium";
@@ -40,7 +50,7 @@ test("a person's devices ring together, and the history tells the story", async 
   await phone.getByRole("dialog", { name: "Visitor" }).getByText("Says they are “<b>Room 101</b>”").waitFor();
   await expect.poll(() => phone.title()).toContain("Call from Visitor");
   await expectAccessible(phone);
-  await Promise.all([see(tablet, "Answered on your other device"), press(phone, "Answer")]);
+  await seeBriefly(tablet, "Answered on your other device", () => press(phone, "Answer"));
   expect(await phone.title()).toBe("Intercom");
   await press(phone, "End call");
   await visitor.next("call.state", { callId: answered.callId, state: "ended" });
@@ -86,7 +96,7 @@ test("a second tab leaves a call alone, and a reload takes it up again, muted an
   secondTab.on("websocket", (socket) => socket.on("framesent", ({ payload }) => sent.push(JSON.parse(payload).type)));
   await Promise.all([socketReady(secondTab), secondTab.goto(desk.url())]);
   await see(secondTab, "Answered by Ana");
-  expect(sent).toEqual(["auth"]);
+  expect(sent.filter((type) => type !== "ping")).toEqual(["auth"]);
 
   await desk.reload();
   await Promise.all([see(desk, "Connected"), see(desk, "You are muted")]);
@@ -103,9 +113,8 @@ test("a second tab leaves a call alone, and a reload takes it up again, muted an
     )
     .toBeLessThan(320);
   // The face is in the upper half of the picture.
-  expect((await desk.getByRole("dialog").getByRole("heading", { name: "Visitor" }).boundingBox()).y).toBeGreaterThan(
-    160,
-  );
+  const heading = desk.getByRole("dialog").getByRole("heading", { name: "Visitor" });
+  await expect.poll(async () => (await heading.boundingBox()).y).toBeGreaterThan(160);
   await press(desk, "End call");
   await see(visitor, "Call ended");
 });
@@ -135,9 +144,8 @@ test("Answer after the visitor has left says so, and opens no microphone", async
   visitor.send({ type: "call.end", callId });
   await visitor.next("call.state", { callId, state: "missed" });
   await press(phone, "Answer");
-  release();
 
-  await see(phone, "Call ended");
+  await seeBriefly(phone, "Call ended", release);
   await phone.getByRole("dialog").waitFor({ state: "detached" });
   expect(await mediaStats(phone)).toMatchObject({ askedFor: [], connections: 0 });
 });

@@ -78,8 +78,7 @@ test("with no direct path, sound and picture go through TURN, and find a new way
   for (const page of [phone, visitor]) expect((await mediaStats(page)).paths).toEqual(["relay"]);
   await expectAccessible(visitor);
 
-  relay.strandClients();
-  await Promise.all([see(phone, "Reconnecting"), see(visitor, "Reconnecting")]);
+  await relay.changeNetwork(() => Promise.all([see(phone, "Reconnecting"), see(visitor, "Reconnecting")]));
   await expectTalking(phone, visitor);
 });
 

@@ -49,6 +49,7 @@ test("recipients are dragged into order or moved by button, and quiet hours show
   await see(page, "The end must differ from the start");
   await fillIn(page, { From: "00:00", Until: "00:00" });
   await press(page, "Save");
+  await page.getByRole("dialog", { name: "Quiet hours" }).waitFor({ state: "detached" });
   await see(page, "Every day, 00:00–24:00");
   await press(page, "Close");
   await see(page, "Nobody would ring right now");

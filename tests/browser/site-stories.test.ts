@@ -2,7 +2,17 @@ import { readFileSync } from "node:fs";
 import { expect, test } from "vitest";
 import { DAY } from "@shared/durations";
 import { systemClock } from "@/server/platform/clock";
-import { button, expectAccessible, field, fillIn, openApp, openTab, press, see } from "../support/app-driver";
+import {
+  button,
+  expectAccessible,
+  field,
+  fillIn,
+  openApp,
+  openTab,
+  press,
+  see,
+  seeBriefly,
+} from "../support/app-driver";
 import { sharedBrowser } from "../support/browser";
 import { expectPicture, expectSound, recordMedia } from "../support/media-stats";
 import { PASSWORD } from "../support/rest-client";
@@ -106,8 +116,7 @@ test("a condominium is set up in bulk; a resident moves in by slip, answers a vi
   const code = await slip.locator("code").textContent();
 
   const resident = await openApp(await device(), server, await server.register("Rui"), `c/${code}`);
-  await press(resident, "Accept");
-  await see(resident, "Welcome to Oak Court");
+  await seeBriefly(resident, "Welcome to Oak Court", () => press(resident, "Accept"));
 
   await press(manager, "Back");
   await manager.getByRole("searchbox").fill("10c");
@@ -138,8 +147,7 @@ test("a hotel sets up its rooms and desk; a guest claims a stay, calls the desk 
   await press(desk, "Done");
   await pressRow(desk, "Add the front desk");
   await fillIn(desk, { Name: "Front desk" });
-  await press(desk, "Add");
-  await see(desk, "Front desk was added");
+  await seeBriefly(desk, "Front desk was added", () => press(desk, "Add"));
   await press(desk, "Back");
   await press(desk, "Back");
 

@@ -59,6 +59,21 @@ export const shown = (page, text) => page.getByText(text).filter({ visible: true
 
 export const see = (page, text) => shown(page, text).waitFor();
 
+/** For words that go away by themselves, as a toast does. The page keeps watch, so a late look cannot miss them. */
+export async function seeBriefly(page, text, cause) {
+  const watch = await page.evaluateHandle((words) => {
+    const state = { seen: false };
+    const observer = new MutationObserver(() => {
+      state.seen = document.body.textContent.includes(words) && document.body.innerText.includes(words);
+      if (state.seen) observer.disconnect();
+    });
+    observer.observe(document.body, { subtree: true, childList: true, characterData: true });
+    return state;
+  }, text);
+  await cause();
+  await expect.poll(() => watch.evaluate(({ seen }) => seen), { message: text }).toBe(true);
+}
+
 export async function fillIn(page, values) {
   for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
 }

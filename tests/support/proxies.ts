@@ -48,12 +48,13 @@ export async function startUdpProxy(targetPort, delayMs = 0) {
   const front = createSocket("udp4").bind(0, LOOPBACK);
   const backs = new Map();
   const blocked = new Set();
+  let hasNetwork = true;
   let stopped = false;
   const send = (socket, packet, port, address) => delayed(delayMs, () => stopped || socket.send(packet, port, address));
 
   front.on("message", (packet, { address, port }) => {
     const client = `${address}:${port}`;
-    if (blocked.has(client)) return;
+    if (!hasNetwork || blocked.has(client)) return;
     if (!backs.has(client)) {
       const back = createSocket("udp4").bind(0, LOOPBACK);
       back.on("message", (reply) => blocked.has(client) || send(front, reply, port, address));
@@ -65,8 +66,13 @@ export async function startUdpProxy(targetPort, delayMs = 0) {
 
   return {
     port: front.address().port,
-    /** Every present path goes dead for good, as when a phone changes network. New ones work. */
-    strandClients: () => backs.forEach((_back, client) => blocked.add(client)),
+    /** Every present path goes dead for good, as when a phone changes network. New ones work after `between`. */
+    async changeNetwork(between) {
+      backs.forEach((_back, client) => blocked.add(client));
+      hasNetwork = false;
+      await between();
+      hasNetwork = true;
+    },
     stop() {
       stopped = true;
       for (const socket of [front, ...backs.values()]) socket.close();

@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { systemClock } from "@/server/platform/clock";
-import { button, expectAccessible, fillIn, openApp, press, see } from "../../support/app-driver";
+import { button, expectAccessible, fillIn, openApp, press, see, seeBriefly } from "../../support/app-driver";
 import { sharedBrowser } from "../../support/browser";
 import { gatedSite, grant, plugIn } from "../../support/gates";
 import { sharedServer } from "../../support/test-server";
@@ -17,8 +17,7 @@ it("4. A resident who lacks permission for Garage is not shown its button", asyn
   await press(desk, "Save");
   const garage = await plugIn(server, { deviceUrl: await desk.getByTestId("device-address").innerText() });
   await press(desk, "Done");
-  await press(desk, "Test Garage");
-  await see(desk, "Garage: Opened");
+  await seeBriefly(desk, "Garage: Opened", () => press(desk, "Test Garage"));
   await expectAccessible(desk);
 
   const home = await openApp(await browser.newPage(), server, resident);
@@ -29,8 +28,7 @@ it("4. A resident who lacks permission for Garage is not shown its button", asyn
   await press(desk, "Choose who else");
   const toggle = desk.getByRole("switch", { name: "Garage for Rui" });
   await toggle.click();
-  await press(home, "Open Garage");
-  await see(home, "Opened");
+  await seeBriefly(home, "Opened", () => press(home, "Open Garage"));
   expect(garage.commands).toBe(2);
   await Promise.all([expectAccessible(desk), expectAccessible(home)]);
 

@@ -1,7 +1,17 @@
 import { expect, it } from "vitest";
 import { SECOND } from "@shared/durations";
 import { systemClock } from "@/server/platform/clock";
-import { button, expectAccessible, field, fillIn, openApp, press, see, shown } from "../../support/app-driver";
+import {
+  button,
+  expectAccessible,
+  field,
+  fillIn,
+  openApp,
+  press,
+  see,
+  seeBriefly,
+  shown,
+} from "../../support/app-driver";
 import { sharedBrowser } from "../../support/browser";
 import { gatedSite, grant, plugIn } from "../../support/gates";
 import { sharedServer } from "../../support/test-server";
@@ -27,8 +37,7 @@ it("6. An invitation that ends before it starts is blocked with a field error", 
   await button(app, "Copy link").waitFor();
   const visitor = await browser.newPage();
   await visitor.goto(server.url + pathname);
-  await press(visitor, "Open Front gate");
-  await see(visitor, "Opened");
+  await seeBriefly(visitor, "Opened", () => press(visitor, "Open Front gate"));
 
   await press(app, "Done");
   await app.getByRole("button", { name: "Paula" }).click();

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { systemClock } from "@/server/platform/clock";
-import { button, openApp, press, see } from "../../support/app-driver";
+import { button, openApp, press, see, seeBriefly } from "../../support/app-driver";
 import { sharedBrowser } from "../../support/browser";
 import { homeOf } from "../../support/scenes";
 import { sharedServer } from "../../support/test-server";
@@ -14,8 +14,7 @@ test("8. After a QR code is regenerated, the old one says that the link is no lo
   await see(app, qrCode.url);
 
   await press(app, "Regenerate");
-  await press(app, "Replace code");
-  await see(app, "This is the new code");
+  await seeBriefly(app, "This is the new code", () => press(app, "Replace code"));
 
   const visitor = await browser.newPage();
   await visitor.goto(qrCode.url);

@@ -2,7 +2,7 @@ import { expect, it } from "vitest";
 import { systemClock } from "@/server/platform/clock";
 import { setSubscription } from "@/server/subscriptions";
 import { DAY } from "@shared/durations";
-import { button, expectAccessible, fillIn, openApp, openTab, press, see } from "../../support/app-driver";
+import { button, expectAccessible, fillIn, openApp, openTab, press, see, seeBriefly } from "../../support/app-driver";
 import { sharedBrowser } from "../../support/browser";
 import { homeOf } from "../../support/scenes";
 import { sharedServer } from "../../support/test-server";
@@ -27,8 +27,7 @@ it("10. With the subscription expired, the alerts tab shows an upgrade prompt, a
 
   await press(page, "See plans");
   await page.getByRole("radio", { name: "Fails" }).click();
-  await press(page, "Buy Plus");
-  await see(page, "The purchase failed");
+  await seeBriefly(page, "The purchase failed", () => press(page, "Buy Plus"));
   await page.getByRole("radio", { name: "Succeeds" }).click();
   await press(page, "Buy Plus");
   await see(page, "Current plan");
