@@ -59,14 +59,17 @@ export function usePagedList<E extends Endpoint>(topic: Topic, endpoint: E, ...[
 interface WriteOptions<E extends Endpoint> {
   /** The write stays pending until these have been loaded again. */
   refreshes?: Topic[];
+  /** Writes with the same scope are sent one after another, so that a slow one cannot undo those that follow it. */
+  scope?: { id: string };
   onSuccess?(reply: Reply<E>, parts: RequestParts<E>): void;
   /** In place of the toast that shows a failure. */
   onError?(error: Error): void;
 }
 
 /** A write outside a form: `write.mutate({params, body})`. */
-export const useWrite = <E extends Endpoint>(endpoint: E, { refreshes = [], ...on }: WriteOptions<E> = {}) =>
+export const useWrite = <E extends Endpoint>(endpoint: E, { refreshes = [], scope, ...on }: WriteOptions<E> = {}) =>
   useMutation<Reply<E>, Error, RequestParts<E>>({
+    scope,
     mutationFn: (parts) => sendRequest(endpoint, parts as LooseParts),
     onSuccess: async (reply, parts) => {
       await refreshTopics(...refreshes);

@@ -14,6 +14,18 @@ const open = async (person, path?) => openApp(await browser.newPage(), server, p
 const recipientsOf = (unit) => `units/${unit.id}/recipients`;
 const eventually = (read) => expect.poll(read, { timeout: 20_000 });
 
+/** `release` lets the request go, and resolves once it has been answered. */
+async function holdNextRequest(page, url) {
+  const held = [];
+  await page.route(url, (route) => (held.length === 0 ? held.push(route) : route.continue()));
+  return {
+    async release() {
+      await expect.poll(() => held.length).toBe(1);
+      await held[0].fulfill({ response: await held[0].fetch() });
+    },
+  };
+}
+
 /** With a finger, as on a phone. */
 async function dragRow(page, from, to) {
   const handle = (index) => page.getByTestId("drag-handle").nth(index);
@@ -40,7 +52,11 @@ test("recipients are dragged into order or moved by button, and quiet hours show
   await eventually(() => namesOn(ana, unit)).toEqual(["Caio", "Ana", "Ben"]);
 
   await press(page, /^Ana \(you\)/);
-  await press(page, "Move down");
+  // The first of three quick moves is slow on its way, and must not undo the others.
+  const slowMove = await holdNextRequest(page, "**/order");
+  for (const move of ["Move up", "Move down", "Move down"]) await press(page, move);
+  await expectAccessible(page);
+  await slowMove.release();
   await eventually(() => namesOn(ana, unit)).toEqual(["Caio", "Ben", "Ana"]);
 
   await press(page, /^Quiet hours/);
