@@ -168,6 +168,8 @@ test("going off duty with nobody else on asks first, and Home then says so", asy
   const dora = await server.register("Dora");
   const desk = await addUnit(dora, await createSite(dora, "hotel"), "Front desk", "serviceUnit");
   const page = await open(dora);
+  // The checklist pushes the switch down when it has loaded.
+  await see(page, "Print your QR code");
   await page.getByRole("switch", { name: "On duty" }).click();
   await see(page, "Calls to Front desk are missed");
   await press(page, "Go off duty");

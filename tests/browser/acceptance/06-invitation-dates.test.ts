@@ -23,6 +23,8 @@ it("6. An invitation that ends before it starts is blocked with a field error", 
   const { manager, resident, membership, site, point } = await gatedSite(server);
   await Promise.all([grant(manager, membership, point, "invitations"), plugIn(server, point)]);
   const app = await openApp(await browser.newPage(), server, resident);
+  // The sections above the button push it down as they load.
+  await Promise.all([see(app, "Tap to open"), see(app, "You ring for 1A"), see(app, "No activity yet")]);
   await press(app, "New invitation");
   await fillIn(app, { "Guest's name": "Paula", "Start date": "2020-06-10", "End date": "2020-06-09" });
   await press(app, "Save");

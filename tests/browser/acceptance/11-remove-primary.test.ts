@@ -15,6 +15,8 @@ test("11. Remove the primary recipient, and the former position 2 becomes Primar
   await ana.put(`${listPath(unit)}/order`, { userIds: [ben.id, caio.id, ana.id] });
   const page = await openApp(await browser.newPage(), server, ana, `units/${unit.id}/recipients`);
 
+  // The plain rows are replaced once the code for dragging has come.
+  await page.getByTestId("drag-handle").last().click({ trial: true });
   await press(page, /^Ben Primary/);
   await press(page, "Remove from the list");
   await press(page, "Remove");
