@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useId, useMemo } from "react";
 import type { Endpoint } from "@shared/api/endpoint";
 import { MINUTE } from "@shared/durations";
 import type { Topic } from "@shared/socket/events";
@@ -59,17 +59,16 @@ export function usePagedList<E extends Endpoint>(topic: Topic, endpoint: E, ...[
 interface WriteOptions<E extends Endpoint> {
   /** The write stays pending until these have been loaded again. */
   refreshes?: Topic[];
-  /** Writes with the same scope are sent one after another, so that a slow one cannot undo those that follow it. */
-  scope?: { id: string };
   onSuccess?(reply: Reply<E>, parts: RequestParts<E>): void;
   /** In place of the toast that shows a failure. */
   onError?(error: Error): void;
 }
 
 /** A write outside a form: `write.mutate({params, body})`. */
-export const useWrite = <E extends Endpoint>(endpoint: E, { refreshes = [], scope, ...on }: WriteOptions<E> = {}) =>
+export const useWrite = <E extends Endpoint>(endpoint: E, { refreshes = [], ...on }: WriteOptions<E> = {}) =>
   useMutation<Reply<E>, Error, RequestParts<E>>({
-    scope,
+    // Its writes are sent one after another, so that a slow one cannot undo those that follow it.
+    scope: { id: useId() },
     mutationFn: (parts) => sendRequest(endpoint, parts as LooseParts),
     onSuccess: async (reply, parts) => {
       await refreshTopics(...refreshes);

@@ -10,7 +10,6 @@ import { withMoved } from "./ordering";
 export function useRingOrder({ unit, items }: RecipientList) {
   const write = useWrite(recipientsApi.reorder, {
     refreshes: ["recipients"],
-    scope: { id: unit.id },
     onError(error) {
       showFailure(error);
       void refreshTopics("recipients");

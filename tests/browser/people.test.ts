@@ -15,9 +15,11 @@ const recipientsOf = (unit) => `units/${unit.id}/recipients`;
 const eventually = (read) => expect.poll(read, { timeout: 20_000 });
 
 /** `release` lets the request go, and resolves once it has been answered. */
-async function holdNextRequest(page, url) {
+async function holdNextWrite(page, url) {
   const held = [];
-  await page.route(url, (route) => (held.length === 0 ? held.push(route) : route.continue()));
+  await page.route(url, (route) =>
+    held.length === 0 && route.request().method() !== "GET" ? held.push(route) : route.continue(),
+  );
   return {
     async release() {
       await expect.poll(() => held.length).toBe(1);
@@ -53,7 +55,7 @@ test("recipients are dragged into order or moved by button, and quiet hours show
 
   await press(page, /^Ana \(you\)/);
   // The first of three quick moves is slow on its way, and must not undo the others.
-  const slowMove = await holdNextRequest(page, "**/order");
+  const slowMove = await holdNextWrite(page, "**/order");
   for (const move of ["Move up", "Move down", "Move down"]) await press(page, move);
   await expectAccessible(page);
   await slowMove.release();
@@ -164,17 +166,26 @@ test("a join code makes a request, which a manager approves, and later moves to 
   expect((await sara.get("/me")).memberships).toEqual([]);
 });
 
-test("going off duty with nobody else on asks first, and Home then says so", async () => {
+test("going off duty with nobody else on asks first, Home then says so, and no slower tap undoes it", async () => {
   const dora = await server.register("Dora");
   const desk = await addUnit(dora, await createSite(dora, "hotel"), "Front desk", "serviceUnit");
   const page = await open(dora);
   // The checklist pushes the switch down when it has loaded.
   await see(page, "Print your QR code");
-  await page.getByRole("switch", { name: "On duty" }).click();
+  const onDuty = (checked) => page.getByRole("switch", { name: "On duty", checked });
+  await onDuty(true).click();
   await see(page, "Calls to Front desk are missed");
   await press(page, "Go off duty");
   await see(page, "You won't be rung");
   expect((await dora.get(listPath(desk))).items[0].available).toBe(false);
+
+  const slowSwitch = await holdNextWrite(page, "**/availability");
+  await onDuty(false).click();
+  await onDuty(true).click();
+  await press(page, "Go off duty");
+  await expectAccessible(page);
+  await slowSwitch.release();
+  await eventually(async () => (await dora.get(listPath(desk))).items[0].available).toBe(false);
   await goTo(page, recipientsOf(desk));
   await see(page, "Off duty");
 });
