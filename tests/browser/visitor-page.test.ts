@@ -2,7 +2,7 @@ import { gzipSync } from "node:zlib";
 import { describe, expect, test } from "vitest";
 import { DOUBLE_TAP_MS } from "@shared/double-tap";
 import { GATE_TIMEOUT_MS } from "@shared/gates/rules";
-import { button, expectAccessible, field, press, see } from "../support/app-driver";
+import { button, expectAccessible, field, press, see, seeBriefly } from "../support/app-driver";
 import { sharedBrowser } from "../support/browser";
 import { gatedSite, invitationTo, plugIn } from "../support/gates";
 import { expectNothingLeft, mediaStats } from "../support/media-stats";
@@ -185,10 +185,9 @@ test("an invitation's button opens once for a double tap, says when the gate is 
   const page = await visit(invitation);
   const tappedAt = Date.now();
   await page.clock.setFixedTime(tappedAt);
-  for (let tap = 0; tap < 2; tap += 1) {
-    await press(page, "Open Front gate");
-    await see(page, "Opened");
-  }
+  await seeBriefly(page, "Opened", () => press(page, "Open Front gate"));
+  await press(page, "Open Front gate");
+  await expect.poll(() => button(page, "Open Front gate").isEnabled()).toBe(true);
   expect(device.commands).toBe(1);
   await expectAccessible(page);
 
